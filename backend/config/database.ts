@@ -1,0 +1,21 @@
+import { mkdirSync } from 'node:fs';
+import path from 'node:path';
+import type { Db } from '../models/tables';
+import { openPostgres } from './postgres';
+import { IN_MEMORY, type Settings } from './settings';
+import { openSqlite } from './sqlite';
+
+export interface Database {
+  /** For reads. Inside a transaction use the one that it hands you: this one would wait for it for ever. */
+  db: Db;
+  /** Runs all of `job` or none of it, and resolves once the result is on disk. */
+  transact<Result>(job: (db: Db) => Promise<Result>): Promise<Result>;
+}
+
+export const SQLITE_FILE = 'camp.sqlite';
+
+export function openDatabase({ databaseUrl, dataDir }: Settings): Database {
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  if (databaseUrl && databaseUrl !== IN_MEMORY) return openPostgres(databaseUrl);
+  return openSqlite(databaseUrl ?? path.join(dataDir, SQLITE_FILE));
+}

@@ -1,0 +1,56 @@
+import type { Database } from './config/database';
+import { logger } from './config/logger';
+import type { Settings } from './config/settings';
+import type { Db } from './models/tables';
+import { createIdentityProvider, type IdentityProvider } from './services/identity';
+import type { Live } from './socket/live';
+
+/** What a service needs to read. */
+export interface Reader {
+  db: Db;
+  /** The server's time, as ISO text. */
+  now(): string;
+}
+
+type Effect = (live: Live) => void | Promise<void>;
+
+/** One transaction. Await nothing but the database in it: on SQLite every other call waits meanwhile. */
+export interface Work extends Reader {
+  /** Runs once the transaction is committed, so that nobody hears of a change that is rolled back. */
+  afterCommit(effect: Effect): void;
+}
+
+export interface Backend extends Reader {
+  settings: Settings;
+  identity: IdentityProvider;
+  live: Live;
+  write<Result>(job: (work: Work) => Promise<Result>): Promise<Result>;
+}
+
+export function createBackend(
+  settings: Settings,
+  database: Database,
+  live: Live,
+  now: () => string,
+): Backend {
+  async function write<Result>(job: (work: Work) => Promise<Result>): Promise<Result> {
+    const { result, effects } = await database.transact(async (db) => {
+      const queued: Effect[] = [];
+      return {
+        result: await job({ db, now, afterCommit: (effect) => queued.push(effect) }),
+        effects: queued,
+      };
+    });
+    for (const effect of effects) {
+      try {
+        await effect(live);
+      } catch (err) {
+        // The change is saved, so its caller must still hear of success.
+        logger.error({ err }, 'A live update failed');
+      }
+    }
+    return result;
+  }
+
+  return { settings, db: database.db, identity: createIdentityProvider(settings.signIn), live, now, write };
+}

@@ -1,0 +1,57 @@
+import Joi from 'joi';
+import type { List } from '@/types/lists';
+import { PERSON_TYPES, type PersonToRegister, type Registration } from '@/types/registrations';
+import type { Ticket } from '@/types/tickets';
+import { LIMITS } from '@/utils/limits';
+import { cancelRegistration } from '../services/cancellation';
+import { wholeList } from '../services/lists';
+import { registerPeople, reissueCampTicket, setHold } from '../services/registrations';
+import { getTickets } from '../services/tickets';
+import type { CampCall, UserCall } from './call';
+import * as field from './fields';
+import { inputReader } from './input';
+
+const person = Joi.object<PersonToRegister>({
+  personType: field.oneOf(PERSON_TYPES).required(),
+  familyMemberId: Joi.when('personType', {
+    is: 'family',
+    then: field.id.required(),
+    otherwise: Joi.any().strip(),
+  }),
+  notes: field.optionalText(LIMITS.notes),
+});
+
+const readPeople = inputReader(
+  Joi.object<{ people: PersonToRegister[] }>({
+    people: Joi.array()
+      .items(person)
+      .min(1)
+      .max(LIMITS.familySize + 1)
+      .required(),
+  }),
+);
+
+export async function create({
+  backend,
+  request,
+  userId,
+  campId,
+}: CampCall): Promise<{ items: Registration[] }> {
+  const { people } = readPeople(request.body);
+  return { items: await backend.write((work) => registerPeople(work, userId, campId, people)) };
+}
+
+export const cancel = ({ backend, id, userId, role }: CampCall): Promise<Registration> =>
+  backend.write((work) => cancelRegistration(work, id, { userId, role }));
+
+export const reissue = ({ backend, id }: CampCall): Promise<Registration> =>
+  backend.write((work) => reissueCampTicket(work, id));
+
+export const hold = ({ backend, id }: CampCall): Promise<Registration> =>
+  backend.write((work) => setHold(work, id, true));
+
+export const release = ({ backend, id }: CampCall): Promise<Registration> =>
+  backend.write((work) => setHold(work, id, false));
+
+export const tickets = async ({ backend, userId }: UserCall): Promise<List<Ticket>> =>
+  wholeList(backend, await getTickets(backend, userId));

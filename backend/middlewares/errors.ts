@@ -1,0 +1,21 @@
+import type { ErrorRequestHandler } from 'express';
+import { logger } from '../config/logger';
+import { notFound, Refusal } from '../refusal';
+
+function asRefusal(error: unknown): Refusal {
+  if (error instanceof Refusal) return error;
+  // Express and its body parser mark the caller's mistakes with a status.
+  const status = (error as { status?: number } | undefined)?.status ?? 500;
+  if (status === 404) return notFound();
+  if (status === 413) return new Refusal(413, { reason: 'too_large' });
+  if (status < 500) return new Refusal(400, { reason: 'bad_request', field: 'body' });
+  logger.error({ err: error }, 'A request failed');
+  return new Refusal(500, { reason: 'server_error' });
+}
+
+export const answerError: ErrorRequestHandler = (error, _request, response, _next) => {
+  const { status, body } = asRefusal(error);
+  // Cutting the connection keeps half a download from passing for a whole one.
+  if (response.headersSent) response.destroy();
+  else response.status(status).json(body);
+};

@@ -1,0 +1,51 @@
+import type { CampRole } from '@/types/camps';
+import type { Call, CampCall, UserCall } from '../controllers/call';
+import { type CampTable, findCampIdOf, findRole } from '../models/access';
+import { findRegistration } from '../models/registrations';
+import { forbidden, found, Refusal } from '../refusal';
+import { getUser } from '../services/profile';
+import { resumeSession } from '../services/sessions';
+
+/** Lets a call through, with what it learned about the caller, or throws a refusal. */
+export type Guard<Passed extends Call> = (call: Call) => Promise<Passed>;
+
+export const anyone: Guard<Call> = async (call) => call;
+
+export const signedIn: Guard<UserCall> = async (call) => {
+  const token = /^Bearer +(\S+)$/i.exec(call.request.headers.authorization ?? '')?.[1];
+  const session = await resumeSession(call.backend, token);
+  if (!session) throw new Refusal(401, { reason: 'no_session' });
+  return { ...call, ...session };
+};
+
+export const campCreator: Guard<UserCall> = async (call) => {
+  const passed = await signedIn(call);
+  if (!(await getUser(call.backend, passed.userId)).canCreateCamps) throw forbidden();
+  return passed;
+};
+
+/** Makes guards that look for the camp through the route's `:id`, which names a row of `table`. */
+const campGuard =
+  (...allowed: CampRole[]) =>
+  (table: CampTable | 'camps' = 'camps'): Guard<CampCall> =>
+  async (call) => {
+    const passed = await signedIn(call);
+    const { db } = call.backend;
+    const campId = table === 'camps' ? call.id : found(await findCampIdOf(db, table, call.id));
+    const role = found(await findRole(db, campId, passed.userId));
+    if (!allowed.includes(role)) throw forbidden();
+    return { ...passed, campId, role };
+  };
+
+export const campViewer = campGuard('visitor', 'member', 'organizer');
+export const campMember = campGuard('member', 'organizer');
+export const campOrganizer = campGuard('organizer');
+
+export const ownerOrOrganizer: Guard<CampCall> = async (call) => {
+  const passed = await signedIn(call);
+  const { campId, userId } = found(await findRegistration(call.backend.db, call.id));
+  // An owner keeps their rights when the camp goes back to being a draft.
+  const role = (await findRole(call.backend.db, campId, passed.userId)) ?? 'visitor';
+  if (userId !== passed.userId && role !== 'organizer') throw forbidden();
+  return { ...passed, campId, role };
+};

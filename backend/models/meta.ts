@@ -1,0 +1,23 @@
+import { key, required } from './migrations/columns';
+import type { Db } from './tables';
+
+/** This table holds the database's version, so it comes before any migration. */
+export async function ensureMetaTable(db: Db): Promise<void> {
+  await db.schema
+    .createTable('meta')
+    .ifNotExists()
+    .addColumn('key', 'text', key)
+    .addColumn('value', 'text', required)
+    .execute();
+}
+
+export const readMeta = async (db: Db, name: string): Promise<string | undefined> =>
+  (await db.selectFrom('meta').select('value').where('key', '=', name).executeTakeFirst())?.value;
+
+export async function writeMeta(db: Db, name: string, value: string): Promise<void> {
+  await db
+    .insertInto('meta')
+    .values({ key: name, value })
+    .onConflict((conflict) => conflict.column('key').doUpdateSet({ value }))
+    .execute();
+}

@@ -1,0 +1,6 @@
+import { accounts } from './001-accounts';
+import { campsAndGate } from './002-camps-and-gate';
+import type { Migration } from './columns';
+
+/** A database's version is the count of these that it has run. Add to the end; never edit a released one. */
+export const migrations: Migration[] = [accounts, campsAndGate];

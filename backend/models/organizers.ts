@@ -1,0 +1,34 @@
+import type { Organizer } from '@/types/camps';
+import type { Db, Tables } from './tables';
+
+type Post = Tables['campOrganizers'];
+
+export const listOrganizers = (db: Db, campId: string): Promise<Organizer[]> =>
+  db
+    .selectFrom('campOrganizers')
+    .innerJoin('users', 'users.id', 'userId')
+    .select(['id', 'name', 'email'])
+    .where('campId', '=', campId)
+    .orderBy('email')
+    .execute();
+
+/** Who organizes what, narrowed to a camp or a user where one is given. */
+export const listOrganizerPosts = (db: Db, filter: Partial<Post>): Promise<Post[]> =>
+  db
+    .selectFrom('campOrganizers')
+    .selectAll()
+    .where((where) => where.and(filter))
+    .orderBy('campId')
+    .execute();
+
+export async function insertOrganizer(db: Db, post: Post): Promise<void> {
+  await db
+    .insertInto('campOrganizers')
+    .values(post)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+export async function deleteOrganizer(db: Db, { campId, userId }: Post): Promise<void> {
+  await db.deleteFrom('campOrganizers').where('campId', '=', campId).where('userId', '=', userId).execute();
+}

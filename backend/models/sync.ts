@@ -1,0 +1,38 @@
+import { sql } from 'kysely';
+import type { Db } from './tables';
+
+/** Locks the scope until the transaction ends, and gives a time later than any that it gave before. */
+export async function raiseStamp(db: Db, scope: string, now: string): Promise<string> {
+  const later = sql<number>`case when "syncScopes"."stampMs" < excluded."stampMs"
+    then excluded."stampMs" else "syncScopes"."stampMs" + 1 end`;
+  const { stampMs } = await db
+    .insertInto('syncScopes')
+    .values({ scope, stampMs: Date.parse(now) })
+    .onConflict((conflict) => conflict.column('scope').doUpdateSet({ stampMs: later }))
+    .returning('stampMs')
+    .executeTakeFirstOrThrow();
+  return new Date(stampMs).toISOString();
+}
+
+export async function readStamp(db: Db, scope: string): Promise<string> {
+  const row = await db
+    .selectFrom('syncScopes')
+    .select('stampMs')
+    .where('scope', '=', scope)
+    .executeTakeFirst();
+  return new Date(row?.stampMs ?? 0).toISOString();
+}
+
+export async function insertRemoval(db: Db, scope: string, id: string, removedAt: string): Promise<void> {
+  await db.insertInto('removals').values({ scope, id, removedAt }).execute();
+}
+
+export async function listRemovedIds(db: Db, scope: string, since: string): Promise<string[]> {
+  const rows = await db
+    .selectFrom('removals')
+    .select('id')
+    .where('scope', '=', scope)
+    .where('removedAt', '>', since)
+    .execute();
+  return rows.map(({ id }) => id);
+}

@@ -1,0 +1,7 @@
+import { accountRoutes } from './accounts';
+import { campRoutes } from './camps';
+import { gateRoutes } from './gate';
+import type { Route } from './route';
+
+/** The whole API. The gate comes first, because routes are matched in order. */
+export const routes: Route[] = [...gateRoutes, ...accountRoutes, ...campRoutes];

@@ -1,0 +1,40 @@
+import compression from 'compression';
+import { type Express, json, type RequestHandler } from 'express';
+import type { Backend } from '../context';
+import type { Call } from '../controllers/call';
+import type { Guard } from '../middlewares/guards';
+import { notFound } from '../refusal';
+
+type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
+
+export interface Route {
+  method: Method;
+  path: string;
+  answer(call: Call): Promise<unknown>;
+}
+
+/** A route cannot be declared without a guard. What its controller returns is sent as JSON. */
+export const route = <Passed extends Call>(
+  method: Method,
+  path: string,
+  guard: Guard<Passed>,
+  controller: (call: Passed) => Promise<unknown>,
+): Route => ({ method, path, answer: async (call) => controller(await guard(call)) });
+
+export function mountRoutes(app: Express, routes: Route[], backend: Backend): void {
+  const readJson = json({ limit: '256kb' });
+  const compress = compression();
+
+  for (const { method, path, answer } of routes) {
+    const handler: RequestHandler<Record<string, string>> = async (request, response) => {
+      const id = request.params.id ?? '';
+      // PostgreSQL throws on a NUL byte.
+      if (id.includes('\0')) throw notFound();
+      response.setHeader('Cache-Control', 'no-store');
+      response.setHeader('X-Content-Type-Options', 'nosniff');
+      const body = await answer({ backend, request, response, id });
+      if (!response.headersSent) response.json(body ?? {});
+    };
+    app[method](path, method === 'get' ? compress : readJson, handler);
+  }
+}

@@ -1,0 +1,50 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { openDatabase } from './config/database';
+import type { Settings } from './config/settings';
+import { type Backend, createBackend } from './context';
+import { createHttpApp } from './httpApp';
+import { prepareDatabase } from './services/setup';
+import { acceptConnections } from './socket/connections';
+import { createLive, createSocketServer } from './socket/live';
+
+export interface RunningServer {
+  url: string;
+  backend: Backend;
+  close(): Promise<void>;
+}
+
+const systemClock = (): string => new Date().toISOString();
+
+export async function startServer(
+  settings: Settings,
+  now: () => string = systemClock,
+): Promise<RunningServer> {
+  const database = openDatabase(settings);
+  const io = createSocketServer();
+  const live = createLive(io, database.db);
+  const backend = createBackend(settings, database, live, now);
+  const http = createServer(createHttpApp(backend));
+  // Longer than the pause between two people at the gate, so that a scan seldom opens a new connection.
+  http.keepAliveTimeout = 65_000;
+  io.attach(http);
+  acceptConnections(io, backend);
+
+  async function close(): Promise<void> {
+    live.stop();
+    await io.close();
+    await database.db.destroy();
+  }
+
+  try {
+    await prepareDatabase(backend);
+    await once(http.listen(settings.port, settings.host), 'listening');
+  } catch (error) {
+    await close();
+    throw error;
+  }
+
+  const host = settings.host.includes(':') ? `[${settings.host}]` : settings.host;
+  return { url: `http://${host}:${(http.address() as AddressInfo).port}`, backend, close };
+}

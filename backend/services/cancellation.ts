@@ -1,0 +1,28 @@
+import type { CampRole } from '@/types/camps';
+import type { Registration } from '@/types/registrations';
+import type { Work } from '../context';
+import { NOT_CHECKED_IN } from '../models/checkin';
+import { brokenRule } from '../refusal';
+import { settleMembership } from './membership';
+import { changeRegistration, lockWithCamp, toRegistration } from './registrationChanges';
+
+/** The owner cancels before check-in, an organizer at any time. Cancelling twice changes nothing. */
+export async function cancelRegistration(
+  work: Work,
+  id: string,
+  by: { userId: string; role: CampRole },
+): Promise<Registration> {
+  const before = await lockWithCamp(work, id);
+  if (before.status === 'cancelled') return toRegistration(before);
+  if (before.status === 'checkedIn' && by.role !== 'organizer') throw brokenRule('already_checked_in');
+
+  // Otherwise, registering again would undo what an organizer decided.
+  const holdsAccount = Number(before.status === 'pending' || before.userId !== by.userId);
+  const registration = await changeRegistration(work, id, {
+    status: 'cancelled',
+    holdsAccount,
+    ...NOT_CHECKED_IN,
+  });
+  await settleMembership(work, before.campId, before.userId);
+  return registration;
+}

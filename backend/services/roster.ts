@@ -1,0 +1,27 @@
+import type { RosterEntry, RosterFilter, RosterPage } from '@/types/gate';
+import { ageOn, dayInZone } from '@/utils/campTime';
+import type { Reader } from '../context';
+import { findCamp } from '../models/camps';
+import { countArrivals, listRoster, type RosterRow } from '../models/roster';
+import { found } from '../refusal';
+import { pageOf } from './lists';
+
+export const toRosterEntry = (row: RosterRow, today: string): RosterEntry => ({
+  ...row,
+  age: ageOn(today, row.birthDate),
+  householdName: row.householdName ?? '',
+  likelyDuplicate: Boolean(row.likelyDuplicate),
+});
+
+export async function getRoster(
+  reader: Reader,
+  campId: string,
+  filter: RosterFilter,
+  cursor: string | undefined,
+): Promise<RosterPage> {
+  const { db, now } = reader;
+  const today = dayInZone(now(), found(await findCamp(db, campId)).timeZone);
+  const page = await pageOf(reader, cursor, (limit) => listRoster(db, campId, filter, cursor, limit));
+  const items = page.items.map((row) => toRosterEntry(row, today));
+  return { ...page, items, ...(await countArrivals(db, campId)) };
+}

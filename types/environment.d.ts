@@ -1,0 +1,13 @@
+/// <reference types="nativewind/types" />
+
+declare module '*.css';
+
+declare module '*.wav' {
+  const asset: number;
+  export default asset;
+}
+
+declare module '*.wasm' {
+  const asset: number;
+  export default asset;
+}

@@ -1,0 +1,22 @@
+import type { Arrivals } from './gate';
+
+/** Names a kind of list. It is the first part of the list's key in the app's cache. */
+export type Topic = 'me' | 'family' | 'camps' | 'timeZones' | 'organizers' | 'tickets' | 'gate';
+
+/** Tells a client to fetch something again. */
+export interface Change {
+  topic: Topic;
+  campId?: string;
+}
+
+/** Every event that the server sends, with its payload. */
+export interface LiveEvents {
+  changed: Change;
+  'gate.count': Arrivals & { campId: string };
+}
+
+export type LiveEventName = keyof LiveEvents;
+
+export interface JoinAnswer {
+  ok: boolean;
+}

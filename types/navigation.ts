@@ -1,0 +1,38 @@
+import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
+
+export interface InCamp {
+  campId: string;
+}
+
+export type TabParams = {
+  Camps: undefined;
+  Tickets: { camp?: string } | undefined;
+  Family: undefined;
+  Settings: undefined;
+};
+
+export type StackParams = {
+  SignIn: undefined;
+  ProfileSetup: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Camp: InCamp;
+  Registration: InCamp;
+  Console: InCamp;
+  Organizers: InCamp;
+  Scanner: InCamp;
+  Roster: InCamp;
+  ScanLog: InCamp;
+};
+
+type AllParams = StackParams & TabParams;
+
+export interface ScreenProps<Name extends keyof AllParams> {
+  route: RouteProp<AllParams, Name>;
+}
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- how the library takes our routes
+    interface RootParamList extends StackParams {}
+  }
+}

@@ -1,0 +1,48 @@
+import type { AccountRefusal } from './accounts';
+import type { CampRefusal } from './camps';
+import type { RegistrationRefusal } from './registrations';
+
+export type InputRefusal =
+  | 'required'
+  | 'too_long'
+  | 'too_many'
+  | 'too_few'
+  | 'too_small'
+  | 'too_big'
+  | 'invalid_value'
+  | 'invalid_number'
+  | 'invalid_date'
+  | 'invalid_time'
+  | 'invalid_email'
+  | 'invalid_phone'
+  | 'invalid_time_zone';
+
+type GeneralRefusal =
+  | 'bad_request'
+  | 'no_session'
+  | 'forbidden'
+  | 'not_found'
+  | 'too_large'
+  | 'rate_limited'
+  | 'storage_unavailable'
+  | 'server_error';
+
+export type RefusalReason =
+  GeneralRefusal | InputRefusal | AccountRefusal | CampRefusal | RegistrationRefusal;
+
+export interface Problem {
+  reason: RefusalReason;
+  field?: string;
+  /** The bound that was passed, for reasons such as `too_long`. */
+  limit?: number;
+}
+
+export interface RefusalBody extends Problem {
+  /** Further fields at fault, so that a form can mark them all at once. */
+  others?: Problem[];
+}
+
+/** A request as a form holds it: numbers may still be text, which the server reads or refuses. */
+export type AsTyped<Input> = {
+  [Field in keyof Input]: Input[Field] extends number ? number | string : Input[Field];
+};

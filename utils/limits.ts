@@ -1,0 +1,15 @@
+/** Input bounds, enforced by the server and shown by the forms. */
+export const LIMITS = {
+  name: 100,
+  title: 150,
+  phone: 30,
+  email: 254,
+  notes: 1000,
+  description: 5000,
+  search: 200,
+  capacity: 100_000,
+  familySize: 100,
+  attemptId: 64,
+  /** Above the 7,089 characters that the largest QR code can hold. */
+  scannedText: 8000,
+} as const;
