@@ -1,0 +1,43 @@
+import type { ComponentType } from 'react';
+import type { ScreenProps, StackParams, TabParams } from '@/types/navigation';
+import { CampDetailScreen } from './camp/detail';
+import { RegistrationScreen } from './camp/registration';
+import { RosterScreen } from './gate/roster';
+import { ScanLogScreen } from './gate/scan-log';
+import { ScannerScreen } from './gate/scanner';
+import { ConsoleScreen } from './organizer/console';
+import { OrganizersScreen } from './organizer/organizers';
+import { CampsScreen } from './tabs/camps';
+import { FamilyScreen } from './tabs/family';
+import { SettingsScreen } from './tabs/settings';
+import { TicketsScreen } from './tabs/tickets';
+
+/** `path` is the screen's address on the web. */
+type ScreenTable<Names extends keyof (StackParams & TabParams)> = {
+  [Name in Names]: { path: string; component: ComponentType<ScreenProps<Name>> };
+};
+
+export const tabScreens: ScreenTable<keyof TabParams> = {
+  Camps: { path: 'camps', component: CampsScreen },
+  Tickets: { path: 'tickets', component: TicketsScreen },
+  Family: { path: 'family', component: FamilyScreen },
+  Settings: { path: 'settings', component: SettingsScreen },
+};
+
+export const stackScreens: ScreenTable<Exclude<keyof StackParams, 'SignIn' | 'ProfileSetup' | 'Tabs'>> = {
+  Camp: { path: 'camps/:campId', component: CampDetailScreen },
+  Registration: { path: 'camps/:campId/register', component: RegistrationScreen },
+  Console: { path: 'camps/:campId/console', component: ConsoleScreen },
+  Organizers: { path: 'camps/:campId/organizers', component: OrganizersScreen },
+  Scanner: { path: 'camps/:campId/scanner', component: ScannerScreen },
+  Roster: { path: 'camps/:campId/roster', component: RosterScreen },
+  ScanLog: { path: 'camps/:campId/scans', component: ScanLogScreen },
+};
+
+/** A table's rows for a navigator, which hands each screen its own route. */
+export const rowsOf = <Name extends string>(
+  table: Record<Name, unknown>,
+): [Name, { component: ComponentType }][] => Object.entries(table) as [Name, { component: ComponentType }][];
+
+export const pathsOf = (table: Record<string, { path: string }>): Record<string, string> =>
+  Object.fromEntries(Object.entries(table).map(([name, { path }]) => [name, path]));

@@ -1,0 +1,63 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, IconButton } from '@/components/ui/Button';
+import { Input } from '@/components/ui/Input';
+import type { Desk } from '@/hooks/useScanDesk';
+import type { Attempt } from '@/stores/scanDesk';
+import { colors } from '@/theme/tokens';
+
+const mayBeMistyped = ({ method, outcome }: Attempt): boolean =>
+  method === 'typed' &&
+  (outcome.result === 'unknown_number' ||
+    (outcome.result === 'invalid' && ['not_a_ticket', 'unknown_ticket'].includes(outcome.reason)));
+
+/** For a person and for a USB or Bluetooth reader alike: Enter sends, clears and keeps the focus. */
+export function ManualEntry({ desk, autoFocus }: { desk: Desk; autoFocus?: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const mistyped = desk.shown && mayBeMistyped(desk.shown) ? desk.shown.text : undefined;
+
+  function submit(entered: string): void {
+    setText('');
+    if (entered.trim()) desk.present(entered, 'typed');
+  }
+
+  return (
+    <View className="gap-2 border-y border-line bg-surface px-4 py-2">
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">
+          <Input
+            label={t('scanner.manual')}
+            placeholder={t('scanner.manual')}
+            autoFocus={autoFocus}
+            autoCapitalize="characters"
+            autoComplete="off"
+            autoCorrect={false}
+            blurOnSubmit={false}
+            enterKeyHint="send"
+            value={text}
+            onChange={setText}
+            // A reader types faster than state follows, so take the text from the event.
+            onSubmitEditing={({ nativeEvent }) => submit(nativeEvent.text)}
+          />
+        </View>
+        <IconButton
+          icon="arrow-forward"
+          label={t('scanner.submit')}
+          color={colors.surface}
+          ground={colors.action}
+          onPress={() => submit(text)}
+        />
+      </View>
+      {mistyped !== undefined && text === '' && (
+        <Button
+          kind="soft"
+          icon="create-outline"
+          label={t('scanner.correct')}
+          onPress={() => setText(mistyped)}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { DiscardGuard } from '@/hooks/useDiscardGuard';
+import type { FormStatus } from '@/hooks/useForm';
+import { Button } from './Button';
+import { Note } from './Note';
+import { Question } from './Question';
+
+interface Props {
+  form: FormStatus;
+  guard?: DiscardGuard;
+  label?: string;
+  disabled?: boolean;
+}
+
+export function FormFooter({ form, guard, label, disabled }: Props): ReactNode {
+  const { t } = useTranslation();
+  if (guard?.discard) {
+    return (
+      <Question
+        text={t('common.discardQuestion')}
+        yesLabel={t('common.discard')}
+        onYes={guard.discard}
+        onNo={guard.stay}
+      />
+    );
+  }
+  return (
+    <View className="gap-3 border-t border-line bg-surface p-4">
+      {form.error !== undefined && <Note tone="danger" text={form.error} />}
+      <Button
+        label={label ?? t('common.save')}
+        isBusy={form.isBusy}
+        disabled={disabled}
+        onPress={form.submit}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSession } from '@/stores/session';
+import { colors } from '@/theme/tokens';
+import { type Command, IconButton } from './Button';
+import { OfflineBanner } from './OfflineBanner';
+import { Pill } from './Pill';
+import { Text } from './Text';
+
+export interface ScreenFrame {
+  title: string;
+  subtitle?: string;
+  /** A tab has no back arrow, and the tab bar keeps it clear of the home bar. */
+  isTab?: boolean;
+  command?: Command | false;
+}
+
+export function Screen({
+  title,
+  subtitle,
+  isTab,
+  command,
+  children,
+}: ScreenFrame & { children: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { top, bottom } = useSafeAreaInsets();
+  const demoLabel = useSession(({ isDemo }) => isDemo) && <Pill tone="warning" label={t('common.demo')} />;
+  return (
+    <KeyboardAvoidingView behavior="padding" className="flex-1 bg-page">
+      <LinearGradient colors={[colors.headerTop, colors.headerBottom]} style={{ paddingTop: top }}>
+        <View className="min-h-14 flex-row items-center gap-1 px-2">
+          {isTab ? (
+            <View className="w-16 items-start">{demoLabel}</View>
+          ) : (
+            <IconButton icon="arrow-back" label={t('common.back')} onPress={navigation.goBack} />
+          )}
+          <View className={`flex-1 py-1 ${isTab ? 'items-center' : ''}`}>
+            <Text role="heading" variant={isTab ? 'title' : 'heading'} numberOfLines={2}>
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant="caption" tone="secondary" numberOfLines={2}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          {!isTab && demoLabel}
+          <View className={isTab ? 'w-16 items-end' : ''}>
+            {command && <IconButton color={colors.action} {...command} />}
+          </View>
+        </View>
+      </LinearGradient>
+      <OfflineBanner />
+      <View
+        role="main"
+        className="w-full max-w-2xl flex-1 self-center"
+        style={{ paddingBottom: isTab ? 0 : bottom }}
+      >
+        {children}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { Text as PlainText, type TextProps } from 'react-native';
+
+const VARIANTS = {
+  hero: 'font-heavy text-2xl',
+  title: 'font-heavy text-xl',
+  heading: 'font-strong text-[17px] leading-[22px]',
+  strong: 'font-strong text-base',
+  body: 'font-plain text-base',
+  label: 'font-strong text-sm',
+  small: 'font-plain text-sm',
+  caption: 'font-strong text-xs',
+};
+
+const TONES = {
+  ink: 'text-ink',
+  secondary: 'text-secondary',
+  action: 'text-action',
+  success: 'text-success',
+  danger: 'text-danger',
+  warning: 'text-warning',
+  surface: 'text-surface',
+};
+
+export type Tone = keyof typeof TONES;
+
+interface Props extends TextProps {
+  variant?: keyof typeof VARIANTS;
+  tone?: Tone;
+}
+
+export function Text({ variant = 'body', tone = 'ink', className = '', ...props }: Props): ReactNode {
+  return <PlainText className={`max-w-full ${VARIANTS[variant]} ${TONES[tone]} ${className}`} {...props} />;
+}
+
+export function SectionTitle({ children }: { children: string }): ReactNode {
+  return (
+    <Text role="heading" aria-level={2} variant="label" tone="secondary" className="px-4 pb-2 pt-5">
+      {children}
+    </Text>
+  );
+}

@@ -1,0 +1,32 @@
+import { getBrightnessAsync, restoreSystemBrightnessAsync, setBrightnessAsync } from 'expo-brightness';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { Platform } from 'react-native';
+
+type Undo = () => void;
+
+// In single file, so that a quick leave and return never takes full brightness for the user's own setting.
+let queue: Promise<unknown> = Promise.resolve();
+function inTurn(step: () => Promise<unknown>): void {
+  // A device that refuses still shows the ticket.
+  queue = queue.then(step).catch(() => undefined);
+}
+
+export function keepAwake(reason: string): Undo {
+  inTurn(() => activateKeepAwakeAsync(reason));
+  return () => inTurn(() => deactivateKeepAwake(reason));
+}
+
+export const CAN_BRIGHTEN = Platform.OS !== 'web';
+
+export function brighten(): Undo {
+  let before: number | undefined;
+  inTurn(async () => {
+    before = await getBrightnessAsync();
+    await setBrightnessAsync(1);
+  });
+  return () =>
+    inTurn(async () => {
+      if (Platform.OS === 'android') await restoreSystemBrightnessAsync();
+      else if (before !== undefined) await setBrightnessAsync(before);
+    });
+}

@@ -1,0 +1,36 @@
+import { defineConfig, globalIgnores } from 'eslint/config';
+import expo from 'eslint-config-expo/flat.js';
+
+// A layer may import only from its own row and the rows below it.
+const LAYERS = [
+  ['app'],
+  ['components'],
+  ['hooks'],
+  ['contexts', 'api', 'stores', 'device'],
+  ['utils'],
+  ['types'],
+];
+
+const forbidImports = (folders, forbidden) => ({
+  files: folders.map((folder) => `${folder}/**/*.{ts,tsx}`),
+  rules: { 'no-restricted-imports': ['error', { patterns: forbidden.map((folder) => `@/${folder}/*`) }] },
+});
+
+const globals = (...names) => Object.fromEntries(names.map((name) => [name, 'readonly']));
+
+export default defineConfig([
+  globalIgnores(['dist', '.expo']),
+  expo,
+  { rules: { 'no-console': 'error' } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: ['tests/**', 'bench/**'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+    },
+  },
+  ...LAYERS.map((folders, row) => forbidImports(folders, ['backend', ...LAYERS.slice(0, row).flat()])),
+  forbidImports(['backend'], [...LAYERS.slice(0, 4).flat(), 'theme', 'locales']),
+  { files: ['**/*.cjs'], languageOptions: { globals: globals('__dirname') } },
+]);

@@ -1,0 +1,49 @@
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+const SHARED = ['types', 'utils', 'scripts', 'package-lock.json'];
+const APP = [
+  'app',
+  'components',
+  'hooks',
+  'contexts',
+  'stores',
+  'api',
+  'device',
+  'theme',
+  'locales',
+  'assets',
+];
+const APP_CONFIG = [
+  'index.ts',
+  'app.json',
+  'app.config.ts',
+  'babel.config.cjs',
+  'metro.config.cjs',
+  'tailwind.config.ts',
+];
+
+const filesUnder = (entry: string): string[] =>
+  statSync(entry).isDirectory()
+    ? readdirSync(entry).flatMap((name) => filesUnder(path.join(entry, name)))
+    : [entry];
+
+/** Builders load lazily, so that a start with nothing to build stays quick. */
+async function buildIfStale(
+  name: string,
+  sources: string[],
+  loadBuilder: () => Promise<{ buildInto(folder: string): Promise<void> }>,
+): Promise<void> {
+  const hash = createHash('sha256');
+  for (const file of sources.flatMap(filesUnder)) hash.update(file).update(readFileSync(file));
+  const folder = `dist/${name}`;
+  const stamp = `${folder}/.built-${hash.digest('hex').slice(0, 16)}`;
+  if (existsSync(stamp)) return;
+  rmSync(folder, { recursive: true, force: true });
+  await (await loadBuilder()).buildInto(folder);
+  writeFileSync(stamp, '');
+}
+
+await buildIfStale('server', ['backend', ...SHARED], () => import('./builders/server'));
+await buildIfStale('web', [...APP, ...APP_CONFIG, ...SHARED], () => import('./builders/web'));

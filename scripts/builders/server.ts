@@ -1,0 +1,14 @@
+import { build } from 'esbuild';
+
+export async function buildInto(folder: string): Promise<void> {
+  await build({
+    entryPoints: ['backend/main.ts'],
+    outdir: folder,
+    bundle: true,
+    platform: 'node',
+    format: 'esm',
+    target: 'node20',
+    packages: 'external',
+    banner: { js: '#!/usr/bin/env node' },
+  });
+}
