@@ -15,14 +15,6 @@ export function Icon({ name, size = 20, color = colors.secondary }: Props): Reac
   return <Ionicons name={name} size={size} color={color} aria-hidden />;
 }
 
-// The date and time pickers ask for Material icons.
-const FROM_MATERIAL: Record<string, IconName> = {
-  'chevron-left': 'chevron-back',
-  'chevron-right': 'chevron-forward',
-  'clock-outline': 'time-outline',
-  'keyboard-outline': 'keypad-outline',
-};
-
 export const drawPaperIcon = ({
   name,
   size,
@@ -31,4 +23,4 @@ export const drawPaperIcon = ({
   name: string;
   size: number;
   color?: string;
-}): ReactNode => <Icon name={FROM_MATERIAL[name] ?? (name as IconName)} size={size} color={color} />;
+}): ReactNode => <Icon name={name as IconName} size={size} color={color} />;

@@ -1,11 +1,23 @@
 import { expect, test } from 'vitest';
-import { campInput, coOrganizer, createCamp, createFamily, createUser, inDays, registeredFamily } from '../support/scenes';
+import {
+  campInput,
+  coOrganizer,
+  createCamp,
+  createFamily,
+  createUser,
+  inDays,
+  registeredFamily,
+} from '../support/scenes';
 import { onBothDatabases } from '../support/server';
 
 onBothDatabases((server) => {
   test('a refused camp names every field at fault', async () => {
     const { organizer } = await createCamp(server);
-    const { status, body } = await organizer.call('post', '/camps', campInput({ title: ' ', startDate: '01/02/2030', timeZone: 'Mars/Base', capacity: 0 }));
+    const { status, body } = await organizer.call(
+      'post',
+      '/camps',
+      campInput({ title: ' ', startDate: '01/02/2030', timeZone: 'Mars/Base', capacity: 0 }),
+    );
     expect(status).toBe(400);
     expect([body, ...body.others].map(({ field, reason }) => `${field} ${reason}`)).toEqual([
       'title required',
@@ -16,15 +28,34 @@ onBothDatabases((server) => {
   });
 
   test('input as people type it gives the same camp as clean input', async () => {
-    const typed = { title: ' Cafe\u0301 Camp ', startDate: '2040/7/1', endDate: '2040.07.03', timeZone: 'europe/paris', capacity: ' 40 ', status: 'Open' };
-    const clean = { title: 'Café Camp', startDate: '2040-07-01', endDate: '2040-07-03', timeZone: 'Europe/Paris', capacity: 40, status: 'open' };
+    const typed = {
+      title: ' Cafe\u0301 Camp ',
+      startDate: '2040/7/1',
+      endDate: '2040.07.03',
+      timeZone: 'europe/paris',
+      capacity: ' 40 ',
+      status: 'Open',
+    };
+    const clean = {
+      title: 'Café Camp',
+      startDate: '2040-07-01',
+      endDate: '2040-07-03',
+      timeZone: 'Europe/Paris',
+      capacity: 40,
+      status: 'open',
+    };
     expect((await createCamp(server, typed)).camp).toMatchObject(clean);
   });
 
   test('a PATCH is partial, and keeps the rules between fields', async () => {
     const { camp, organizer, path } = await createCamp(server, { priceNote: 'Free', featured: true });
     await registeredFamily(server, camp, 'Ana', 'Bia');
-    expect(await organizer.patch(path, { place: 'Hill' })).toMatchObject({ place: 'Hill', priceNote: 'Free', featured: true, placesLeft: 598 });
+    expect(await organizer.patch(path, { place: 'Hill' })).toMatchObject({
+      place: 'Hill',
+      priceNote: 'Free',
+      featured: true,
+      placesLeft: 598,
+    });
     expect(await organizer.outcome('patch', path, { endDate: inDays(1) })).toBe('400 ends_before_start');
     expect(await organizer.outcome('patch', path, { capacity: 1 })).toBe('409 capacity_below_taken');
   });
@@ -50,10 +81,14 @@ onBothDatabases((server) => {
     const { organizer, camp, path } = scene;
     const helper = await coOrganizer(server, scene);
     await registeredFamily(server, camp);
-    expect(await organizer.outcome('post', `${path}/organizers`, { email: 'nobody@example.org' })).toBe('409 unknown_address');
+    expect(await organizer.outcome('post', `${path}/organizers`, { email: 'nobody@example.org' })).toBe(
+      '409 unknown_address',
+    );
     await helper.delete(`${path}/organizers/ORGANIZER@Example.org`);
     expect(await organizer.outcome('get', `${path}/roster`)).toBe('403 forbidden');
-    expect(await helper.outcome('delete', `${path}/organizers/${helper.user.email}`)).toBe('409 last_organizer');
+    expect(await helper.outcome('delete', `${path}/organizers/${helper.user.email}`)).toBe(
+      '409 last_organizer',
+    );
     expect(await helper.outcome('delete', '/me')).toBe('409 last_organizer');
   });
 
@@ -61,7 +96,9 @@ onBothDatabases((server) => {
     const { camp, organizer, path } = await createCamp(server);
     const family = await registeredFamily(server, camp, 'Ana', 'Bia');
     const child = `/family/${family.children[0].id}`;
-    expect(await (await createFamily(server)).outcome('patch', child, { name: 'Taken' })).toBe('404 not_found');
+    expect(await (await createFamily(server)).outcome('patch', child, { name: 'Taken' })).toBe(
+      '404 not_found',
+    );
     expect(await family.outcome('patch', child, { birthDate: inDays(3) })).toBe('400 birth_date_in_future');
     await family.patch(child, { name: 'Beatriz' });
     expect((await family.items('/tickets'))[1].personName).toBe('Beatriz');

@@ -15,7 +15,11 @@ onBothDatabases((server) => {
   test('green gives name, age, note and the rest of the household, less the cancelled', async () => {
     const { camp, organizer, scan } = await createCamp(server);
     const family = await createFamily(server, 'Ana', 'Bia', 'Caio', 'Davi');
-    const tickets = await register(family, camp, family.people.map((person) => ({ ...person, notes: 'No nuts' })));
+    const tickets = await register(
+      family,
+      camp,
+      family.people.map((person) => ({ ...person, notes: 'No nuts' })),
+    );
     await organizer.post(`/registrations/${tickets[2].id}/hold`);
     await family.post(`/registrations/${tickets[3].id}/cancel`);
     expect(await scan(tickets[1].code)).toMatchObject({
@@ -23,14 +27,24 @@ onBothDatabases((server) => {
       personName: 'Bia',
       age: 9,
       notes: 'No nuts',
-      household: [{ personName: 'Ana', status: 'confirmed', age: null }, { personName: 'Caio', status: 'pending' }],
+      household: [
+        { personName: 'Ana', status: 'confirmed', age: null },
+        { personName: 'Caio', status: 'pending' },
+      ],
     });
   });
 
   test('32 scans of one ticket at once, from two scanners, give exactly one green', async () => {
     const scene = await gateWithFamily();
     const scanners = [scene.organizer, await coOrganizer(server, scene)];
-    const outcomes = await Promise.all(times(32).map((index) => scanners[index % 2].outcome('post', '/checkin', { code: scene.ticket.code, attemptId: `try ${index}` })));
+    const outcomes = await Promise.all(
+      times(32).map((index) =>
+        scanners[index % 2].outcome('post', '/checkin', {
+          code: scene.ticket.code,
+          attemptId: `try ${index}`,
+        }),
+      ),
+    );
     expect(tally(outcomes)).toEqual({ 200: 1, '409 already_checked_in': 31 });
   });
 
@@ -46,9 +60,13 @@ onBothDatabases((server) => {
     const { scan, ticket, organizer } = scene;
     const attempt = { attemptId: 'same' };
     await scan(ticket.code, attempt);
-    expect(await scan(ticket.code.slice(0, 18) + 'A'.repeat(32), attempt)).toMatchObject({ reason: 'unknown_ticket' });
+    expect(await scan(ticket.code.slice(0, 18) + 'A'.repeat(32), attempt)).toMatchObject({
+      reason: 'unknown_ticket',
+    });
     const other = await coOrganizer(server, scene, 'Victor');
-    expect(await other.outcome('post', '/checkin', { code: ticket.code, ...attempt })).toBe('409 already_checked_in');
+    expect(await other.outcome('post', '/checkin', { code: ticket.code, ...attempt })).toBe(
+      '409 already_checked_in',
+    );
     await organizer.post(`/registrations/${ticket.id}/undo-checkin`);
     await other.post('/checkin', { code: ticket.code });
     expect(await scan(ticket.code, attempt)).toMatchObject({ result: 'already', byName: 'Victor' });
@@ -74,13 +92,16 @@ onBothDatabases((server) => {
     ];
     for (const [reason, code] of cases) expect(await scan(code)).toMatchObject({ result: 'invalid', reason });
     expect(await scan(elsewhere.ticket.code)).not.toHaveProperty('personName');
-    for (const where of [path, elsewhere.path]) expect((await organizer.get(`${where}/arrivals`)).arrived).toBe(0);
+    for (const where of [path, elsewhere.path])
+      expect((await organizer.get(`${where}/arrivals`)).arrived).toBe(0);
   });
 
   test('a code is read as people and readers type it', async () => {
     const { scan, family } = await gateWithFamily('Ana', 'Bia');
     const [first, second] = family.tickets.map(({ code }) => code);
-    expect(await scan(` ${first.toLowerCase().replaceAll(':', ' - ').replaceAll('0', 'o')}\r\n`)).toMatchObject({ result: 'ok' });
+    expect(
+      await scan(` ${first.toLowerCase().replaceAll(':', ' - ').replaceAll('0', 'o')}\r\n`),
+    ).toMatchObject({ result: 'ok' });
     expect(await scan(onAzerty(second))).toMatchObject({ result: 'ok' });
   });
 
@@ -102,8 +123,16 @@ onBothDatabases((server) => {
 
   test('a token is in no answer but the owner’s tickets', async () => {
     const { scan, family, organizer, path, ticket } = await gateWithFamily('Ana', 'Bia');
-    const answers = [await organizer.post(`/registrations/${ticket.id}/reissue`), await scan(family.tickets[1].code)];
-    answers.push(await organizer.get(`${path}/roster`), String(await organizer.get(`${path}/roster.csv`)), await organizer.get(`${path}/scans`));
-    for (const { code } of await family.items('/tickets')) expect(JSON.stringify(answers)).not.toContain(code.slice(18));
+    const answers = [
+      await organizer.post(`/registrations/${ticket.id}/reissue`),
+      await scan(family.tickets[1].code),
+    ];
+    answers.push(
+      await organizer.get(`${path}/roster`),
+      String(await organizer.get(`${path}/roster.csv`)),
+      await organizer.get(`${path}/scans`),
+    );
+    for (const { code } of await family.items('/tickets'))
+      expect(JSON.stringify(answers)).not.toContain(code.slice(18));
   });
 });

@@ -3,12 +3,15 @@ import { inParallel, tally, times } from '../support/client';
 import { createCamp, createFamily, register, registeredFamily } from '../support/scenes';
 import { onBothDatabases } from '../support/server';
 
-const submit = (family, path, people = family.people) => family.outcome('post', `${path}/registrations`, { people });
+const submit = (family, path, people = family.people) =>
+  family.outcome('post', `${path}/registrations`, { people });
 
 onBothDatabases((server) => {
   test('200 people racing for 50 places leave exactly 50, and no family half saved', async () => {
     const { organizer, path } = await createCamp(server, { capacity: 50 });
-    const families = await inParallel(16, times(100), (index) => createFamily(server, `Parent ${index}`, `Child ${index}`));
+    const families = await inParallel(16, times(100), (index) =>
+      createFamily(server, `Parent ${index}`, `Child ${index}`),
+    );
     const outcomes = await Promise.all(families.map((family) => submit(family, path)));
     expect(tally(outcomes)).toEqual({ 200: 25, '409 camp_full': 75 });
     expect((await organizer.get(`${path}/roster`)).expected).toBe(50);
@@ -19,19 +22,27 @@ onBothDatabases((server) => {
   test('two families of two race for the last two places, and one wins', async () => {
     const { path } = await createCamp(server, { capacity: 2 });
     const families = [await createFamily(server, 'Ana', 'Bia'), await createFamily(server, 'Paul', 'Zoé')];
-    expect(tally(await Promise.all(families.map((family) => submit(family, path))))).toEqual({ 200: 1, '409 camp_full': 1 });
+    expect(tally(await Promise.all(families.map((family) => submit(family, path))))).toEqual({
+      200: 1,
+      '409 camp_full': 1,
+    });
   });
 
   test('nobody is registered twice, by a double submit or within one', async () => {
     const { path } = await createCamp(server);
     const family = await createFamily(server, 'Ana', 'Bia');
     expect(await submit(family, path, [family.people[1], family.people[1]])).toBe('409 already_registered');
-    expect(tally(await Promise.all(times(8).map(() => submit(family, path))))).toEqual({ 200: 1, '409 already_registered': 7 });
+    expect(tally(await Promise.all(times(8).map(() => submit(family, path))))).toEqual({
+      200: 1,
+      '409 already_registered': 7,
+    });
   });
 
   test('only an open camp takes registrations, and only of one’s own family', async () => {
     const [family, other] = [await createFamily(server), await createFamily(server, 'Paul', 'Zoé')];
-    expect(await submit(family, (await createCamp(server, { status: 'closed' })).path)).toBe('409 camp_not_open');
+    expect(await submit(family, (await createCamp(server, { status: 'closed' })).path)).toBe(
+      '409 camp_not_open',
+    );
     expect(await submit(family, (await createCamp(server)).path, [other.people[1]])).toBe('404 not_found');
   });
 
@@ -39,7 +50,9 @@ onBothDatabases((server) => {
     const { camp, scan, path } = await createCamp(server, { capacity: 2 });
     const family = await registeredFamily(server, camp, 'Ana', 'Bia');
     await scan(family.tickets[0].code);
-    expect(await family.outcome('post', `/registrations/${family.tickets[0].id}/cancel`)).toBe('409 already_checked_in');
+    expect(await family.outcome('post', `/registrations/${family.tickets[0].id}/cancel`)).toBe(
+      '409 already_checked_in',
+    );
     await family.post(`/registrations/${family.tickets[1].id}/cancel`);
     expect(await submit(await createFamily(server), path)).toBe('200');
   });
@@ -51,7 +64,10 @@ onBothDatabases((server) => {
     const { camp, organizer } = await createCamp(server);
     const family = await registeredFamily(server, camp);
     const registration = `/registrations/${family.tickets[0].id}`;
-    for (const step of steps) await (step === 'owner cancels' ? family.post(`${registration}/cancel`) : organizer.post(`${registration}/${step}`));
+    for (const step of steps)
+      await (step === 'owner cancels'
+        ? family.post(`${registration}/cancel`)
+        : organizer.post(`${registration}/${step}`));
     expect(await register(family, camp)).toMatchObject([{ status: 'pending', code: null }]);
   });
 });

@@ -12,14 +12,24 @@ onBothDatabases((server) => {
     const roster = (query) => organizer.get(`${path}/roster?${new URLSearchParams(query)}`);
     const names = async (query) => (await roster(query)).items.map(({ personName }) => personName);
     const exported = async (language = 'en', delimiter = ',') =>
-      parse(await organizer.get(`${path}/roster.csv?language=${language}`), { bom: true, columns: true, delimiter });
+      parse(await organizer.get(`${path}/roster.csv?language=${language}`), {
+        bom: true,
+        columns: true,
+        delimiter,
+      });
     return { ...scene, roster, names, exported };
   }
 
   test('search takes any part of a name, in any order, case, accent or punctuation, or a ticket number', async () => {
     const { camp, names } = await desk();
     const { tickets } = await registeredFamily(server, camp, 'Hélène D’Ávila', 'Jean-Noël Lœb');
-    for (const q of ['helene', 'AVILA HÉL', "d'avila", 'davila, helene', formatTicketNumber(tickets[0].id).toLowerCase()]) {
+    for (const q of [
+      'helene',
+      'AVILA HÉL',
+      "d'avila",
+      'davila, helene',
+      formatTicketNumber(tickets[0].id).toLowerCase(),
+    ]) {
       expect(await names({ q })).toEqual(['Hélène D’Ávila']);
     }
     for (const q of ['jean noel', 'jean-noel', 'loeb']) expect(await names({ q })).toEqual(['Jean-Noël Lœb']);
@@ -32,8 +42,14 @@ onBothDatabases((server) => {
     for (const { code } of family.tickets.slice(0, 7)) await scan(code);
     expect(await roster({ q: 'person 13', status: 'confirmed' })).toMatchObject({ expected: 14, arrived: 7 });
     expect((await roster({ status: 'checkedIn' })).items).toHaveLength(7);
-    expect(tally((await exported()).map(({ Status }) => Status))).toEqual({ 'Checked in': 7, 'Not yet arrived': 7 });
-    expect(tally((await family.items('/tickets')).map(({ status }) => status))).toEqual({ checkedIn: 7, confirmed: 7 });
+    expect(tally((await exported()).map(({ Status }) => Status))).toEqual({
+      'Checked in': 7,
+      'Not yet arrived': 7,
+    });
+    expect(tally((await family.items('/tickets')).map(({ status }) => status))).toEqual({
+      checkedIn: 7,
+      confirmed: 7,
+    });
     await organizer.post(`/registrations/${family.tickets[0].id}/cancel`);
     expect(await roster()).toMatchObject({ expected: 13, arrived: 6 });
   });
@@ -53,7 +69,10 @@ onBothDatabases((server) => {
     for (const _family of times(2)) await registeredFamily(server, camp, ...times(65).map(() => 'Same Name'));
     const first = await roster();
     const second = await roster({ cursor: first.nextCursor });
-    expect([new Set([...first.items, ...second.items].map(({ id }) => id)).size, second.nextCursor]).toEqual([130, null]);
+    expect([new Set([...first.items, ...second.items].map(({ id }) => id)).size, second.nextCursor]).toEqual([
+      130,
+      null,
+    ]);
     expect(await exported()).toHaveLength(130);
   });
 
@@ -62,9 +81,17 @@ onBothDatabases((server) => {
     const family = await createFamily(server, '=SUM(A1)', 'Conceição');
     await family.patch('/me', { phone: '0612345678' });
     await family.patch(`/family/${family.children[0].id}`, { birthDate: '2016-01-01' });
-    await register(family, camp, [{ ...family.people[0], notes: '@cmd' }, { ...family.people[1], notes: 'Nuts, "eggs";\r\nmilk' }]);
+    await register(family, camp, [
+      { ...family.people[0], notes: '@cmd' },
+      { ...family.people[1], notes: 'Nuts, "eggs";\r\nmilk' },
+    ]);
     expect(await exported('pt', ';')).toMatchObject([
-      { Nome: 'Conceição', Observações: 'Nuts, "eggs";\nmilk', 'Data de nascimento': '2016-01-01', Telefone: "'0612345678" },
+      {
+        Nome: 'Conceição',
+        Observações: 'Nuts, "eggs";\nmilk',
+        'Data de nascimento': '2016-01-01',
+        Telefone: "'0612345678",
+      },
       { Nome: "'=SUM(A1)", Observações: "'@cmd" },
     ]);
     expect(String(await organizer.get(`${path}/roster.csv`))).toMatch(/^\uFEFFName,.*\r\n/);

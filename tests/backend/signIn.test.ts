@@ -16,11 +16,14 @@ describe('with a provider', () => {
     ['wrongly signed', async () => scene.signToken({}, (await generateKeyPair('RS256')).privateKey)],
     ['demo', () => 'organizer'],
   ])('a %s token is refused', async (_kind, makeToken) => {
-    expect(await caller(scene.server.url).outcome('post', '/auth/session', { idToken: await makeToken() })).toBe('401 invalid_id_token');
+    expect(
+      await caller(scene.server.url).outcome('post', '/auth/session', { idToken: await makeToken() }),
+    ).toBe('401 invalid_id_token');
   });
 
   test('users match on subject, and only a verified address may create camps', async () => {
-    const userFor = async (claims) => (await signIn(scene.server, await scene.signToken({ email: 'PASTOR@example.org', ...claims }))).user;
+    const userFor = async (claims) =>
+      (await signIn(scene.server, await scene.signToken({ email: 'PASTOR@example.org', ...claims }))).user;
     const pastor = await userFor({ sub: 'a', email_verified: true });
     const pretender = await userFor({ sub: 'b', email_verified: false });
     expect([pastor.canCreateCamps, pretender.canCreateCamps]).toEqual([true, false]);
@@ -33,9 +36,14 @@ onBothDatabases((server) => {
   test('a demo token always gives the same user, with a session of its own that is stored hashed', async () => {
     const [first, second] = await Promise.all([signIn(server, 'ruth'), signIn(server, 'ruth')]);
     expect(second.id).toBe(first.id);
-    expect(JSON.stringify(await server.backend.db.selectFrom('sessions').selectAll().execute())).not.toContain(first.token);
+    expect(
+      JSON.stringify(await server.backend.db.selectFrom('sessions').selectAll().execute()),
+    ).not.toContain(first.token);
     await first.delete('/auth/session');
-    expect([await first.outcome('get', '/me'), await second.outcome('get', '/me')]).toEqual(['401 no_session', '200']);
+    expect([await first.outcome('get', '/me'), await second.outcome('get', '/me')]).toEqual([
+      '401 no_session',
+      '200',
+    ]);
   });
 
   test('a session lasts 90 days from its last use', async () => {

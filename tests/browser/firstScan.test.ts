@@ -1,7 +1,7 @@
 import { writeFileSync } from 'node:fs';
 import { expect, onTestFinished, test } from 'vitest';
 import { inBrowser } from '../support/browser';
-import { control, launchBrowser, pickDay, press, see, seeNo, seeVerdict, type } from '../support/pages';
+import { control, launchBrowser, press, see, seeNo, seeVerdict, type } from '../support/pages';
 import { asVideo, readQrCodes } from '../support/qr';
 import { createCamp, createUser, inDays, registeredFamily } from '../support/scenes';
 import { tempFolder } from '../support/server';
@@ -23,7 +23,7 @@ inBrowser('from sign-in to a green scan', (server, open) => {
     for (const name of ['Rui Reis', 'Eva Reis']) {
       await press(page, 'Add a family member');
       await type(page, 'Full name', name);
-      await pickDay(page, 'Birth date', '2018-03-01');
+      await type(page, 'Birth date', '2018-03-01');
       await press(page, 'Save');
       await type(page, `Note for ${name} (optional)`, `${name} is vegetarian`);
     }
@@ -45,12 +45,19 @@ inBrowser('from sign-in to a green scan', (server, open) => {
 
   test('the QR on a parent’s screen scans green once, then says when, in the camp’s zone', async () => {
     server.setClock(`${inDays(0)}T17:05:00Z`);
-    const { camp, organizer, path } = await createCamp(server, { title: 'Gate Camp', timeZone: 'America/Sao_Paulo' });
+    const { camp, organizer, path } = await createCamp(server, {
+      title: 'Gate Camp',
+      timeZone: 'America/Sao_Paulo',
+    });
     const parent = await open({ as: await registeredFamily(server, camp, 'Hélène Roy'), at: 'tickets' });
     const video = `${tempFolder()}/ticket.y4m`;
     writeFileSync(video, await asVideo(await control(parent, 'QR code of Hélène Roy', 'img').screenshot()));
 
-    const browser = await launchBrowser(['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream', `--use-file-for-fake-video-capture=${video}`]);
+    const browser = await launchBrowser([
+      '--use-fake-device-for-media-stream',
+      '--use-fake-ui-for-media-stream',
+      `--use-file-for-fake-video-capture=${video}`,
+    ]);
     onTestFinished(() => browser.close());
     const gate = await open({ browser, as: organizer, at: 'camps' });
     await press(gate, /Gate Camp/);
@@ -74,7 +81,9 @@ inBrowser('from sign-in to a green scan', (server, open) => {
     await press(page, 'Settings', 'tab');
     await press(page, 'Português', 'radio');
     await see(page, 'Excluir conta');
-    expect(await page.locator('#root').textContent()).not.toMatch(/Settings|Language|Sign out|Tickets|family/);
+    expect(await page.locator('#root').textContent()).not.toMatch(
+      /Settings|Language|Sign out|Tickets|family/,
+    );
     await press(page, 'Família', 'tab');
     await page.reload();
     await see(page, 'Adicionar familiar');
@@ -88,7 +97,7 @@ inBrowser('from sign-in to a green scan', (server, open) => {
     await type(page, 'Organized by', 'North Church');
     await type(page, 'Place', 'The valley');
     await type(page, 'Capacity', 'lots');
-    await pickDay(page, 'First day', inDays(30));
+    await type(page, 'First day', inDays(30));
     await press(page, 'Draft', 'radio');
     await press(page, 'Save');
     await see(page, 'Enter a whole number');
@@ -114,10 +123,13 @@ inBrowser('from sign-in to a green scan', (server, open) => {
     const paris = await open({ as: parent, at: 'family' });
     await press(paris, 'Add a family member');
     await type(paris, 'Full name', 'Zoé Petit');
-    await pickDay(paris, 'Birth date', '2016-01-01');
+    await type(paris, 'Birth date', '2016-01-01');
     await press(paris, 'Save');
     await see(paris, 'Child · 1 Jan 2016');
-    await see(await open({ as: parent, at: 'family', timezoneId: 'America/Sao_Paulo' }), 'Child · 1 Jan 2016');
+    await see(
+      await open({ as: parent, at: 'family', timezoneId: 'America/Sao_Paulo' }),
+      'Child · 1 Jan 2016',
+    );
     expect(await parent.items('/family')).toMatchObject([{ birthDate: '2016-01-01' }]);
   });
 });

@@ -9,7 +9,10 @@ inBrowser('the roster', (server, open) => {
   async function atTheDesk(families, options) {
     const scene = await createCamp(server);
     for (const names of families) await registeredFamily(server, scene.camp, ...names);
-    return { ...scene, page: await open({ as: scene.organizer, at: `camps/${scene.camp.id}/roster`, ...options }) };
+    return {
+      ...scene,
+      page: await open({ as: scene.organizer, at: `camps/${scene.camp.id}/roster`, ...options }),
+    };
   }
 
   test('finds Hélène without accents, and tells namesakes apart by age and household', async () => {
@@ -53,6 +56,8 @@ inBrowser('the roster', (server, open) => {
   test('exports a CSV in the user’s language', async () => {
     const { page } = await atTheDesk([['Hélène Roy']], { locale: 'fr-FR' });
     const [download] = await Promise.all([page.waitForEvent('download'), press(page, 'Exporter en CSV')]);
-    expect(readFileSync(await download.path(), 'utf8')).toMatch(/^\uFEFFNom;Numéro de billet;.*\r\nHélène Roy;/);
+    expect(readFileSync(await download.path(), 'utf8')).toMatch(
+      /^\uFEFFNom;Numéro de billet;.*\r\nHélène Roy;/,
+    );
   });
 });

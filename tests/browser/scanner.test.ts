@@ -17,8 +17,14 @@ async function enter(page, code) {
 inBrowser('the scanner', (server, open) => {
   async function atTheGate(options) {
     const scene = await createCamp(server);
-    const page = await open({ as: scene.organizer, at: `camps/${scene.camp.id}/scanner`, camera: true, ...options });
-    const log = async () => (await scene.organizer.items(`${scene.path}/scans`)).map(({ result }) => result).reverse();
+    const page = await open({
+      as: scene.organizer,
+      at: `camps/${scene.camp.id}/scanner`,
+      camera: true,
+      ...options,
+    });
+    const log = async () =>
+      (await scene.organizer.items(`${scene.path}/scans`)).map(({ result }) => result).reverse();
     const ticketsOf = async (...names) => (await registeredFamily(server, scene.camp, ...names)).tickets;
     const show = async (code, conditions) => holdUp(page, await drawQr(code), conditions);
     return { ...scene, page, log, ticketsOf, show };
@@ -57,7 +63,11 @@ inBrowser('the scanner', (server, open) => {
   test('a family of five takes one scan and one tap, and nobody is checked in unseen', async () => {
     const { page, camp, log, show } = await atTheGate();
     const family = await createFamily(server, 'Ana Lima', 'Bia Lima', 'Caio Lima', 'Davi Lima', 'Eva Lima');
-    const tickets = await register(family, camp, family.people.map((person, index) => ({ ...person, notes: index === 1 ? 'Carries an inhaler' : '' })));
+    const tickets = await register(
+      family,
+      camp,
+      family.people.map((person, index) => ({ ...person, notes: index === 1 ? 'Carries an inhaler' : '' })),
+    );
     await show(tickets[1].code);
     await seeVerdict(page, 'green', '9 years old');
     await holdUp(page);
@@ -74,7 +84,11 @@ inBrowser('the scanner', (server, open) => {
     await page.route('**/checkin', (route) => route.fetch().then(() => route.abort()), { times: 1 });
     await show(ticket.code);
     await seeVerdict(page, 'amber', 'No answer, try again');
-    await page.route('**/checkin', (route) => route.fulfill({ status: 502, contentType: 'text/html', body: '<h1>Bad gateway</h1>' }), { times: 1 });
+    await page.route(
+      '**/checkin',
+      (route) => route.fulfill({ status: 502, contentType: 'text/html', body: '<h1>Bad gateway</h1>' }),
+      { times: 1 },
+    );
     await Promise.all([page.waitForResponse('**/checkin'), press(page, 'Try again')]);
     await seeVerdict(page, 'amber', 'No answer, try again');
     await press(page, 'Try again');
@@ -84,7 +98,10 @@ inBrowser('the scanner', (server, open) => {
 
   test('a slow reply takes three presses as one, and never mixes two households', async () => {
     const { page, log, ticketsOf } = await atTheGate();
-    const [[slow], [quick]] = [await ticketsOf('Ana Lima', 'Bia Lima'), await ticketsOf('Paul Roy', 'Zoé Roy')];
+    const [[slow], [quick]] = [
+      await ticketsOf('Ana Lima', 'Bia Lima'),
+      await ticketsOf('Paul Roy', 'Zoé Roy'),
+    ];
     await page.route('**/checkin', (route) => pause(3000).then(() => route.continue()), { times: 1 });
     await entryField(page).fill(slow.code);
     await control(page, 'Submit code').click({ clickCount: 3 });
@@ -131,7 +148,9 @@ inBrowser('the scanner', (server, open) => {
     await page.keyboard.type(`${first.code}\n${second.code}\n`);
     await seeVerdict(page, 'green', 'Paul Roy');
     await expect.poll(log).toEqual(['ok', 'ok']);
-    expect(await entryField(page).evaluate((field) => [field.value, field === document.activeElement])).toEqual(['', true]);
+    expect(
+      await entryField(page).evaluate((field) => [field.value, field === document.activeElement]),
+    ).toEqual(['', true]);
   });
 
   test('a ticket number finds the person, who is then confirmed by name; a typo can be corrected', async () => {

@@ -4,7 +4,8 @@ import { control, goOffline, press, see, seeNo, storedText, type } from '../supp
 import { readQrCodes } from '../support/qr';
 import { createCamp, createFamily, register, registeredFamily } from '../support/scenes';
 
-const codeOnScreen = async (page, name) => (await readQrCodes(await control(page, `QR code of ${name}`, 'img').screenshot()))[0]?.text;
+const codeOnScreen = async (page, name) =>
+  (await readQrCodes(await control(page, `QR code of ${name}`, 'img').screenshot()))[0]?.text;
 
 inBrowser('tickets', (server, open) => {
   test('a ticket issued while another screen is open shows after a cold start with no network', async () => {
@@ -28,7 +29,10 @@ inBrowser('tickets', (server, open) => {
     const family = await registeredFamily(server, camp, 'Ana Lima');
     const page = await open({ as: family, at: 'tickets' });
     await see(page, 'Confirmed');
-    for (const [action, words] of [['hold', 'On hold'], ['cancel', 'Cancelled']]) {
+    for (const [action, words] of [
+      ['hold', 'On hold'],
+      ['cancel', 'Cancelled'],
+    ]) {
       await organizer.post(`/registrations/${family.tickets[0].id}/${action}`);
       await see(page, words);
       expect(await readQrCodes(await page.screenshot())).toEqual([]);
@@ -51,7 +55,11 @@ inBrowser('tickets', (server, open) => {
     const { camp } = await createCamp(server);
     const family = await registeredFamily(server, camp, 'Ana Lima', 'Léo <b>Lima</b>', 'Bia & Cia');
     // A headless browser ends printing at once, which removes the frame.
-    const page = await open({ as: family, at: 'tickets', before: (opening) => opening.addInitScript('window.print = () => {}') });
+    const page = await open({
+      as: family,
+      at: 'tickets',
+      before: (opening) => opening.addInitScript('window.print = () => {}'),
+    });
     await press(page, 'Print or share tickets');
     const html = await page.locator('#print-frame').getAttribute('srcdoc');
     const paper = await page.context().newPage();

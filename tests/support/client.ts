@@ -14,12 +14,17 @@ export function caller(url, token) {
     });
     const bytes = Buffer.from(await response.arrayBuffer());
     const isAnswerJson = response.headers.get('content-type')?.includes('json');
-    return { status: response.status, headers: response.headers, body: isAnswerJson ? JSON.parse(bytes) : bytes };
+    return {
+      status: response.status,
+      headers: response.headers,
+      body: isAnswerJson ? JSON.parse(bytes) : bytes,
+    };
   }
 
   const verb = (method) => async (path, body) => {
     const answer = await call(method, path, body);
-    if (answer.status >= 300) throw new Error(`${method} ${path}: ${answer.status} ${JSON.stringify(answer.body)}`);
+    if (answer.status >= 300)
+      throw new Error(`${method} ${path}: ${answer.status} ${JSON.stringify(answer.body)}`);
     return answer.body;
   };
 

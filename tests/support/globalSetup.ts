@@ -6,7 +6,8 @@ export default async function setup({ provide }) {
     !chromiumPath && 'SKIPPED the browser tests: Chromium is not installed.',
     !initdbPath && 'SKIPPED the PostgreSQL half of the backend tests: PostgreSQL is not installed.',
   ].filter(Boolean);
-  if (skipped.length > 0 && process.env.CI === 'true') throw new Error(`${skipped.join(' ')} Under CI=true a skip is a failure.`);
+  if (skipped.length > 0 && process.env.CI === 'true')
+    throw new Error(`${skipped.join(' ')} Under CI=true a skip is a failure.`);
 
   const postgres = initdbPath && (await startPostgres());
   provide('postgresUrl', postgres?.url);

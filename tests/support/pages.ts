@@ -33,7 +33,10 @@ export const stageCamera = (context) => context.addInitScript(STAGED_CAMERA);
 
 /** Shows a PNG to the staged camera, or nothing when there is none. */
 export const holdUp = (page, png, conditions) =>
-  page.evaluate(([source, how]) => window.holdUp(source, how), [png && `data:image/png;base64,${png.toString('base64')}`, conditions]);
+  page.evaluate(
+    ([source, how]) => window.holdUp(source, how),
+    [png && `data:image/png;base64,${png.toString('base64')}`, conditions],
+  );
 
 function storedSession(server, { token, user }) {
   const entries = { 'session-token': token, account: JSON.stringify({ user, isDemo: true }) };
@@ -42,7 +45,11 @@ function storedSession(server, { token, user }) {
 }
 
 /** The app at a phone's size, in a browser profile of its own. `page.faults` collects errors and outside requests. */
-export async function openPage(browser, server, { as, at = '', camera, before, allowedOrigin, ...options } = {}) {
+export async function openPage(
+  browser,
+  server,
+  { as, at = '', camera, before, allowedOrigin, ...options } = {},
+) {
   const context = await browser.newContext({
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
@@ -55,12 +62,16 @@ export async function openPage(browser, server, { as, at = '', camera, before, a
   const page = Object.assign(await context.newPage(), { faults: [] });
   context.on('request', (request) => {
     const { protocol, origin } = new URL(request.url());
-    if (protocol.startsWith('http') && ![server.url, allowedOrigin].includes(origin)) page.faults.push(`Asked ${origin}`);
+    if (protocol.startsWith('http') && ![server.url, allowedOrigin].includes(origin))
+      page.faults.push(`Asked ${origin}`);
   });
   page.on('pageerror', (error) => page.faults.push(error.message));
   page.on('console', (message) => {
     // The browser itself logs every refused or failed request.
-    const isOurs = !/^(Failed to load resource|WebSocket connection to|Blocked call to navigator.vibrate)/.test(message.text());
+    const isOurs =
+      !/^(Failed to load resource|WebSocket connection to|Blocked call to navigator.vibrate)/.test(
+        message.text(),
+      );
     if (isOurs && ['error', 'warning'].includes(message.type())) page.faults.push(message.text());
   });
   await before?.(page);
@@ -75,24 +86,25 @@ export const see = (page, words) => text(page, words).first().waitFor();
 export const seeNo = (page, words) => text(page, words).first().waitFor({ state: 'detached' });
 
 /** The last match, since a sheet comes after the screen that it covers. */
-export const control = (page, name, role = 'button') => visible(page.getByRole(role, { name, exact: true })).last();
+export const control = (page, name, role = 'button') =>
+  visible(page.getByRole(role, { name, exact: true })).last();
 export const press = (page, name, role) => control(page, name, role).click();
-export const type = (page, label, words) => visible(page.getByLabel(label, { exact: true })).last().fill(words);
+export const type = (page, label, words) =>
+  visible(page.getByLabel(label, { exact: true }))
+    .last()
+    .fill(words);
 
-const VERDICT_COLOURS = { green: 'rgb(21, 128, 61)', red: 'rgb(185, 28, 28)', amber: 'rgb(254, 243, 199)', none: 'rgb(239, 246, 255)' };
+const VERDICT_COLOURS = {
+  green: 'rgb(21, 128, 61)',
+  red: 'rgb(185, 28, 28)',
+  amber: 'rgb(254, 243, 199)',
+  none: 'rgb(239, 246, 255)',
+};
 
 export async function seeVerdict(page, signal, words) {
   const panel = page.getByTestId(`verdict-${signal}`).filter({ hasText: words });
   const colour = await panel.evaluate((element) => getComputedStyle(element).backgroundColor);
   if (colour !== VERDICT_COLOURS[signal]) throw new Error(`A ${signal} verdict is painted ${colour}`);
-}
-
-/** Types a day into the picker, in English. */
-export async function pickDay(page, label, day) {
-  await press(page, new RegExp(`^${label},`));
-  await press(page, 'Type in date');
-  await page.getByRole('dialog').last().getByRole('textbox').first().fill(day.split('-').reverse().join('/'));
-  await page.getByTestId('react-native-paper-dates-save').click();
 }
 
 export const storedText = (page) => page.evaluate(() => JSON.stringify({ ...localStorage }));

@@ -25,7 +25,11 @@ export async function startPostgres({ durable = false } = {}) {
   const owner = process.getuid() === 0 ? { uid: NOBODY, gid: NOBODY } : {};
   if (owner.uid) chownSync(folder, NOBODY, NOBODY);
   const run = (program, ...args) =>
-    execFileSync(path.join(path.dirname(initdbPath), program), ['-D', folder, ...args], { ...owner, cwd: folder, stdio: 'pipe' });
+    execFileSync(path.join(path.dirname(initdbPath), program), ['-D', folder, ...args], {
+      ...owner,
+      cwd: folder,
+      stdio: 'pipe',
+    });
 
   const port = await freePort();
   run('initdb', '-U', 'camp', '-A', 'trust', '-E', 'UTF8', '--locale=C', '--no-sync');

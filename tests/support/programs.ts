@@ -1,8 +1,10 @@
 import { existsSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 
-const onPath = (...names) => names.flatMap((name) => process.env.PATH.split(path.delimiter).map((folder) => path.join(folder, name)));
-const versionsIn = (folder) => (existsSync(folder) ? readdirSync(folder).map((version) => path.join(folder, version, 'bin/initdb')) : []);
+const onPath = (...names) =>
+  names.flatMap((name) => process.env.PATH.split(path.delimiter).map((folder) => path.join(folder, name)));
+const versionsIn = (folder) =>
+  existsSync(folder) ? readdirSync(folder).map((version) => path.join(folder, version, 'bin/initdb')) : [];
 
 export const chromiumPath = [
   ...onPath('chromium', 'chromium-browser', 'google-chrome'),

@@ -23,7 +23,8 @@ export async function createUser(server, name, idToken) {
 export async function createCamp(server, details) {
   const organizer = await createUser(server, 'Olga Gate', 'organizer');
   const camp = await organizer.post('/camps', campInput(details));
-  const scan = async (code, extra) => (await organizer.call('post', '/checkin', { code, campId: camp.id, ...extra })).body;
+  const scan = async (code, extra) =>
+    (await organizer.call('post', '/checkin', { code, campId: camp.id, ...extra })).body;
   return { organizer, camp, scan, path: `/camps/${camp.id}` };
 }
 
@@ -32,9 +33,14 @@ export async function createFamily(server, name = 'Ana Lima', ...childNames) {
   const parent = await createUser(server, name);
   const children = [];
   for (const childName of childNames) {
-    children.push(await parent.post('/family', { name: childName, birthDate: inDays(-9 * 366), relation: 'child' }));
+    children.push(
+      await parent.post('/family', { name: childName, birthDate: inDays(-9 * 366), relation: 'child' }),
+    );
   }
-  const people = [{ personType: 'self' }, ...children.map(({ id }) => ({ personType: 'family', familyMemberId: id }))];
+  const people = [
+    { personType: 'self' },
+    ...children.map(({ id }) => ({ personType: 'family', familyMemberId: id })),
+  ];
   return { ...parent, children, people };
 }
 

@@ -16,9 +16,16 @@ export function tempFolder() {
 
 /** The real server on a free port, with a clock that a test can move. */
 export async function startTestServer(variables = {}, overrides = {}) {
-  const settings = readSettings({ PORT: '0', DATA_DIR: tempFolder(), DATABASE_URL: ':memory:', ...variables });
+  const settings = readSettings({
+    PORT: '0',
+    DATA_DIR: tempFolder(),
+    DATABASE_URL: ':memory:',
+    ...variables,
+  });
   let shiftMs = 0;
-  const server = await startServer({ ...settings, sampleData: false, ...overrides }, () => new Date(Date.now() + shiftMs).toISOString());
+  const server = await startServer({ ...settings, sampleData: false, ...overrides }, () =>
+    new Date(Date.now() + shiftMs).toISOString(),
+  );
   return { ...server, setClock: (time) => void (shiftMs = time ? new Date(time) - Date.now() : 0) };
 }
 

@@ -1,0 +1,57 @@
+import { expect, test } from '@jest/globals';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { get } from '@/api/http';
+import { stackScreens, tabScreens } from '@/app/screens';
+import { signOut } from '@/hooks/account';
+import { launch, signInAs } from './support/app';
+
+/** Who opens each screen, words that it must then show, and the list that holds its record if it needs one. */
+const SCREENS = {
+  Camps: ['parent', 'Pathfinder Camporee'],
+  Tickets: ['neighbour', '1 of 3'],
+  Family: ['parent', 'Lívia Ribeiro'],
+  Settings: ['parent', 'Delete account'],
+  Camp: ['parent', 'Your registrations'],
+  Registration: ['parent', 'Already registered'],
+  Console: ['organizer', 'Scan log'],
+  Organizers: ['organizer', 'organizer@example.org'],
+  Scanner: ['organizer', '3 of 10 arrived'],
+  Roster: ['organizer', 'Hélène Marchand'],
+  ScanLog: ['organizer', 'Ruth Whitfield'],
+};
+
+test('the table holds every screen', () => {
+  expect(Object.keys(SCREENS).sort()).toEqual(Object.keys({ ...tabScreens, ...stackScreens }).sort());
+});
+
+test.each(Object.entries(SCREENS))('%s renders the server’s data', async (name, [account, words, list]) => {
+  const camp = await signInAs(account);
+  const record = list && (await get(`/camps/${camp.id}/${list}`)).items[0];
+  await (name in tabScreens
+    ? launch('Tabs', { screen: name })
+    : launch(name, { campId: camp.id, id: record?.id }));
+  expect(await screen.findAllByText(words)).not.toHaveLength(0);
+});
+
+test('Sign-in leads a new user to Profile setup', async () => {
+  await signOut();
+  await launch();
+  fireEvent.changeText(await screen.findByLabelText('Demo account'), 'newcomer');
+  fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+  expect(await screen.findByText('Your profile')).toBeOnTheScreen();
+});
+
+test('the system’s date picker gives the day that was picked, late in the evening too', async () => {
+  await signInAs('driver');
+  await launch('Tabs', { screen: 'Family' });
+  fireEvent.press(await screen.findByText('Noé Marchand'));
+  fireEvent.press(await screen.findByLabelText(/^Birth date/));
+  fireEvent(
+    screen.UNSAFE_getAllByProps({ themeVariant: 'light' })[0],
+    'valueChange',
+    {},
+    new Date(2016, 0, 1, 23, 30),
+  );
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  expect(await screen.findByText('Child · 1 Jan 2016')).toBeOnTheScreen();
+});

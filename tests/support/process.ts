@@ -1,0 +1,35 @@
+import { spawn } from 'node:child_process';
+
+/** Runs the built server as an operator would. `ready` gives its address, or fails with what it printed. */
+export function runServer(
+  variables,
+  { args = [], command = [process.execPath, 'dist/server/main.js'], cwd } = {},
+) {
+  // A developer's own .env must never point a test at real data.
+  const env = { PATH: process.env.PATH, PORT: '0', DOTENV_CONFIG_PATH: 'none', ...variables };
+  const child = spawn(command[0], [...command.slice(1), ...args], { env, cwd });
+  let output = '';
+  const ended = new Promise((resolve) => child.on('close', (code) => resolve({ code, output })));
+  const ready = new Promise((resolve, reject) => {
+    for (const stream of [child.stdout, child.stderr]) {
+      stream.on('data', (chunk) => {
+        output += chunk;
+        const url = /ready at (http\S+)\s/.exec(output)?.[1];
+        if (url) resolve(url);
+      });
+    }
+    void ended.then(() => reject(new Error(output)));
+  });
+  ready.catch(() => undefined);
+
+  function stop(signal = 'SIGTERM') {
+    child.kill(signal);
+    return ended;
+  }
+  return { pid: child.pid, ready, ended, stop };
+}
+
+export async function startProcess(variables, options) {
+  const running = runServer(variables, options);
+  return { ...running, url: await running.ready };
+}
