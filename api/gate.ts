@@ -18,6 +18,11 @@ export const checkInByCode = (campId: string, scan: ScanRequest): Promise<Verdic
 export const checkInByName = (id: string, attemptId: string): Promise<Verdict> =>
   askVerdict(`/registrations/${id}/checkin`, { attemptId });
 
+export const boardByCode = (rideId: string, scan: ScanRequest): Promise<Verdict> =>
+  askVerdict('/boarding', { ...scan, rideId });
+export const boardByName = (id: string, attemptId: string): Promise<Verdict> =>
+  askVerdict(`/seats/${id}/board`, { attemptId });
+
 export const fetchArrivals = (campId: string): Promise<Arrivals> => get(`/camps/${campId}/arrivals`);
 export const fetchRoster = (campId: string, filter: RosterFilter, cursor?: string): Promise<RosterPage> =>
   get(`/camps/${campId}/roster`, { ...filter, cursor });

@@ -9,6 +9,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LiveProvider } from '@/contexts/LiveConnection';
 import { LINK_BASE } from '@/device/page';
+import { useRideNotices } from '@/hooks/travel';
 import { useBackgroundSync } from '@/hooks/useBackgroundSync';
 import { useSession } from '@/stores/session';
 import { colors } from '@/theme/tokens';
@@ -45,6 +46,7 @@ const linking: LinkingOptions<StackParams> = {
 /** What runs for a whole session. It draws nothing, so that a sync never redraws the screens. */
 function SessionTasks(): null {
   useBackgroundSync();
+  useRideNotices();
   return null;
 }
 

@@ -11,6 +11,9 @@ import { CampsScreen } from './tabs/camps';
 import { FamilyScreen } from './tabs/family';
 import { SettingsScreen } from './tabs/settings';
 import { TicketsScreen } from './tabs/tickets';
+import { BoardingScreen } from './travel/boarding';
+import { RideScreen } from './travel/ride';
+import { TravelScreen } from './travel/travel';
 
 /** `path` is the screen's address on the web. */
 type ScreenTable<Names extends keyof (StackParams & TabParams)> = {
@@ -32,6 +35,9 @@ export const stackScreens: ScreenTable<Exclude<keyof StackParams, 'SignIn' | 'Pr
   Scanner: { path: 'camps/:campId/scanner', component: ScannerScreen },
   Roster: { path: 'camps/:campId/roster', component: RosterScreen },
   ScanLog: { path: 'camps/:campId/scans', component: ScanLogScreen },
+  Travel: { path: 'camps/:campId/travel', component: TravelScreen },
+  Ride: { path: 'camps/:campId/rides/:id', component: RideScreen },
+  Boarding: { path: 'camps/:campId/rides/:id/boarding', component: BoardingScreen },
 };
 
 /** A table's rows for a navigator, which hands each screen its own route. */

@@ -17,6 +17,7 @@ export interface Loadable<Data> {
 }
 
 export interface Paged<Item> extends Loadable<Item[]> {
+  hasMore: boolean;
   loadMore(): void;
 }
 
@@ -51,7 +52,13 @@ export function usePages<Item>(
     select: ({ pages }) => pages.flatMap(itemsOf),
     placeholderData: keepPreviousData,
   });
-  return { data, error, refetch, loadMore: () => void (hasNextPage && !isFetching && fetchNextPage()) };
+  return {
+    data,
+    error,
+    refetch,
+    hasMore: hasNextPage,
+    loadMore: () => void (hasNextPage && !isFetching && fetchNextPage()),
+  };
 }
 
 export const mapLoaded = <From, To>(

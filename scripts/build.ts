@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 const SHARED = ['types', 'utils', 'scripts', 'package-lock.json'];
@@ -40,10 +40,17 @@ async function buildIfStale(
   const folder = `dist/${name}`;
   const stamp = `${folder}/.built-${hash.digest('hex').slice(0, 16)}`;
   if (existsSync(stamp)) return;
+  process.stderr.write(`Building ${folder}\n`);
   rmSync(folder, { recursive: true, force: true });
+  mkdirSync(folder, { recursive: true });
   await (await loadBuilder()).buildInto(folder);
   writeFileSync(stamp, '');
 }
 
 await buildIfStale('server', ['backend', ...SHARED], () => import('./builders/server'));
+await buildIfStale(
+  'towns',
+  ['scripts/builders', 'utils/searchText.ts', 'package-lock.json'],
+  () => import('./builders/towns'),
+);
 await buildIfStale('web', [...APP, ...APP_CONFIG, ...SHARED], () => import('./builders/web'));

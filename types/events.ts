@@ -1,7 +1,18 @@
 import type { Arrivals } from './gate';
+import type { PushMessage } from './travel';
 
 /** Names a kind of list. It is the first part of the list's key in the app's cache. */
-export type Topic = 'me' | 'family' | 'camps' | 'timeZones' | 'organizers' | 'tickets' | 'gate';
+export type Topic =
+  | 'me'
+  | 'family'
+  | 'camps'
+  | 'timeZones'
+  | 'organizers'
+  | 'tickets'
+  | 'gate'
+  | 'vehicles'
+  | 'rides'
+  | 'members';
 
 /** Tells a client to fetch something again. */
 export interface Change {
@@ -12,6 +23,7 @@ export interface Change {
 /** Every event that the server sends, with its payload. */
 export interface LiveEvents {
   changed: Change;
+  push: PushMessage;
   'gate.count': Arrivals & { campId: string };
 }
 

@@ -88,7 +88,17 @@ export interface Arrivals {
   arrived: number;
 }
 
+export interface Journey {
+  id: string;
+  town: string;
+  boardedAt: string;
+  driverName: string;
+  driverPhone: string | null;
+}
+
 export interface RosterEntry extends HouseholdMember {
+  /** The ride of someone who has boarded for the camp but is not checked in. */
+  ride: Journey | null;
   birthDate: string | null;
   checkedInAt: string | null;
   /** The account holder, who tells two people of one name apart. */
@@ -99,7 +109,7 @@ export interface RosterEntry extends HouseholdMember {
 
 export interface RosterFilter {
   q?: string;
-  status?: RegistrationStatus;
+  status?: RegistrationStatus | 'onTheWay';
 }
 
 export type RosterPage = Page<RosterEntry> & Arrivals;

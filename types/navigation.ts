@@ -4,6 +4,10 @@ export interface InCamp {
   campId: string;
 }
 
+interface CampRecord extends InCamp {
+  id: string;
+}
+
 export type TabParams = {
   Camps: undefined;
   Tickets: { camp?: string } | undefined;
@@ -22,6 +26,9 @@ export type StackParams = {
   Scanner: InCamp;
   Roster: InCamp;
   ScanLog: InCamp;
+  Travel: InCamp;
+  Ride: CampRecord;
+  Boarding: CampRecord;
 };
 
 type AllParams = StackParams & TabParams;

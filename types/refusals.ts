@@ -1,6 +1,7 @@
 import type { AccountRefusal } from './accounts';
 import type { CampRefusal } from './camps';
 import type { RegistrationRefusal } from './registrations';
+import type { TravelRefusal } from './travel';
 
 export type InputRefusal =
   | 'required'
@@ -28,7 +29,7 @@ type GeneralRefusal =
   | 'server_error';
 
 export type RefusalReason =
-  GeneralRefusal | InputRefusal | AccountRefusal | CampRefusal | RegistrationRefusal;
+  GeneralRefusal | InputRefusal | AccountRefusal | CampRefusal | RegistrationRefusal | TravelRefusal;
 
 export interface Problem {
   reason: RefusalReason;

@@ -1,4 +1,5 @@
 import type { RegistrationStatus } from './registrations';
+import type { Direction } from './travel';
 
 export type TicketKind = 'checkin' | 'boarding';
 
@@ -26,7 +27,7 @@ export interface BoardingTicket extends TicketBase {
   kind: 'boarding';
   status: 'confirmed' | 'boarded' | 'cancelled';
   rideId: string;
-  direction: 'toCamp' | 'fromCamp';
+  direction: Direction;
   departAt: string;
   boardedAt: string | null;
   driverName: string;

@@ -32,6 +32,21 @@ export const dayInZone = (instant: Instant, timeZone: string): string =>
 export const clockInZone = (instant: Instant, timeZone: string): string =>
   formatter('clock', 'en', timeZone).format(new Date(instant));
 
+/**
+ * The instant at which a zone's clocks show a day and time. Where a clock change repeats the time it is the first,
+ * and where it skips the time, an hour later. It is built on `Intl` because zone libraries need polyfills on a phone.
+ */
+export function instantInZone(day: string, time: string, timeZone: string): string {
+  const wall = Date.parse(`${day}T${time}:00Z`);
+  const offsetAt = (instant: number): number =>
+    Date.parse(`${dayInZone(instant, timeZone)}T${clockInZone(instant, timeZone)}:00Z`) - instant;
+  const before = wall - offsetAt(wall - DAY_MS);
+  const after = wall - offsetAt(wall + DAY_MS);
+  return new Date(
+    [before, after].find((instant) => instant + offsetAt(instant) === wall) ?? before,
+  ).toISOString();
+}
+
 export const addDays = (day: string, count: number): string =>
   new Date(Date.parse(day) + count * DAY_MS).toISOString().slice(0, 10);
 

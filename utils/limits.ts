@@ -9,6 +9,9 @@ export const LIMITS = {
   search: 200,
   capacity: 100_000,
   familySize: 100,
+  plate: 20,
+  vehicleSeats: 8,
+  pickup: 300,
   attemptId: 64,
   /** Above the 7,089 characters that the largest QR code can hold. */
   scannedText: 8000,

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CampScreen } from '@/components/camps/CampScreen';
+import { CampSections } from '@/components/camps/CampSections';
 import { CampTags } from '@/components/camps/CampTags';
 import { STATUS_TONES } from '@/components/tickets/TicketCard';
 import { Button } from '@/components/ui/Button';
@@ -55,6 +56,7 @@ export function CampDetailScreen({ route: { params } }: ScreenProps<'Camp'>): Re
               />
             )}
           </View>
+          <CampSections campId={campId} title={t('camp.sections')} />
           {places.length > 0 && (
             <>
               <SectionTitle>{t('camp.myRegistrations')}</SectionTitle>

@@ -1,6 +1,5 @@
 import { pipeline } from 'node:stream/promises';
 import Joi from 'joi';
-import { type Language, LANGUAGES } from '@/types/accounts';
 import type { Arrivals, RosterFilter, RosterPage, ScanEntry } from '@/types/gate';
 import type { Page } from '@/types/lists';
 import { REGISTRATION_STATUSES } from '@/types/registrations';
@@ -8,21 +7,19 @@ import { LIMITS } from '@/utils/limits';
 import { countArrivals } from '../models/roster';
 import { listScans } from '../models/scans';
 import { pageOf } from '../services/lists';
-import { getUser } from '../services/profile';
 import { getRoster } from '../services/roster';
 import { rosterCsv } from '../services/rosterCsv';
 import type { CampCall } from './call';
 import * as field from './fields';
 import { inputReader } from './input';
-import { readCursor } from './listQueries';
+import { languageOf, readCursor } from './listQueries';
 
 const readFilter = inputReader(
   Joi.object<RosterFilter>({
     q: field.optionalText(LIMITS.search),
-    status: field.oneOf(REGISTRATION_STATUSES).empty(''),
+    status: field.oneOf([...REGISTRATION_STATUSES, 'onTheWay']).empty(''),
   }),
 );
-const readLanguage = inputReader(Joi.object<{ language?: Language }>({ language: field.oneOf(LANGUAGES) }));
 
 export const arrivals = ({ backend, campId }: CampCall): Promise<Arrivals> =>
   countArrivals(backend.db, campId);
@@ -30,8 +27,9 @@ export const arrivals = ({ backend, campId }: CampCall): Promise<Arrivals> =>
 export const roster = ({ backend, request, campId }: CampCall): Promise<RosterPage> =>
   getRoster(backend, campId, readFilter(request.query), readCursor(request.query).cursor);
 
-export async function exportRoster({ backend, request, response, campId, userId }: CampCall): Promise<void> {
-  const language = readLanguage(request.query).language ?? (await getUser(backend, userId)).language;
+export async function exportRoster(call: CampCall): Promise<void> {
+  const { backend, response, campId } = call;
+  const language = await languageOf(call);
   response.attachment(`roster-${campId}.csv`);
   await pipeline(rosterCsv(backend, campId, language), response);
 }

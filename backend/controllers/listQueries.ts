@@ -1,4 +1,8 @@
 import Joi from 'joi';
+import { type Language, LANGUAGES } from '@/types/accounts';
+import { LIMITS } from '@/utils/limits';
+import { getUser } from '../services/profile';
+import type { UserCall } from './call';
 import * as field from './fields';
 import { inputReader } from './input';
 
@@ -7,3 +11,11 @@ export const readCursor = inputReader(Joi.object<{ cursor?: string }>({ cursor: 
 export const readUpdatedSince = inputReader(
   Joi.object<{ updatedSince?: string }>({ updatedSince: field.instant.empty('') }),
 );
+
+export const readSearch = inputReader(Joi.object<{ q?: string }>({ q: field.optionalText(LIMITS.search) }));
+
+const readLanguage = inputReader(Joi.object<{ language?: Language }>({ language: field.oneOf(LANGUAGES) }));
+
+/** The language that the query asks for, or else the profile's. */
+export const languageOf = async ({ backend, request, userId }: UserCall): Promise<Language> =>
+  readLanguage(request.query).language ?? (await getUser(backend, userId)).language;

@@ -4,6 +4,7 @@ import { PERSON_TYPES, type PersonToRegister, type Registration } from '@/types/
 import type { Ticket } from '@/types/tickets';
 import { LIMITS } from '@/utils/limits';
 import { cancelRegistration } from '../services/cancellation';
+import { undoCheckin } from '../services/checkin';
 import { wholeList } from '../services/lists';
 import { registerPeople, reissueCampTicket, setHold } from '../services/registrations';
 import { getTickets } from '../services/tickets';
@@ -52,6 +53,9 @@ export const hold = ({ backend, id }: CampCall): Promise<Registration> =>
 
 export const release = ({ backend, id }: CampCall): Promise<Registration> =>
   backend.write((work) => setHold(work, id, false));
+
+export const undo = ({ backend, userId, id }: CampCall): Promise<Registration> =>
+  backend.write((work) => undoCheckin(work, id, userId));
 
 export const tickets = async ({ backend, userId }: UserCall): Promise<List<Ticket>> =>
   wholeList(backend, await getTickets(backend, userId));

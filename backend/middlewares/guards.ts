@@ -1,7 +1,8 @@
 import type { CampRole } from '@/types/camps';
 import type { Call, CampCall, UserCall } from '../controllers/call';
 import { type CampTable, findCampIdOf, findRole } from '../models/access';
-import { findRegistration } from '../models/registrations';
+import { registrations } from '../models/registrations';
+import type { Db } from '../models/tables';
 import { forbidden, found, Refusal } from '../refusal';
 import { getUser } from '../services/profile';
 import { resumeSession } from '../services/sessions';
@@ -41,11 +42,20 @@ export const campViewer = campGuard('visitor', 'member', 'organizer');
 export const campMember = campGuard('member', 'organizer');
 export const campOrganizer = campGuard('organizer');
 
-export const ownerOrOrganizer: Guard<CampCall> = async (call) => {
-  const passed = await signedIn(call);
-  const { campId, userId } = found(await findRegistration(call.backend.db, call.id));
-  // An owner keeps their rights when the camp goes back to being a draft.
-  const role = (await findRole(call.backend.db, campId, passed.userId)) ?? 'visitor';
-  if (userId !== passed.userId && role !== 'organizer') throw forbidden();
-  return { ...passed, campId, role };
-};
+/** Makes a guard for the people whom the route's record names, and for `alsoRole` in its camp. */
+export const recordGuard =
+  <Row extends { campId: string }>(
+    find: (db: Db, id: string) => Promise<Row | undefined>,
+    peopleOf: (row: Row) => (string | null)[],
+    alsoRole?: CampRole,
+  ): Guard<CampCall> =>
+  async (call) => {
+    const passed = await signedIn(call);
+    const row = found(await find(call.backend.db, call.id));
+    // They keep their rights when the camp goes back to being a draft.
+    const role = (await findRole(call.backend.db, row.campId, passed.userId)) ?? 'visitor';
+    if (role !== alsoRole && !peopleOf(row).includes(passed.userId)) throw forbidden();
+    return { ...passed, campId: row.campId, role };
+  };
+
+export const ownerOrOrganizer = recordGuard(registrations.find, ({ userId }) => [userId], 'organizer');

@@ -1,8 +1,12 @@
 import type { SqlBool } from 'kysely';
 import type { CampRole } from '@/types/camps';
 import { hasRegistration, roleInCamp } from './access';
+import { rowsOf } from './rows';
 import type { Db } from './tables';
 import type { CampRow } from './tables/core';
+
+/** Lock a camp before counting its places or seats, so that the count is still true at commit. */
+export const camps = rowsOf('camps');
 
 export interface CampView extends CampRow {
   role: CampRole;
@@ -30,18 +34,3 @@ export const listCampViews = (db: Db, userId: string, campId?: string): Promise<
     .orderBy('startDate')
     .orderBy('id')
     .execute();
-
-export const findCamp = (db: Db, id: string): Promise<CampRow | undefined> =>
-  db.selectFrom('camps').selectAll().where('id', '=', id).executeTakeFirst();
-
-/** Holds the camp until the transaction ends, so that a count made now is still true at commit. */
-export const lockCamp = (db: Db, id: string): Promise<CampRow | undefined> =>
-  db.selectFrom('camps').selectAll().where('id', '=', id).forNoKeyUpdate().executeTakeFirst();
-
-export async function insertCamp(db: Db, camp: CampRow): Promise<void> {
-  await db.insertInto('camps').values(camp).execute();
-}
-
-export async function updateCamp(db: Db, { id, ...camp }: CampRow): Promise<void> {
-  await db.updateTable('camps').set(camp).where('id', '=', id).execute();
-}

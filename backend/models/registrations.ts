@@ -1,18 +1,15 @@
 import { foldText } from '@/utils/searchText';
 import { prepared } from './prepared';
+import { rowsOf } from './rows';
 import type { Db } from './tables';
 import type { PersonColumns, RegistrationRow } from './tables/core';
+
+export const registrations = rowsOf('registrations');
 
 export function personColumns(personName: string, birthDate: string | null): PersonColumns {
   const searchName = foldText(personName);
   return { personName, searchName, nameKey: searchName.replaceAll(' ', ''), birthDate };
 }
-
-export const findRegistration = (db: Db, id: string): Promise<RegistrationRow | undefined> =>
-  db.selectFrom('registrations').selectAll().where('id', '=', id).executeTakeFirst();
-
-export const lockRegistration = (db: Db, id: string): Promise<RegistrationRow | undefined> =>
-  db.selectFrom('registrations').selectAll().where('id', '=', id).forNoKeyUpdate().executeTakeFirst();
 
 export const listAccountRegistrations = (db: Db, userId: string): Promise<RegistrationRow[]> =>
   db.selectFrom('registrations').selectAll().where('userId', '=', userId).orderBy('campId').execute();
@@ -61,13 +58,6 @@ export async function hasOtherAccounts(db: Db, campId: string, userId: string): 
 export async function insertRegistrations(db: Db, rows: RegistrationRow[]): Promise<void> {
   await db.insertInto('registrations').values(rows).execute();
 }
-
-export const updateRegistration = (
-  db: Db,
-  id: string,
-  changes: Partial<RegistrationRow>,
-): Promise<RegistrationRow> =>
-  db.updateTable('registrations').set(changes).where('id', '=', id).returningAll().executeTakeFirstOrThrow();
 
 export const updatePersonRegistrations = (
   db: Db,

@@ -4,14 +4,17 @@ import { searchTerms } from '@/utils/searchText';
 import { readCode } from '@/utils/ticketCode';
 import type { Db, Tables } from './tables';
 
-export interface RosterRow extends Omit<RosterEntry, 'age' | 'householdName' | 'likelyDuplicate'> {
+export interface RosterRow
+  extends
+    Omit<RosterEntry, 'age' | 'householdName' | 'likelyDuplicate' | 'ride'>,
+    Record<'rideId' | 'town' | 'boardedAt' | 'driverName' | 'driverPhone', string | null> {
   householdName: string | null;
   likelyDuplicate: SqlBool;
 }
 
 const row = expressionBuilder<Tables, 'registrations'>();
 
-function matchesSearch(query: string): Expression<SqlBool> {
+export function matchesSearch(query: string): Expression<SqlBool> {
   const terms = searchTerms(query);
   if (terms.length === 0) return row.lit(false);
   const byName = row.and(terms.map((term) => row('searchName', 'like', `%${term}%`)));
@@ -53,11 +56,24 @@ export const listRoster = (
   db
     .selectFrom('registrations')
     .leftJoin('users', 'users.id', 'userId')
-    .select(['registrations.id', 'personName', 'status', 'birthDate', 'notes', 'checkedInAt'])
-    .select(['users.name as householdName', 'phone', likelyDuplicate.as('likelyDuplicate')])
-    .where('campId', '=', campId)
+    .leftJoin('seats', (join) =>
+      join
+        .onRef('registrationId', '=', 'registrations.id')
+        .on('seats.direction', '=', 'toCamp')
+        .on('seats.status', '=', 'boarded')
+        .on('registrations.status', '!=', 'checkedIn'),
+    )
+    .leftJoin('rides', 'rides.id', 'rideId')
+    .leftJoin('users as drivers', 'drivers.id', 'driverId')
+    .select(['registrations.id', 'personName', 'registrations.status', 'birthDate', 'notes', 'checkedInAt'])
+    .select(['users.name as householdName', 'users.phone', likelyDuplicate.as('likelyDuplicate')])
+    .select(['rideId', 'town', 'boardedAt', 'drivers.name as driverName', 'drivers.phone as driverPhone'])
+    .where('registrations.campId', '=', campId)
     .$call((query) => (q ? query.where(matchesSearch(q)) : query))
-    .$call((query) => (status ? query.where('status', '=', status) : query))
+    .$call((query) => {
+      if (status === 'onTheWay') return query.where('rides.campId', '=', campId);
+      return status ? query.where('registrations.status', '=', status) : query;
+    })
     .$call((query) => (afterId ? query.where(sortsAfter(afterId)) : query))
     .orderBy('nameKey')
     .orderBy('registrations.id')

@@ -1,12 +1,9 @@
+import { rowsOf } from './rows';
 import type { Db } from './tables';
 import type { UserRow } from './tables/core';
 
-export const findUser = (db: Db, id: string): Promise<UserRow | undefined> =>
-  db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst();
-
-/** Puts an account's changes in single file. Lock order: user, camp, then the camp's rows. */
-export const lockUser = (db: Db, id: string): Promise<UserRow | undefined> =>
-  db.selectFrom('users').selectAll().where('id', '=', id).forNoKeyUpdate().executeTakeFirst();
+/** Locking a user puts that account's changes in single file. Lock order: user, camp, then the camp's rows. */
+export const users = rowsOf('users');
 
 export const findUserByVerifiedEmail = (db: Db, email: string): Promise<UserRow | undefined> =>
   db
@@ -29,12 +26,4 @@ export async function upsertUser(db: Db, user: UserRow): Promise<string> {
     .returning('id')
     .executeTakeFirstOrThrow();
   return id;
-}
-
-export async function updateUser(db: Db, id: string, changes: Partial<UserRow>): Promise<void> {
-  await db.updateTable('users').set(changes).where('id', '=', id).execute();
-}
-
-export async function deleteUser(db: Db, id: string): Promise<void> {
-  await db.deleteFrom('users').where('id', '=', id).execute();
 }

@@ -1,13 +1,19 @@
-import * as checkin from '../controllers/checkin';
 import * as desk from '../controllers/desk';
+import * as registrations from '../controllers/registrations';
+import { boarding, checkin } from '../controllers/scans';
+import * as seats from '../controllers/seats';
 import { campOrganizer, signedIn } from '../middlewares/guards';
+import { driverOrOrganizer } from '../middlewares/travelGuards';
 import { type Route, route } from './route';
 
 export const gateRoutes: Route[] = [
-  // The camp is named in the body or in the code, so the admission service checks the organizer's right.
+  // The camp or ride is named in the body or in the code, so the admission service checks the right to scan.
   route('post', '/checkin', signedIn, checkin.byCode),
+  route('post', '/boarding', signedIn, boarding.byCode),
   route('post', '/registrations/:id/checkin', campOrganizer('registrations'), checkin.byName),
-  route('post', '/registrations/:id/undo-checkin', campOrganizer('registrations'), checkin.undo),
+  route('post', '/registrations/:id/undo-checkin', campOrganizer('registrations'), registrations.undo),
+  route('post', '/seats/:id/board', driverOrOrganizer, boarding.byName),
+  route('post', '/seats/:id/undo-boarding', driverOrOrganizer, seats.undo),
   route('get', '/camps/:id/arrivals', campOrganizer(), desk.arrivals),
   route('get', '/camps/:id/roster', campOrganizer(), desk.roster),
   route('get', '/camps/:id/roster.csv', campOrganizer(), desk.exportRoster),

@@ -2,6 +2,7 @@ import { accountRoutes } from './accounts';
 import { campRoutes } from './camps';
 import { gateRoutes } from './gate';
 import type { Route } from './route';
+import { travelRoutes } from './travel';
 
 /** The whole API. The gate comes first, because routes are matched in order. */
-export const routes: Route[] = [...gateRoutes, ...accountRoutes, ...campRoutes];
+export const routes: Route[] = [...gateRoutes, ...accountRoutes, ...campRoutes, ...travelRoutes];

@@ -7,7 +7,7 @@ import { fingerprint, newId } from '../models/ids';
 import { isRetiredToken } from '../models/retiredTokens';
 import { appendScan, findLatestAttempt } from '../models/scans';
 import type { Db } from '../models/tables';
-import { findUser } from '../models/users';
+import { users } from '../models/users';
 import { forbidden, found, notFound } from '../refusal';
 import type { Admission, Gate, GateTicket, Station } from './gate';
 
@@ -46,7 +46,8 @@ async function identify<Ticket extends GateTicket>(
   if (ticket?.scopeId !== code.scopeId) {
     return { fault: red((await gate.isOtherKind(db, code)) ? 'wrong_ticket_kind' : 'unknown_ticket') };
   }
-  const isCurrent = timingSafeEqual(Buffer.from(ticket.token), Buffer.from(code.token));
+  const isCurrent =
+    ticket.token !== null && timingSafeEqual(Buffer.from(ticket.token), Buffer.from(code.token));
   if (!isCurrent && !(await isRetiredToken(db, ticket.id, code.token)))
     return { fault: red('unknown_ticket') };
   if (ticket.scopeId !== scopeId) return { fault: gate.wrongStation(ticket) };
@@ -58,7 +59,7 @@ async function alreadyIn<Ticket extends GateTicket>(
   gate: Gate<Ticket>,
   ticket: Ticket & Admission,
 ): Promise<Verdict> {
-  return gate.already(ticket, (await findUser(db, ticket.admittedBy))?.name ?? '');
+  return gate.already(ticket, (await users.find(db, ticket.admittedBy))?.name ?? '');
 }
 
 async function judge<Ticket extends GateTicket>(

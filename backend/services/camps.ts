@@ -1,7 +1,7 @@
 import type { Camp, CampInput, CampStatus } from '@/types/camps';
 import { hasEnded } from '@/utils/campTime';
 import type { Reader, Work } from '../context';
-import { insertCamp, listCampViews, lockCamp, updateCamp } from '../models/camps';
+import { camps, listCampViews } from '../models/camps';
 import { newId } from '../models/ids';
 import { insertOrganizer, listOrganizerPosts } from '../models/organizers';
 import { countArrivals } from '../models/roster';
@@ -38,7 +38,7 @@ export async function createCamp(work: Work, userId: string, input: CampInput): 
   const blank = { lat: null, lng: null, description: '', priceNote: '' };
   const camp = { ...blank, ...input, id: newId(), featured: Number(input.featured ?? false) };
   checkDates(camp);
-  await insertCamp(work.db, camp);
+  await camps.insert(work.db, camp);
   await insertOrganizer(work.db, { campId: camp.id, userId });
   return getCamp(work, userId, camp.id);
 }
@@ -49,12 +49,12 @@ export async function changeCamp(
   campId: string,
   changes: Partial<CampInput>,
 ): Promise<Camp> {
-  const before = found(await lockCamp(work.db, campId));
+  const before = found(await camps.lock(work.db, campId));
   const camp = { ...before, ...changes, featured: Number(changes.featured ?? before.featured) };
   checkDates(camp);
   const { expected } = await countArrivals(work.db, campId);
   if (camp.capacity < expected) throw brokenRule('capacity_below_taken', 'capacity', expected);
-  await updateCamp(work.db, camp);
+  await camps.update(work.db, campId, camp);
   work.afterCommit(async (live) => {
     live.toCamp(campId, 'changed', { topic: 'camps' });
     live.toCamp(campId, 'changed', { topic: 'tickets' });

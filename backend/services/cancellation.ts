@@ -1,10 +1,13 @@
 import type { CampRole } from '@/types/camps';
 import type { Registration } from '@/types/registrations';
+import { isActiveSeat } from '@/utils/seats';
 import type { Work } from '../context';
 import { NOT_CHECKED_IN } from '../models/checkin';
+import { listSeatViews } from '../models/seats';
 import { brokenRule } from '../refusal';
 import { settleMembership } from './membership';
 import { changeRegistration, lockWithCamp, toRegistration } from './registrationChanges';
+import { endSeat } from './rideChanges';
 
 /** The owner cancels before check-in, an organizer at any time. Cancelling twice changes nothing. */
 export async function cancelRegistration(
@@ -23,6 +26,9 @@ export async function cancelRegistration(
     holdsAccount,
     ...NOT_CHECKED_IN,
   });
+  for (const seat of await listSeatViews(work.db, { registrationId: id })) {
+    if (isActiveSeat(seat)) await endSeat(work, seat, 'registration');
+  }
   await settleMembership(work, before.campId, before.userId);
   return registration;
 }

@@ -4,7 +4,8 @@ import type { Work } from '../context';
 import { findRole } from '../models/access';
 import { lockCampTicket, markCheckedIn, NOT_CHECKED_IN } from '../models/checkin';
 import { listOrganizerPosts } from '../models/organizers';
-import { listHousehold, lockRegistration } from '../models/registrations';
+import { listHousehold, registrations } from '../models/registrations';
+import { seats } from '../models/seats';
 import { brokenRule, forbidden, found } from '../refusal';
 import { logUndo } from './admission';
 import type { Gate } from './gate';
@@ -25,7 +26,7 @@ export const checkinGate: Gate<CampGateTicket> = {
 
   lockTicket: async (db, id) => (await lockCampTicket(db, { id }))[0],
 
-  isOtherKind: async () => false,
+  isOtherKind: async (db, { ticketId, scopeId }) => (await seats.find(db, ticketId))?.rideId === scopeId,
 
   wrongStation: ({ campTitle, campStatus }) => ({
     result: 'invalid',
@@ -72,7 +73,7 @@ export const checkinGate: Gate<CampGateTicket> = {
 };
 
 export async function undoCheckin(work: Work, id: string, byUserId: string): Promise<Registration> {
-  const { status, campId, admissionId, personId } = found(await lockRegistration(work.db, id));
+  const { status, campId, admissionId, personId } = found(await registrations.lock(work.db, id));
   if (status !== 'checkedIn') throw brokenRule('not_checked_in');
   await logUndo(work, { kind: 'checkin', campId, rideId: null, registrationId: id, byUserId, admissionId });
   // A deleted person's row was kept only because they had arrived.

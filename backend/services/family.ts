@@ -2,10 +2,10 @@ import type { FamilyMember, FamilyMemberInput } from '@/types/accounts';
 import { dayInZone } from '@/utils/campTime';
 import { LIMITS } from '@/utils/limits';
 import type { Work } from '../context';
-import { findFamilyMember, insertFamilyMember, listFamily, updateFamilyMember } from '../models/family';
+import { familyMembers, findFamilyMember, listFamily } from '../models/family';
 import { newId } from '../models/ids';
 import { personColumns } from '../models/registrations';
-import { lockUser } from '../models/users';
+import { users } from '../models/users';
 import { badInput, brokenRule, found } from '../refusal';
 import { changePersonRegistrations } from './registrationChanges';
 
@@ -22,11 +22,11 @@ export async function addFamilyMember(
   input: FamilyMemberInput,
 ): Promise<FamilyMember> {
   checkBirthDate(work, input.birthDate);
-  found(await lockUser(work.db, ownerId));
+  found(await users.lock(work.db, ownerId));
   const family = await listFamily(work.db, ownerId);
   if (family.length >= LIMITS.familySize) throw brokenRule('too_many', undefined, LIMITS.familySize);
   const member = { id: newId(), ownerId, ...input };
-  await insertFamilyMember(work.db, member);
+  await familyMembers.insert(work.db, member);
   return member;
 }
 
@@ -36,10 +36,10 @@ export async function changeFamilyMember(
   id: string,
   changes: Partial<FamilyMemberInput>,
 ): Promise<FamilyMember> {
-  await lockUser(work.db, ownerId);
+  await users.lock(work.db, ownerId);
   const member = { ...found(await findFamilyMember(work.db, ownerId, id)), ...changes };
   checkBirthDate(work, member.birthDate);
-  await updateFamilyMember(work.db, member);
+  await familyMembers.update(work.db, id, changes);
   await changePersonRegistrations(
     work,
     { userId: ownerId, personId: id },

@@ -19,7 +19,7 @@ export interface Admission {
 export interface GateTicket extends Record<keyof Admission, string | null> {
   id: string;
   scopeId: string;
-  token: string;
+  token: string | null;
   registrationId: string;
   personName: string;
 }

@@ -1,7 +1,7 @@
 import type { Organizer } from '@/types/camps';
 import { hasEnded } from '@/utils/campTime';
 import type { Work } from '../context';
-import { lockCamp, updateCamp } from '../models/camps';
+import { camps } from '../models/camps';
 import { deleteOrganizer, insertOrganizer, listOrganizers } from '../models/organizers';
 import { hasOtherAccounts } from '../models/registrations';
 import { findUserByVerifiedEmail } from '../models/users';
@@ -18,12 +18,12 @@ export async function addOrganizer(work: Work, campId: string, email: string): P
 
 export async function stepDown(work: Work, campId: string, userId: string): Promise<void> {
   const { db } = work;
-  const camp = found(await lockCamp(db, campId));
+  const camp = found(await camps.lock(db, campId));
   await deleteOrganizer(db, { campId, userId });
   if ((await listOrganizers(db, campId)).length === 0 && !hasEnded(camp, work.now())) {
     if (await hasOtherAccounts(db, campId, userId)) throw brokenRule('last_organizer');
     // Nobody is left to run its gate, so nobody may register for it.
-    if (camp.status === 'open') await updateCamp(db, { ...camp, status: 'closed' });
+    if (camp.status === 'open') await camps.update(db, campId, { status: 'closed' });
   }
   await settleMembership(work, campId, userId);
 }

@@ -2,7 +2,7 @@ import type { Language, Profile, User } from '@/types/accounts';
 import type { Backend, Work } from '../context';
 import { newId } from '../models/ids';
 import { personColumns } from '../models/registrations';
-import { findUser, lockUser, updateUser, upsertUser } from '../models/users';
+import { upsertUser, users } from '../models/users';
 import { found } from '../refusal';
 import type { Identity } from './identity';
 import { changePersonRegistrations } from './registrationChanges';
@@ -24,7 +24,7 @@ export const ensureUser = ({ db, now }: Work, identity: Identity, language: Lang
   });
 
 export async function getUser({ db, settings: { signIn } }: Backend, userId: string): Promise<User> {
-  const { issuer, emailVerified, profileComplete, ...user } = found(await findUser(db, userId));
+  const { issuer, emailVerified, profileComplete, ...user } = found(await users.find(db, userId));
   const canCreateCamps =
     signIn.mode === 'demo'
       ? user.providerSub === DEMO_ORGANIZER
@@ -33,10 +33,10 @@ export async function getUser({ db, settings: { signIn } }: Backend, userId: str
 }
 
 export async function updateProfile(work: Work, userId: string, changes: Partial<Profile>): Promise<void> {
-  const before = found(await lockUser(work.db, userId));
+  const before = found(await users.lock(work.db, userId));
   const { name, phone, church, language } = { ...before, ...changes };
   const profileComplete = changes.name ? 1 : before.profileComplete;
-  await updateUser(work.db, userId, {
+  await users.update(work.db, userId, {
     name,
     phone: phone || null,
     church: church || null,

@@ -1,12 +1,7 @@
 import type { Registration } from '@/types/registrations';
 import type { Work } from '../context';
-import { lockCamp } from '../models/camps';
-import {
-  findRegistration,
-  lockRegistration,
-  updatePersonRegistrations,
-  updateRegistration,
-} from '../models/registrations';
+import { camps } from '../models/camps';
+import { registrations, updatePersonRegistrations } from '../models/registrations';
 import type { RegistrationRow } from '../models/tables/core';
 import { found } from '../refusal';
 
@@ -29,8 +24,8 @@ export function announceRegistration(
 
 /** For a change that can end a membership, which depends on the account's other registrations too. */
 export async function lockWithCamp({ db }: Work, id: string): Promise<RegistrationRow> {
-  await lockCamp(db, found(await findRegistration(db, id)).campId);
-  return found(await lockRegistration(db, id));
+  await camps.lock(db, found(await registrations.find(db, id)).campId);
+  return found(await registrations.lock(db, id));
 }
 
 export async function changeRegistration(
@@ -38,7 +33,7 @@ export async function changeRegistration(
   id: string,
   changes: Partial<RegistrationRow>,
 ): Promise<Registration> {
-  const row = await updateRegistration(work.db, id, changes);
+  const row = found(await registrations.update(work.db, id, changes));
   announceRegistration(work, row);
   return toRegistration(row);
 }

@@ -1,14 +1,14 @@
 import type { PersonToRegister, Registration } from '@/types/registrations';
 import type { Work } from '../context';
-import { lockCamp } from '../models/camps';
+import { camps } from '../models/camps';
 import { NOT_CHECKED_IN } from '../models/checkin';
 import { listFamily } from '../models/family';
 import { newId, newOrderedId, newToken } from '../models/ids';
-import { insertRegistrations, listHousehold, lockRegistration, personColumns } from '../models/registrations';
+import { insertRegistrations, listHousehold, personColumns, registrations } from '../models/registrations';
 import { retireToken } from '../models/retiredTokens';
 import { countArrivals } from '../models/roster';
 import type { RegistrationRow } from '../models/tables/core';
-import { lockUser } from '../models/users';
+import { users } from '../models/users';
 import { brokenRule, found } from '../refusal';
 import { currentStatus } from './camps';
 import { settleMembership } from './membership';
@@ -27,9 +27,9 @@ export async function registerPeople(
   people: PersonToRegister[],
 ): Promise<Registration[]> {
   const { db } = work;
-  const user = found(await lockUser(db, userId));
+  const user = found(await users.lock(db, userId));
   const family = await listFamily(db, userId);
-  const camp = found(await lockCamp(db, campId));
+  const camp = found(await camps.lock(db, campId));
   if (currentStatus(camp, work.now()) !== 'open') throw brokenRule('camp_not_open');
 
   const earlier = await listHousehold(db, { userId, campId });
@@ -76,7 +76,7 @@ export async function setHold(work: Work, id: string, held: boolean): Promise<Re
 }
 
 export async function reissueCampTicket(work: Work, id: string): Promise<Registration> {
-  const { status, qrToken } = found(await lockRegistration(work.db, id));
+  const { status, qrToken } = found(await registrations.lock(work.db, id));
   if (status === 'cancelled') throw brokenRule('cancelled');
   await retireToken(work.db, id, qrToken);
   return changeRegistration(work, id, { qrToken: newToken() });

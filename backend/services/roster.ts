@@ -1,13 +1,20 @@
 import type { RosterEntry, RosterFilter, RosterPage } from '@/types/gate';
 import { ageOn, dayInZone } from '@/utils/campTime';
 import type { Reader } from '../context';
-import { findCamp } from '../models/camps';
+import { camps } from '../models/camps';
 import { countArrivals, listRoster, type RosterRow } from '../models/roster';
 import { found } from '../refusal';
 import { pageOf } from './lists';
 
-export const toRosterEntry = (row: RosterRow, today: string): RosterEntry => ({
+export const toRosterEntry = (
+  { rideId, town, boardedAt, driverName, driverPhone, ...row }: RosterRow,
+  today: string,
+): RosterEntry => ({
   ...row,
+  ride:
+    rideId && boardedAt
+      ? { id: rideId, town: town ?? '', boardedAt, driverName: driverName ?? '', driverPhone }
+      : null,
   age: ageOn(today, row.birthDate),
   householdName: row.householdName ?? '',
   likelyDuplicate: Boolean(row.likelyDuplicate),
@@ -20,7 +27,7 @@ export async function getRoster(
   cursor: string | undefined,
 ): Promise<RosterPage> {
   const { db, now } = reader;
-  const today = dayInZone(now(), found(await findCamp(db, campId)).timeZone);
+  const today = dayInZone(now(), found(await camps.find(db, campId)).timeZone);
   const page = await pageOf(reader, cursor, (limit) => listRoster(db, campId, filter, cursor, limit));
   const items = page.items.map((row) => toRosterEntry(row, today));
   return { ...page, items, ...(await countArrivals(db, campId)) };

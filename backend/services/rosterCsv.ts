@@ -5,7 +5,7 @@ import type { RosterEntry } from '@/types/gate';
 import { clockInZone, dayInZone } from '@/utils/campTime';
 import { formatTicketNumber } from '@/utils/ticketCode';
 import type { Reader } from '../context';
-import { findCamp } from '../models/camps';
+import { camps } from '../models/camps';
 import { listRoster } from '../models/roster';
 import { found } from '../refusal';
 import { toRosterEntry } from './roster';
@@ -39,7 +39,7 @@ export async function* rosterCsv(
   campId: string,
   language: Language,
 ): AsyncGenerator<string> {
-  const { timeZone } = found(await findCamp(db, campId));
+  const { timeZone } = found(await camps.find(db, campId));
   const today = dayInZone(now(), timeZone);
   const { delimiter, headings } = CSV_WORDS[language];
   const format: Options = {

@@ -3,7 +3,7 @@ import type { Language } from '@/types/accounts';
 import { logger } from '../config/logger';
 import type { Backend, Work } from '../context';
 import { fingerprint } from '../models/ids';
-import { deleteSession, findSession, insertSession, touchSession } from '../models/sessions';
+import { findSession, sessions } from '../models/sessions';
 import type { Identity } from './identity';
 import { ensureUser } from './profile';
 
@@ -23,7 +23,7 @@ export async function openSession(
 ): Promise<{ token: string; userId: string }> {
   const userId = await ensureUser(work, identity, language);
   const token = randomBytes(32).toString('base64url');
-  await insertSession(work.db, { id: fingerprint(token), userId, lastUsedAt: work.now() });
+  await sessions.insert(work.db, { id: fingerprint(token), userId, lastUsedAt: work.now() });
   return { token, userId };
 }
 
@@ -37,13 +37,13 @@ export async function resumeSession(backend: Backend, token: unknown): Promise<A
   // Renewed hourly so that a read is not also a write. A full disk must not stop people reading.
   if (idleMs > HOUR_MS) {
     await backend
-      .write(({ db }) => touchSession(db, session.id, now))
+      .write(({ db }) => sessions.update(db, session.id, { lastUsedAt: now }))
       .catch((err: unknown) => logger.warn({ err }, 'A session could not be renewed'));
   }
   return { sessionId: session.id, userId: session.userId };
 }
 
 export async function closeSession(work: Work, sessionId: string): Promise<void> {
-  await deleteSession(work.db, sessionId);
+  await sessions.remove(work.db, sessionId);
   work.afterCommit((live) => live.dropSession(sessionId));
 }

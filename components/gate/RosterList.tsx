@@ -16,9 +16,9 @@ import { useSettled } from '@/hooks/useSettled';
 import type { Camp } from '@/types/camps';
 import type { RosterEntry } from '@/types/gate';
 import { RosterSheet } from './RosterSheet';
-import { RosterTags } from './RosterTags';
+import { describeJourney, RosterTags } from './RosterTags';
 
-const FILTERS = ['all', 'confirmed', 'checkedIn', 'pending', 'cancelled'] as const;
+const FILTERS = ['all', 'confirmed', 'onTheWay', 'checkedIn', 'pending', 'cancelled'] as const;
 
 export function RosterList({ camp }: { camp: Camp }): ReactNode {
   const { t } = useTranslation();
@@ -28,12 +28,6 @@ export function RosterList({ camp }: { camp: Camp }): ReactNode {
   const roster = useRoster(camp.id, { q: useSettled(search), status: filter === 'all' ? undefined : filter });
   const arrivals = useArrivals(camp.id);
   const desk = useScanDesk(campStation(camp));
-
-  function close(): void {
-    if (desk.shown) roster.refetch();
-    desk.show(undefined);
-    setOpened(undefined);
-  }
 
   return (
     <>
@@ -65,7 +59,10 @@ export function RosterList({ camp }: { camp: Camp }): ReactNode {
               <ListRow
                 leading={<Portrait name={item.personName} />}
                 title={item.personName || t('common.deletedPerson')}
-                detail={describePerson(t, item)}
+                detail={
+                  describePerson(t, item) +
+                  (item.ride ? `\n${describeJourney(t, item.ride, camp.timeZone)}` : '')
+                }
                 tags={<RosterTags entry={item} timeZone={camp.timeZone} />}
                 onPress={() => setOpened(item)}
               />
@@ -77,7 +74,7 @@ export function RosterList({ camp }: { camp: Camp }): ReactNode {
         <RosterSheet
           entry={roster.data?.find(({ id }) => id === opened.id) ?? opened}
           desk={desk}
-          onClose={close}
+          onClose={() => setOpened(undefined)}
         />
       )}
     </>

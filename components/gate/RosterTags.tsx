@@ -1,9 +1,23 @@
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { STATUS_TONES } from '@/components/tickets/TicketCard';
 import { Pill } from '@/components/ui/Pill';
-import type { RosterEntry } from '@/types/gate';
+import type { Journey, RosterEntry } from '@/types/gate';
 import { clockInZone } from '@/utils/campTime';
+import { joinDetails } from '@/utils/joinDetails';
+
+export const describeJourney = (
+  t: TFunction,
+  { town, driverName, driverPhone, boardedAt }: Journey,
+  timeZone: string,
+): string =>
+  joinDetails(
+    t('travel.routes.toCamp', { town }),
+    t('tickets.statuses.boarded', { time: clockInZone(boardedAt, timeZone) }),
+    t('travel.driver', { name: driverName || t('common.deletedPerson') }),
+    driverPhone,
+  );
 
 export function RosterTags({ entry, timeZone }: { entry: RosterEntry; timeZone: string }): ReactNode {
   const { t } = useTranslation();
@@ -13,7 +27,8 @@ export function RosterTags({ entry, timeZone }: { entry: RosterEntry; timeZone: 
     : t(`roster.statuses.${status}`);
   return (
     <>
-      <Pill tone={STATUS_TONES[status]} label={label} />
+      {entry.ride && <Pill tone="warning" label={t('roster.filters.onTheWay')} />}
+      {!(entry.ride && status === 'confirmed') && <Pill tone={STATUS_TONES[status]} label={label} />}
       {likelyDuplicate && <Pill tone="warning" label={t('roster.duplicate')} />}
     </>
   );

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SeatStep } from '@/components/travel/SeatSheet';
 import { IconButton } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import type { RegistrationAction, RegistrationStatus } from '@/types/registrations';
@@ -25,6 +26,10 @@ export function TicketOptions({ ticket }: { ticket: Ticket }): ReactNode {
         <Sheet title={ticket.personName} onClose={close}>
           {ticket.kind === 'checkin' && (
             <RegistrationActions person={ticket} actions={OWNER_ACTIONS[ticket.status]} onDone={close} />
+          )}
+          {ticket.kind === 'boarding' && <SeatStep step="reissue" seat={ticket} onDone={close} />}
+          {ticket.kind === 'boarding' && ticket.status === 'confirmed' && (
+            <SeatStep step="giveUp" seat={ticket} onDone={close} />
           )}
         </Sheet>
       )}

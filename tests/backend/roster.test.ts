@@ -66,7 +66,7 @@ onBothDatabases((server) => {
 
   test('pages and the export hold everyone once, namesakes too', async () => {
     const { camp, roster, exported } = await desk();
-    for (const _family of times(2)) await registeredFamily(server, camp, ...times(65).map(() => 'Same Name'));
+    for (const size of [60, 70]) await registeredFamily(server, camp, ...times(size).map(() => 'Same Name'));
     const first = await roster();
     const second = await roster({ cursor: first.nextCursor });
     expect([new Set([...first.items, ...second.items].map(({ id }) => id)).size, second.nextCursor]).toEqual([

@@ -18,6 +18,9 @@ const SCREENS = {
   Scanner: ['organizer', '3 of 10 arrived'],
   Roster: ['organizer', 'Hélène Marchand'],
   ScanLog: ['organizer', 'Ruth Whitfield'],
+  Travel: ['parent', 'My seats and invitations'],
+  Ride: ['driver', 'Noé Marchand', 'rides'],
+  Boarding: ['driver', '0 of 1 aboard', 'rides'],
 };
 
 test('the table holds every screen', () => {

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { exportJWK, generateKeyPair, SignJWT } from 'jose';
-import Provider from 'oidc-provider';
+import { Provider } from 'oidc-provider';
 import { afterAll, beforeAll } from 'vitest';
 import { freePort } from './postgres';
 import { startTestServer } from './server';

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { key, type Migration, ownedBy, required } from './columns';
+import { key, linkedTo, type Migration, ownedBy, required } from './columns';
 
 export const campsAndGate: Migration = async ({ schema }) => {
   await schema
@@ -32,11 +32,9 @@ export const campsAndGate: Migration = async ({ schema }) => {
     .createTable('registrations')
     .addColumn('id', 'text', key)
     .addColumn('campId', 'text', ownedBy('camps'))
-    .addColumn('userId', 'text', (column) => column.references('users.id').onDelete('set null'))
+    .addColumn('userId', 'text', linkedTo('users'))
     .addColumn('personType', 'text', required)
-    .addColumn('familyMemberId', 'text', (column) =>
-      column.references('familyMembers.id').onDelete('set null'),
-    )
+    .addColumn('familyMemberId', 'text', linkedTo('familyMembers'))
     .addColumn('personId', 'text')
     .addColumn('personName', 'text', required)
     .addColumn('searchName', 'text', required)

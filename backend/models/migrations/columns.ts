@@ -13,3 +13,9 @@ export const ownedBy =
   (table: string): Column =>
   (column) =>
     column.notNull().references(`${table}.id`).onDelete('cascade');
+
+/** An optional link to a row of `table`, which is emptied when that row is deleted. */
+export const linkedTo =
+  (table: string): Column =>
+  (column) =>
+    column.references(`${table}.id`).onDelete('set null');

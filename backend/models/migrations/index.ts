@@ -1,6 +1,7 @@
 import { accounts } from './001-accounts';
 import { campsAndGate } from './002-camps-and-gate';
+import { travel } from './003-travel';
 import type { Migration } from './columns';
 
 /** A database's version is the count of these that it has run. Add to the end; never edit a released one. */
-export const migrations: Migration[] = [accounts, campsAndGate];
+export const migrations: Migration[] = [accounts, campsAndGate, travel];

@@ -1,0 +1,49 @@
+import Joi from 'joi';
+import type { List } from '@/types/lists';
+import { DIRECTIONS, type Ride, type RideInput } from '@/types/travel';
+import { LIMITS } from '@/utils/limits';
+import type { Work } from '../context';
+import { cancelRide } from '../services/rideChanges';
+import { changeRide, createRide, markDeparted } from '../services/rides';
+import { getRide, getRides } from '../services/rideViews';
+import { wholeList } from '../services/lists';
+import type { CampCall } from './call';
+import * as field from './fields';
+import { inputReader, patchReader } from './input';
+
+const schema = Joi.object<RideInput>({
+  vehicleId: field.id.required(),
+  departAt: field.instant.required(),
+  pickupLabel: field.text(LIMITS.pickup).required(),
+  pickupLat: field.latitude.required(),
+  pickupLng: field.longitude.required(),
+  direction: field.oneOf(DIRECTIONS).required(),
+});
+const readRide = inputReader(schema);
+const readChanges = patchReader(schema);
+
+export const list = async (call: CampCall): Promise<List<Ride>> =>
+  wholeList(call.backend, await getRides(call.backend, call, { 'rides.campId': call.campId }));
+
+export async function create(call: CampCall): Promise<Ride> {
+  const input = readRide(call.request.body);
+  return getRide(
+    call.backend,
+    call,
+    await call.backend.write((work) => createRide(work, call.userId, call.campId, input)),
+  );
+}
+
+async function rideAfter(call: CampCall, change: (work: Work) => Promise<void>): Promise<Ride> {
+  await call.backend.write(change);
+  return getRide(call.backend, call, call.id);
+}
+
+export function update(call: CampCall): Promise<Ride> {
+  const changes = readChanges(call.request.body);
+  return rideAfter(call, (work) => changeRide(work, call.userId, call.id, changes));
+}
+
+export const cancel = (call: CampCall): Promise<Ride> => rideAfter(call, (work) => cancelRide(work, call.id));
+export const depart = (call: CampCall): Promise<Ride> =>
+  rideAfter(call, (work) => markDeparted(work, call.id));

@@ -1,0 +1,37 @@
+import type { Direction, SeatEnd, SeatStatus, Vehicle } from '@/types/travel';
+
+export interface RideRow {
+  id: string;
+  campId: string;
+  vehicleId: string | null;
+  driverId: string | null;
+  departAt: string;
+  /** The pickup point is erased with the driver's account, since it may be their home. */
+  pickupLabel: string;
+  pickupLat: number | null;
+  pickupLng: number | null;
+  town: string;
+  direction: Direction;
+  state: 'planned' | 'departed' | 'cancelled';
+}
+
+export interface SeatRow {
+  id: string;
+  rideId: string;
+  registrationId: string;
+  /** The ride's, repeated so that the database itself allows one active seat per person each way. */
+  direction: Direction;
+  status: SeatStatus;
+  endedBy: SeatEnd | null;
+  /** Null until the seat is first confirmed. */
+  ticketToken: string | null;
+  boardedAt: string | null;
+  boardedBy: string | null;
+  admissionId: string | null;
+}
+
+export interface TravelTables {
+  vehicles: Vehicle;
+  rides: RideRow;
+  seats: SeatRow;
+}

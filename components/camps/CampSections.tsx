@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { SectionTitle } from '@/components/ui/Text';
+
+const SECTIONS = [{ screen: 'Travel', icon: 'car-outline', label: 'travel.title' }] as const;
+
+export function CampSections({ campId, title }: { campId: string; title: string }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      <SectionTitle>{title}</SectionTitle>
+      {SECTIONS.map(({ screen, icon, label }) => (
+        <MenuRow
+          key={screen}
+          icon={icon}
+          label={t(label)}
+          onPress={() => navigation.navigate(screen, { campId })}
+        />
+      ))}
+    </>
+  );
+}
