@@ -1,8 +1,8 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { openDatabase } from './config/database';
 import type { Settings } from './config/settings';
+import { explainStartFailure, openStorage } from './config/startup';
 import { type Backend, createBackend } from './context';
 import { createHttpApp } from './httpApp';
 import { prepareDatabase } from './services/setup';
@@ -21,7 +21,7 @@ export async function startServer(
   settings: Settings,
   now: () => string = systemClock,
 ): Promise<RunningServer> {
-  const database = openDatabase(settings);
+  const database = openStorage(settings);
   const io = createSocketServer();
   const live = createLive(io, database.db);
   const backend = createBackend(settings, database, live, now);
@@ -42,7 +42,7 @@ export async function startServer(
     await once(http.listen(settings.port, settings.host), 'listening');
   } catch (error) {
     await close();
-    throw error;
+    throw explainStartFailure(error, settings);
   }
 
   const host = settings.host.includes(':') ? `[${settings.host}]` : settings.host;

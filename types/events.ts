@@ -1,3 +1,4 @@
+import type { ChatMessage, Reveal } from './community';
 import type { Arrivals } from './gate';
 import type { PushMessage } from './travel';
 
@@ -12,7 +13,15 @@ export type Topic =
   | 'gate'
   | 'vehicles'
   | 'rides'
-  | 'members';
+  | 'members'
+  | 'schedule'
+  | 'announcements'
+  | 'songs'
+  | 'albums'
+  | 'teams'
+  | 'reveal'
+  | 'polls'
+  | 'messages';
 
 /** Tells a client to fetch something again. */
 export interface Change {
@@ -24,6 +33,10 @@ export interface Change {
 export interface LiveEvents {
   changed: Change;
   push: PushMessage;
+  'chat.new': ChatMessage;
+  'chat.deleted': { id: string; campId: string };
+  'poll.tally': { campId: string; pollId: string; tally: number[] };
+  'reveal.state': Reveal;
   'gate.count': Arrivals & { campId: string };
 }
 

@@ -9,6 +9,7 @@ interface CampRecord extends InCamp {
 }
 
 export type TabParams = {
+  Home: undefined;
   Camps: undefined;
   Tickets: { camp?: string } | undefined;
   Family: undefined;
@@ -29,6 +30,14 @@ export type StackParams = {
   Travel: InCamp;
   Ride: CampRecord;
   Boarding: CampRecord;
+  Schedule: InCamp;
+  Songbook: InCamp;
+  Song: CampRecord;
+  Albums: InCamp;
+  Album: CampRecord;
+  Community: InCamp;
+  Teams: InCamp;
+  Reveal: InCamp;
 };
 
 type AllParams = StackParams & TabParams;

@@ -1,5 +1,7 @@
 import type { AccountRefusal } from './accounts';
 import type { CampRefusal } from './camps';
+import type { CommunityRefusal } from './community';
+import type { MediaRefusal } from './programme';
 import type { RegistrationRefusal } from './registrations';
 import type { TravelRefusal } from './travel';
 
@@ -29,7 +31,14 @@ type GeneralRefusal =
   | 'server_error';
 
 export type RefusalReason =
-  GeneralRefusal | InputRefusal | AccountRefusal | CampRefusal | RegistrationRefusal | TravelRefusal;
+  | GeneralRefusal
+  | InputRefusal
+  | AccountRefusal
+  | CampRefusal
+  | RegistrationRefusal
+  | TravelRefusal
+  | MediaRefusal
+  | CommunityRefusal;
 
 export interface Problem {
   reason: RefusalReason;

@@ -8,3 +8,9 @@ export const pastCamps = (camps: Camp[]): Camp[] => camps.filter(({ status }) =>
 
 export const ownCamps = (camps: Camp[]): Camp[] =>
   [...camps.filter(({ status }) => status !== 'past'), ...pastCamps(camps)].filter(({ mine }) => mine);
+
+/** The featured camp, or else the next one. A camp under way counts. */
+export function campForHome(camps: Camp[]): Camp | null {
+  const current = camps.filter(isCurrent);
+  return current.find(({ featured }) => featured) ?? current[0] ?? null;
+}

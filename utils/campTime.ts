@@ -47,6 +47,8 @@ export function instantInZone(day: string, time: string, timeZone: string): stri
   ).toISOString();
 }
 
+export const daysBetween = (from: string, to: string): number => (Date.parse(to) - Date.parse(from)) / DAY_MS;
+
 export const addDays = (day: string, count: number): string =>
   new Date(Date.parse(day) + count * DAY_MS).toISOString().slice(0, 10);
 

@@ -12,7 +12,23 @@ export const LIMITS = {
   plate: 20,
   vehicleSeats: 8,
   pickup: 300,
+  lyrics: 20_000,
+  songKey: 20,
+  songNumber: 999_999,
+  photoMegabytes: 25,
+  photoMegapixels: 210,
+  audioMegabytes: 50,
+  points: 1_000_000,
+  question: 300,
+  pollOptions: 6,
+  message: 1000,
+  messagesPerMinute: 300,
+  errorMessage: 500,
+  errorStack: 4000,
+  errorReportsPerMinute: 30,
   attemptId: 64,
   /** Above the 7,089 characters that the largest QR code can hold. */
   scannedText: 8000,
 } as const;
+
+export const MEGABYTE = 1024 * 1024;

@@ -1,4 +1,3 @@
-import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 import type { Db } from '../models/tables';
 import { openPostgres } from './postgres';
@@ -15,7 +14,6 @@ export interface Database {
 export const SQLITE_FILE = 'camp.sqlite';
 
 export function openDatabase({ databaseUrl, dataDir }: Settings): Database {
-  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   if (databaseUrl && databaseUrl !== IN_MEMORY) return openPostgres(databaseUrl);
   return openSqlite(databaseUrl ?? path.join(dataDir, SQLITE_FILE));
 }

@@ -40,6 +40,15 @@ export const email = text(LIMITS.email).lowercase().email({ tlds: false });
 /** Only ever hashed or compared, so any string will do. */
 export const attemptId = Joi.string().max(LIMITS.attemptId).empty(Joi.valid('', null));
 
+export const storedAttemptId = text(LIMITS.attemptId).empty(Joi.valid('', null));
+
+/** `#RRGGBB`, also from "rrggbb" or "#rgb". */
+export const colour = Joi.string()
+  .trim()
+  .replace(/^#?(\w)(\w)(\w)$/, '$1$1$2$2$3$3')
+  .replace(/^#?(\w{6})$/, '#$1')
+  .pattern(/^#[0-9a-f]{6}$/i);
+
 export const phone = text(LIMITS.phone).custom((value: string, helpers) => {
   // Numbers pasted from a contact card carry invisible direction marks.
   const visible = value.replace(/\p{Cf}/gu, '');

@@ -1,5 +1,6 @@
 import type { ErrorRequestHandler } from 'express';
 import { logger } from '../config/logger';
+import { isStorageFault } from '../config/storageFaults';
 import { notFound, Refusal } from '../refusal';
 
 function asRefusal(error: unknown): Refusal {
@@ -8,14 +9,17 @@ function asRefusal(error: unknown): Refusal {
   const status = (error as { status?: number } | undefined)?.status ?? 500;
   if (status === 404) return notFound();
   if (status === 413) return new Refusal(413, { reason: 'too_large' });
+  if (status === 416) return new Refusal(416, { reason: 'bad_request' });
   if (status < 500) return new Refusal(400, { reason: 'bad_request', field: 'body' });
   logger.error({ err: error }, 'A request failed');
-  return new Refusal(500, { reason: 'server_error' });
+  return isStorageFault(error)
+    ? new Refusal(503, { reason: 'storage_unavailable' })
+    : new Refusal(500, { reason: 'server_error' });
 }
 
 export const answerError: ErrorRequestHandler = (error, _request, response, _next) => {
   const { status, body } = asRefusal(error);
   // Cutting the connection keeps half a download from passing for a whole one.
   if (response.headersSent) response.destroy();
-  else response.status(status).json(body);
+  else response.status(status).type('json').json(body);
 };

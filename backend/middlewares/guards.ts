@@ -1,6 +1,7 @@
 import type { CampRole } from '@/types/camps';
 import type { Call, CampCall, UserCall } from '../controllers/call';
 import { type CampTable, findCampIdOf, findRole } from '../models/access';
+import { messages } from '../models/messages';
 import { registrations } from '../models/registrations';
 import type { Db } from '../models/tables';
 import { forbidden, found, Refusal } from '../refusal';
@@ -59,3 +60,9 @@ export const recordGuard =
   };
 
 export const ownerOrOrganizer = recordGuard(registrations.find, ({ userId }) => [userId], 'organizer');
+
+export const authorOrOrganizer = recordGuard(messages.find, ({ userId }) => [userId], 'organizer');
+
+/** Someone who has left the camp may still delete what they wrote, but not rewrite it. */
+export const author: Guard<CampCall> = async (call) =>
+  campMember('messages')(await recordGuard(messages.find, ({ userId }) => [userId])(call));

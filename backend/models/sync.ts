@@ -1,5 +1,19 @@
 import { sql } from 'kysely';
-import type { Db } from './tables';
+import type { Db, Tables } from './tables';
+
+export type SyncedTable = 'schedule' | 'announcements' | 'songs';
+
+/** A camp's rows that changed after `since`, with those that belong to no camp. */
+export async function listChangedRows<Name extends SyncedTable>(
+  db: Db,
+  table: Name,
+  campId: string | null,
+  since: string,
+): Promise<Tables[Name][]> {
+  const query = sql<Tables[Name]>`select * from ${sql.table(table)}
+    where ("campId" = ${campId} or "campId" is null) and "updatedAt" > ${since}`;
+  return (await query.execute(db)).rows;
+}
 
 /** Locks the scope until the transaction ends, and gives a time later than any that it gave before. */
 export async function raiseStamp(db: Db, scope: string, now: string): Promise<string> {

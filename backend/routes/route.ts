@@ -33,7 +33,7 @@ export function mountRoutes(app: Express, routes: Route[], backend: Backend): vo
       response.setHeader('Cache-Control', 'no-store');
       response.setHeader('X-Content-Type-Options', 'nosniff');
       const body = await answer({ backend, request, response, id });
-      if (!response.headersSent) response.json(body ?? {});
+      if (!response.headersSent) response.json(method === 'delete' ? {} : (body ?? {}));
     };
     app[method](path, method === 'get' ? compress : readJson, handler);
   }

@@ -9,8 +9,10 @@ import type { CampRow } from '../models/tables/core';
 import { badInput, brokenRule, found } from '../refusal';
 
 /** A camp turns past by the clock. A draft stays a draft, or it would become public by growing old. */
-export const currentStatus = (camp: CampRow, now: string): CampStatus =>
-  camp.status !== 'draft' && hasEnded(camp, now) ? 'past' : camp.status;
+export const currentStatus = (
+  camp: Pick<CampRow, 'status' | 'endDate' | 'timeZone'>,
+  now: string,
+): CampStatus => (camp.status !== 'draft' && hasEnded(camp, now) ? 'past' : camp.status);
 
 export async function getCamps({ db, now }: Reader, userId: string, campId?: string): Promise<Camp[]> {
   const views = await listCampViews(db, userId, campId);

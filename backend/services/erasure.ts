@@ -8,6 +8,7 @@ import { listSeatViews } from '../models/seats';
 import { users } from '../models/users';
 import { found } from '../refusal';
 import { cancelRegistration } from './cancellation';
+import { eraseMessages } from './messages';
 import { stepDown } from './organizers';
 import { changePersonRegistrations, lockWithCamp } from './registrationChanges';
 import { cancelUpcomingRides, endSeat } from './rideChanges';
@@ -44,7 +45,8 @@ export async function deleteAccount(work: Work, userId: string): Promise<void> {
   for (const { id } of [user, ...(await listFamily(db, userId))]) await erasePerson(work, userId, id);
   await cancelUpcomingRides(work, { 'rides.driverId': userId });
   await erasePickups(db, userId);
-  // Sessions, family members and vehicles go with the user's row.
+  await eraseMessages(work, { userId });
+  // Sessions, family members, vehicles and votes go with the user's row.
   await users.remove(db, userId);
   work.afterCommit((live) => live.dropUser(userId));
 }

@@ -8,8 +8,6 @@ import type { RideRow } from '../models/tables/travel';
 import { brokenRule, found } from '../refusal';
 import { isUpcoming } from './rideViews';
 
-const LIST_REFRESH_MS = 500;
-
 export interface LockedRide {
   ride: RideView;
   seats: SeatView[];
@@ -29,25 +27,16 @@ export function refuseEndedRide({ state }: RideRow): void {
 }
 
 /** The event carries no details, so each member fetches only what they may see. */
-export function announceRides(
-  work: Work,
-  campId: string,
-  audience: 'toCamp' | 'toOrganizers' = 'toCamp',
-): void {
-  work.afterCommit((live) =>
-    live.soon(`rides ${audience} ${campId}`, LIST_REFRESH_MS, async () =>
-      live[audience](campId, 'changed', { topic: 'rides', campId }),
-    ),
-  );
-}
+export const announceRides = (work: Work, campId: string): void =>
+  work.afterCommit((live) => live.refreshSoon('rides', campId));
 
 /** Tells the passenger's family, the driver and the organizers, and nobody else. */
 export function announceSeat(
   work: Work,
   { campId, ownerId, driverId }: Pick<SeatView, 'campId' | 'ownerId' | 'driverId'>,
 ): void {
-  announceRides(work, campId, 'toOrganizers');
   work.afterCommit((live) => {
+    live.refreshSoon('rides', campId, 'toOrganizers');
     if (ownerId) live.toUser(ownerId, 'changed', { topic: 'tickets' });
     for (const userId of new Set([ownerId, driverId]))
       if (userId) live.toUser(userId, 'changed', { topic: 'rides', campId });

@@ -2,6 +2,7 @@ import type { Kysely } from 'kysely';
 import { StartupError } from '../config/settings';
 import type { Backend } from '../context';
 import { addSampleData } from '../demo';
+import { newToken } from '../models/ids';
 import { ensureMetaTable, readMeta, writeMeta } from '../models/meta';
 import { migrations } from '../models/migrations';
 import type { Db } from '../models/tables';
@@ -26,6 +27,7 @@ async function migrate(db: Db, mode: keyof typeof WRONG_MODE): Promise<boolean> 
   for (const migration of migrations.slice(version)) await migration(db as unknown as Kysely<unknown>);
   await writeMeta(db, 'version', String(migrations.length));
   await writeMeta(db, 'mode', mode);
+  await writeMeta(db, 'linkSecret', newToken());
   return version === 0;
 }
 

@@ -2,6 +2,7 @@ import type { JoinAnswer } from '@/types/events';
 import { logger } from '../config/logger';
 import type { Backend } from '../context';
 import { findSession } from '../models/sessions';
+import { getReveal } from '../services/reveal';
 import { resumeSession } from '../services/sessions';
 import { type LiveServer, type LiveSocket, rooms, seatInCamp } from './rooms';
 
@@ -9,7 +10,9 @@ async function joinCamp(backend: Backend, socket: LiveSocket, room: unknown): Pr
   const campId = typeof room === 'string' ? /^camp:(\w+)$/.exec(room)?.[1] : undefined;
   if (!campId || !(await seatInCamp(backend.db, socket, campId))) return false;
   // A cancellation between that check and the join would have found nobody to remove, so check again.
-  return seatInCamp(backend.db, socket, campId);
+  if (!(await seatInCamp(backend.db, socket, campId))) return false;
+  socket.emit('reveal.state', await getReveal(backend, campId));
+  return true;
 }
 
 export function acceptConnections(io: LiveServer, backend: Backend): void {

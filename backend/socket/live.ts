@@ -1,5 +1,5 @@
 import { Server } from 'socket.io';
-import type { LiveEventName, LiveEvents } from '@/types/events';
+import type { LiveEventName, LiveEvents, Topic } from '@/types/events';
 import { logger } from '../config/logger';
 import { countArrivals } from '../models/roster';
 import type { Db } from '../models/tables';
@@ -13,7 +13,9 @@ export interface Live {
   toCamp: Send;
   toOrganizers: Send;
   /** Runs `task` after the delay. Calls with the same key while it waits are folded into that run. */
-  soon(key: string, delayMs: number, task: () => Promise<void>): void;
+  soon(key: string, delayMs: number, task: () => Promise<unknown>): void;
+  /** Tells a camp, or with no camp everyone, to fetch a list again. A burst of changes makes one event. */
+  refreshSoon(topic: Topic, campId: string | null, audience?: 'toCamp' | 'toOrganizers'): void;
   recountArrivals(campId: string): void;
   /** Checks again who may listen to a camp: one user, or all who do. */
   reviewAccess(campId: string, userId?: string): Promise<void>;
@@ -23,10 +25,11 @@ export interface Live {
 }
 
 const RECOUNT_DELAY_MS = 1000;
+const REFRESH_DELAY_MS = 500;
 
 /** Clients only ever send the name of a room, so their messages are small. */
 export const createSocketServer = (): LiveServer =>
-  new Server({ serveClient: false, maxHttpBufferSize: 10_000 });
+  new Server({ serveClient: false, maxHttpBufferSize: 10_000, pingInterval: 15_000, pingTimeout: 15_000 });
 
 export function createLive(io: LiveServer, db: Db): Live {
   const timers = new Map<string, NodeJS.Timeout>();
@@ -52,6 +55,11 @@ export function createLive(io: LiveServer, db: Db): Live {
       };
       timers.set(key, setTimeout(run, delayMs));
     },
+
+    refreshSoon: (topic, campId, audience = 'toCamp') =>
+      live.soon(`${topic} ${campId} ${audience}`, REFRESH_DELAY_MS, async () =>
+        campId ? live[audience](campId, 'changed', { topic, campId }) : io.emit('changed', { topic }),
+      ),
 
     recountArrivals: (campId) =>
       live.soon(`arrivals ${campId}`, RECOUNT_DELAY_MS, async () =>

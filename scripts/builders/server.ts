@@ -2,7 +2,7 @@ import { build } from 'esbuild';
 
 export async function buildInto(folder: string): Promise<void> {
   await build({
-    entryPoints: ['backend/main.ts'],
+    entryPoints: { main: 'backend/main.ts', darkroom: 'backend/photos/darkroom.ts' },
     outdir: folder,
     bundle: true,
     platform: 'node',

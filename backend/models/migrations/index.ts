@@ -1,7 +1,9 @@
 import { accounts } from './001-accounts';
 import { campsAndGate } from './002-camps-and-gate';
 import { travel } from './003-travel';
+import { programme } from './004-programme';
+import { community } from './005-community';
 import type { Migration } from './columns';
 
 /** A database's version is the count of these that it has run. Add to the end; never edit a released one. */
-export const migrations: Migration[] = [accounts, campsAndGate, travel];
+export const migrations: Migration[] = [accounts, campsAndGate, travel, programme, community];

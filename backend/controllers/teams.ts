@@ -1,0 +1,57 @@
+import Joi from 'joi';
+import type { PointEntry, PointsInput, Team, TeamInput } from '@/types/community';
+import type { List, Page } from '@/types/lists';
+import { LIMITS } from '@/utils/limits';
+import { listPointEntries, teams } from '../models/teams';
+import { found } from '../refusal';
+import { pageOf, wholeList } from '../services/lists';
+import { announceReveal } from '../services/reveal';
+import { addPoints, announceTeam, createTeam, getRanking } from '../services/teams';
+import type { CampCall } from './call';
+import * as field from './fields';
+import { inputReader, patchReader } from './input';
+import { readCursor } from './listQueries';
+
+const schema = Joi.object<TeamInput>({
+  name: field.text(LIMITS.name).required(),
+  color: field.colour.required(),
+});
+const readTeam = inputReader(schema);
+const readChanges = patchReader(schema);
+const readPoints = inputReader(
+  Joi.object<PointsInput>({
+    delta: field.wholeNumber(-LIMITS.points, LIMITS.points).required(),
+    reason: field.optionalText(LIMITS.title).default(''),
+    attemptId: field.storedAttemptId,
+  }),
+);
+
+export const list = async ({ backend, campId }: CampCall): Promise<List<Team>> =>
+  wholeList(backend, await getRanking(backend, campId));
+
+export function create({ backend, request, campId }: CampCall): Promise<Team> {
+  const input = readTeam(request.body);
+  return backend.write((work) => createTeam(work, campId, input));
+}
+
+export function update({ backend, request, id }: CampCall): Promise<Team> {
+  const changes = readChanges(request.body);
+  return backend.write(async (work) => announceTeam(work, found(await teams.update(work.db, id, changes))));
+}
+
+export async function remove({ backend, id, campId }: CampCall): Promise<void> {
+  await backend.write(({ db }) => teams.remove(db, id));
+  backend.live.refreshSoon('teams', campId);
+  // A reveal goes with its winner.
+  await announceReveal(backend, campId);
+}
+
+export function score({ backend, request, userId, id }: CampCall): Promise<PointEntry> {
+  const input = readPoints(request.body);
+  return backend.write((work) => addPoints(work, userId, id, input));
+}
+
+export function history({ backend, request, campId }: CampCall): Promise<Page<PointEntry>> {
+  const { cursor } = readCursor(request.query);
+  return pageOf(backend, cursor, (limit) => listPointEntries(backend.db, campId, cursor, limit));
+}

@@ -1,0 +1,32 @@
+import type { Call, CampCall, UserCall } from '../controllers/call';
+import { findCampIdOf } from '../models/access';
+import { camps } from '../models/camps';
+import { forbidden, found } from '../refusal';
+import { currentStatus } from '../services/camps';
+import { isValidPass } from '../services/media';
+import { campCreator, campOrganizer, campViewer, type Guard, signedIn } from './guards';
+
+const songGuard =
+  (ofCamp: Guard<CampCall>, shared: Guard<UserCall>): Guard<UserCall> =>
+  async (call) =>
+    (await findCampIdOf(call.backend.db, 'songs', call.id)) === null ? shared(call) : ofCamp(call);
+
+export const songViewer = songGuard(campViewer('songs'), signedIn);
+export const songEditor = songGuard(campOrganizer('songs'), campCreator);
+
+export const songViewerOrLink: Guard<Call> = async (call) =>
+  (await isValidPass(call.backend, call.request.path, call.request.query.pass)) ? call : songViewer(call);
+
+/** Members, and anyone signed in once the camp is past. */
+export const albumViewer =
+  (table: 'camps' | 'albums' | 'photos'): Guard<CampCall> =>
+  async (call) => {
+    const passed = await campViewer(table)(call);
+    const { db, now } = call.backend;
+    if (
+      passed.role === 'visitor' &&
+      currentStatus(found(await camps.find(db, passed.campId)), now()) !== 'past'
+    )
+      throw forbidden();
+    return passed;
+  };

@@ -1,0 +1,82 @@
+import { signIn } from './client';
+import { holdUp, press, see, seeVerdict } from './pages';
+import { drawQr } from './qr';
+
+/** Every screen and sheet of the demo, by the account that sees it: an address, then what to press there. */
+export async function tourOfDemo(server, words) {
+  const parent = await signIn(server, 'parent');
+  const [ticket] = await parent.items('/tickets');
+  const camp = `camps/${ticket.campId}`;
+  const first = async (list) => `${camp}/${list}/${(await parent.items(`/${camp}/${list}`))[0].id}`;
+  const [ride, song, album] = await Promise.all(['rides', 'songs', 'albums'].map(first));
+  const tab = (name) => (page) => press(page, name, 'tab');
+
+  async function scanFamily(page) {
+    await holdUp(page, await drawQr(ticket.code));
+    await seeVerdict(page, 'green', ticket.personName);
+    await (await signIn(server, 'organizer')).post(`/registrations/${ticket.id}/undo-checkin`);
+  }
+
+  return {
+    '': [['sign-in', (page) => see(page, words.signIn.account)]],
+    newcomer: [['profile']],
+    parent: [
+      ['home'],
+      ['camps'],
+      ['tickets', words.tickets.options],
+      ['family', /Davi/],
+      ['settings', words.settings.deleteAccount],
+      [camp],
+      [`${camp}/register`],
+      [`${camp}/schedule`],
+      [`${camp}/songs`],
+      [song],
+      [`${camp}/albums`],
+      [album, words.albums.photo.replace('{{position}}', '2')],
+      [`${camp}/community`, tab(words.polls.title), tab(words.chat.title)],
+      [`${camp}/travel`],
+      [ride, words.seat.answer],
+    ],
+    driver: [
+      ['tickets', words.common.next, words.common.next],
+      [`${camp}/travel`, words.travel.offer],
+      [ride, words.ride.invite],
+      [`${ride}/boarding`],
+    ],
+    organizer: [
+      [`${camp}/console`, words.campForm.edit],
+      [`${camp}/organizers`],
+      [`${camp}/scanner`, scanFamily],
+      [`${camp}/roster`, /^Davi/],
+      [`${camp}/scans`],
+      [`${camp}/teams`, words.teams.add],
+      [`${camp}/reveal`],
+      [`${camp}/schedule`, words.schedule.add],
+      [song, words.songs.edit],
+      [album],
+      [`${camp}/community`, tab(words.polls.title), words.polls.edit],
+    ],
+  };
+}
+
+/** Walks a tour, and calls `look` at every stop and after every press. */
+export async function walk(server, open, tour, options, look) {
+  for (const [account, stops] of Object.entries(tour)) {
+    const page = await open({
+      ...options,
+      as: account ? await signIn(server, account) : undefined,
+      camera: true,
+    });
+    for (const [address, ...steps] of stops) {
+      for (const step of [() => page.goto(address), ...steps]) {
+        await (typeof step === 'function' ? step(page) : press(page, step));
+        await page.getByRole('heading').first().waitFor();
+        await page.waitForFunction(
+          () => !document.querySelector('[role=progressbar]') && document.getAnimations().length === 0,
+        );
+        await look(page, `${account} ${address}`);
+      }
+    }
+    await page.close();
+  }
+}
