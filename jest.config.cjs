@@ -1,3 +1,6 @@
+// Far from every camp in the tests, so that a time in the phone's own zone shows up as a fault.
+process.env.TZ = 'Asia/Tokyo';
+
 const projectFor = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/tests/phone/**/*.test.tsx'],
@@ -10,7 +13,7 @@ const projectFor = (platform) => ({
     '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
   },
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify|color|nativewind|standard-navigation))',
+    'node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify|color|nativewind|standard-navigation|react-error-boundary))',
   ],
 });
 

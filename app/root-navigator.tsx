@@ -7,16 +7,16 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { crashGuard } from '@/components/ui/CrashGuard';
 import { LiveProvider } from '@/contexts/LiveConnection';
 import { LINK_BASE } from '@/device/page';
-import { useRideNotices } from '@/hooks/travel';
-import { useBackgroundSync } from '@/hooks/useBackgroundSync';
 import { useSession } from '@/stores/session';
 import { colors } from '@/theme/tokens';
 import type { StackParams } from '@/types/navigation';
 import { ProfileSetupScreen } from './auth/profile-setup';
 import { SignInScreen } from './auth/sign-in';
 import { pathsOf, rowsOf, stackScreens, tabScreens } from './screens';
+import { SessionTasks } from './session-tasks';
 import { TabNavigator } from './tab-navigator';
 
 const Stack = createNativeStackNavigator<StackParams>();
@@ -43,17 +43,10 @@ const linking: LinkingOptions<StackParams> = {
   },
 };
 
-/** What runs for a whole session. It draws nothing, so that a sync never redraws the screens. */
-function SessionTasks(): null {
-  useBackgroundSync();
-  useRideNotices();
-  return null;
-}
-
 function SignedInStack(): ReactNode {
   const isProfileComplete = useSession(({ user }) => user?.profileComplete);
   return (
-    <Stack.Navigator screenOptions={WITHOUT_HEADER}>
+    <Stack.Navigator screenOptions={WITHOUT_HEADER} screenLayout={crashGuard}>
       {isProfileComplete ? (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
@@ -80,7 +73,7 @@ export function RootNavigator(): ReactNode {
     >
       {token ? (
         <LiveProvider token={token}>
-          <SessionTasks />
+          <SessionTasks navigation={navigationRef} />
           <SignedInStack />
         </LiveProvider>
       ) : (

@@ -1,7 +1,15 @@
 import type { ComponentType } from 'react';
 import type { ScreenProps, StackParams, TabParams } from '@/types/navigation';
+import { AlbumScreen } from './camp/album';
+import { AlbumsScreen } from './camp/albums';
+import { CommunityScreen } from './camp/community';
 import { CampDetailScreen } from './camp/detail';
 import { RegistrationScreen } from './camp/registration';
+import { RevealScreen } from './camp/reveal';
+import { ScheduleScreen } from './camp/schedule';
+import { SongScreen } from './camp/song';
+import { SongbookScreen } from './camp/songbook';
+import { TeamsScreen } from './camp/teams';
 import { RosterScreen } from './gate/roster';
 import { ScanLogScreen } from './gate/scan-log';
 import { ScannerScreen } from './gate/scanner';
@@ -9,6 +17,7 @@ import { ConsoleScreen } from './organizer/console';
 import { OrganizersScreen } from './organizer/organizers';
 import { CampsScreen } from './tabs/camps';
 import { FamilyScreen } from './tabs/family';
+import { HomeScreen } from './tabs/home';
 import { SettingsScreen } from './tabs/settings';
 import { TicketsScreen } from './tabs/tickets';
 import { BoardingScreen } from './travel/boarding';
@@ -21,6 +30,7 @@ type ScreenTable<Names extends keyof (StackParams & TabParams)> = {
 };
 
 export const tabScreens: ScreenTable<keyof TabParams> = {
+  Home: { path: 'home', component: HomeScreen },
   Camps: { path: 'camps', component: CampsScreen },
   Tickets: { path: 'tickets', component: TicketsScreen },
   Family: { path: 'family', component: FamilyScreen },
@@ -38,6 +48,14 @@ export const stackScreens: ScreenTable<Exclude<keyof StackParams, 'SignIn' | 'Pr
   Travel: { path: 'camps/:campId/travel', component: TravelScreen },
   Ride: { path: 'camps/:campId/rides/:id', component: RideScreen },
   Boarding: { path: 'camps/:campId/rides/:id/boarding', component: BoardingScreen },
+  Schedule: { path: 'camps/:campId/schedule', component: ScheduleScreen },
+  Songbook: { path: 'camps/:campId/songs', component: SongbookScreen },
+  Song: { path: 'camps/:campId/songs/:id', component: SongScreen },
+  Albums: { path: 'camps/:campId/albums', component: AlbumsScreen },
+  Album: { path: 'camps/:campId/albums/:id', component: AlbumScreen },
+  Community: { path: 'camps/:campId/community', component: CommunityScreen },
+  Teams: { path: 'camps/:campId/teams', component: TeamsScreen },
+  Reveal: { path: 'camps/:campId/reveal', component: RevealScreen },
 };
 
 /** A table's rows for a navigator, which hands each screen its own route. */

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { crashGuard } from '@/components/ui/CrashGuard';
 import { Icon } from '@/components/ui/Icon';
 import { colors, fonts, TOUCH_SIZE } from '@/theme/tokens';
 import type { TabParams } from '@/types/navigation';
@@ -9,7 +10,13 @@ import { rowsOf, tabScreens } from './screens';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
-const ICONS = { Camps: 'bonfire', Tickets: 'qr-code', Family: 'people', Settings: 'settings' } as const;
+const ICONS = {
+  Home: 'home',
+  Camps: 'bonfire',
+  Tickets: 'qr-code',
+  Family: 'people',
+  Settings: 'settings',
+} as const;
 
 export function TabNavigator(): ReactNode {
   const { t } = useTranslation();
@@ -17,6 +24,7 @@ export function TabNavigator(): ReactNode {
   return (
     <Tabs.Navigator
       backBehavior="history"
+      screenLayout={crashGuard}
       screenOptions={({ route: { name } }) => ({
         headerShown: false,
         title: t(`tabs.${name}`),

@@ -1,15 +1,15 @@
 import { getBrightnessAsync, restoreSystemBrightnessAsync, setBrightnessAsync } from 'expo-brightness';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Platform } from 'react-native';
+import { inSingleFile } from '@/utils/singleFile';
 
 type Undo = () => void;
 
 // In single file, so that a quick leave and return never takes full brightness for the user's own setting.
-let queue: Promise<unknown> = Promise.resolve();
-function inTurn(step: () => Promise<unknown>): void {
-  // A device that refuses still shows the ticket.
-  queue = queue.then(step).catch(() => undefined);
-}
+const queue = inSingleFile();
+
+/** A device that refuses still shows the ticket. */
+const inTurn = (step: () => Promise<unknown>): void => void queue(step).catch(() => undefined);
 
 export function keepAwake(reason: string): Undo {
   inTurn(() => activateKeepAwakeAsync(reason));

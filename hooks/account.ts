@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { Image } from 'expo-image';
 import {
   createSession,
   deleteMe,
@@ -8,15 +9,19 @@ import {
   saveProfile,
 } from '@/api/accounts';
 import { keepOnDevice, wipeCache } from '@/stores/cache';
+import { clearDownloads } from '@/stores/downloads';
 import { usePreferences } from '@/stores/preferences';
+import { changeReminders } from '@/stores/reminders';
 import { beginSession, dropToken, forgetUser, rememberUser, useSession } from '@/stores/session';
+import { useUncountedVotes } from '@/stores/votes';
 import type { FamilyMember, SignInConfig } from '@/types/accounts';
 import { listQuery, type Loadable } from './lists';
 import { type Form, useForm } from './useForm';
 
 async function wipeDevice(): Promise<void> {
   await dropToken();
-  await wipeCache();
+  useUncountedVotes.setState({ votes: [] });
+  await Promise.all([wipeCache(), clearDownloads(), changeReminders(() => []), Image.clearDiskCache()]);
   // Last, so that a wipe which was cut short is finished when someone else signs in.
   await forgetUser();
 }

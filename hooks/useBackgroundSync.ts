@@ -6,7 +6,9 @@ import { useLiveConnection } from '@/contexts/LiveConnection';
 import { refetchLists } from '@/stores/cache';
 import { useLanguage } from '@/stores/preferences';
 import { useReachability } from '@/stores/reachability';
+import { syncAlarms } from '@/stores/reminders';
 import { rememberUser } from '@/stores/session';
+import { sendWaitingVotes } from '@/stores/votes';
 import { campsQuery, ticketsQuery } from './camps';
 import { useLiveEvent } from './useLiveEvent';
 
@@ -30,6 +32,12 @@ export function useBackgroundSync(): void {
   const { data: camps = [] } = useQuery(campsQuery);
   useQuery(ticketsQuery);
   useFreshProfile();
+  // As a query, this runs when the lists are fetched again: at start, on foreground and on reconnect.
+  useQuery({
+    queryKey: ['chores'],
+    queryFn: () => Promise.all([sendWaitingVotes(), syncAlarms()]),
+    refetchInterval: 30_000,
+  });
 
   const memberships = camps.flatMap(({ id, role }) => (role === 'visitor' ? [] : [id])).join();
   useEffect(() => {

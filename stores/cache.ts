@@ -5,6 +5,8 @@ import {
 } from '@tanstack/query-persist-client-core';
 import { QueryClient, type QueryKey } from '@tanstack/react-query';
 import { isUnanswered } from '@/api/failure';
+import { openShelf } from '@/device/shelves';
+import type { List } from '@/types/lists';
 
 const PREFIX = 'cache';
 const RETRY_MS = 10_000;
@@ -41,9 +43,24 @@ const keeperOn = (storage: CacheStorage): Keeper =>
 
 export const keepOnDevice = keeperOn(AsyncStorage);
 
+const largeLists = openShelf('lists');
+export const keepOnShelf = keeperOn(largeLists);
+
+export function patchListItem<Item extends { id: string }>(queryKey: QueryKey, changes: Partial<Item>): void {
+  cache.setQueryData<List<Item>>(
+    queryKey,
+    (list) =>
+      list && {
+        ...list,
+        items: list.items.map((item) => (item.id === changes.id ? { ...item, ...changes } : item)),
+      },
+  );
+}
+
 export async function wipeCache(): Promise<void> {
   // Sign-in is on screen by now, and its query holds nothing of the user.
   cache.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'signIn' });
+  await largeLists.clear();
   const keys = await AsyncStorage.getAllKeys();
   await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(`${PREFIX}-`)));
 }

@@ -7,6 +7,7 @@ import { persistedStore } from './persisted';
 interface Preferences {
   language: Language;
   scannerMuted: boolean;
+  reminderLead: number;
 }
 
 const [deviceLanguage = 'en'] = getLocales().flatMap(({ languageCode }) =>
@@ -16,6 +17,7 @@ const [deviceLanguage = 'en'] = getLocales().flatMap(({ languageCode }) =>
 export const usePreferences = persistedStore<Preferences>('preferences', {
   language: deviceLanguage,
   scannerMuted: false,
+  reminderLead: 15,
 });
 
 usePreferences.subscribe(({ language }) => {

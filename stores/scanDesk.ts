@@ -1,5 +1,5 @@
-import { getRandomValues } from 'expo-crypto';
 import { createStore, type StoreApi } from 'zustand';
+import { newAttemptId } from '@/device/attemptId';
 import type { CodeMethod, ScanRequest, Verdict } from '@/types/gate';
 import type { TicketKind } from '@/types/tickets';
 import { formatCode, readCode } from '@/utils/ticketCode';
@@ -58,9 +58,6 @@ export interface ScanDesk {
 }
 
 const ATTEMPTS_KEPT = 120;
-
-// Not randomUUID, which a browser withholds from a server on plain HTTP.
-const newAttemptId = (): string => getRandomValues(new Uint32Array(4)).join('-');
 
 export const personSubject = (id: string): string => `person ${id}`;
 

@@ -36,3 +36,14 @@ export const portraitGradients = [
   ['#0369A1', '#0C4A6E'],
   ['#475569', '#1E293B'],
 ] as const;
+
+export const teamColors = {
+  blue: '#2563EB',
+  red: '#DC2626',
+  green: '#16A34A',
+  yellow: '#F59E0B',
+  orange: '#EA580C',
+  pink: '#DB2777',
+  teal: '#0D9488',
+  black: '#111827',
+};

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CampEditor } from '@/components/camps/CampEditor';
 import { CampScreen } from '@/components/camps/CampScreen';
+import { CampSections } from '@/components/camps/CampSections';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Scroller } from '@/components/ui/Scroller';
 import { SectionTitle } from '@/components/ui/Text';
@@ -41,6 +42,12 @@ export function ConsoleScreen({ route: { params } }: ScreenProps<'Console'>): Re
               icon="key-outline"
               label={t('organizers.title')}
               onPress={() => navigation.navigate('Organizers', params)}
+            />
+            <CampSections campId={camp.id} title={t('console.content')} />
+            <MenuRow
+              icon="trophy-outline"
+              label={t('reveal.title')}
+              onPress={() => navigation.navigate('Reveal', params)}
             />
           </Scroller>
           {editor.props && <CampEditor {...editor.props} />}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CampEditor } from '@/components/camps/CampEditor';
 import { CampRow } from '@/components/camps/CampRow';
+import { PastCamps } from '@/components/camps/PastCamps';
 import { Chips } from '@/components/ui/Chips';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchBox } from '@/components/ui/Input';
@@ -15,7 +16,7 @@ import { useEditor } from '@/hooks/useEditor';
 import { useRefreshOnFocus } from '@/hooks/useRefreshOnFocus';
 import { useSession } from '@/stores/session';
 import type { Camp } from '@/types/camps';
-import { isCurrent, ownCamps } from '@/utils/campLists';
+import { isCurrent, ownCamps, pastCamps } from '@/utils/campLists';
 import { filterBySearch } from '@/utils/searchText';
 
 const VIEWS = ['all', 'mine'] as const;
@@ -51,13 +52,17 @@ export function CampsScreen(): ReactNode {
         />
       </View>
       <Loaded from={useCamps()}>
-        {(camps) => (
-          <RowList
-            data={matching(view === 'mine' ? ownCamps(camps) : camps.filter(isCurrent))}
-            ListEmptyComponent={empty}
-            renderItem={({ item }) => <CampRow camp={item} />}
-          />
-        )}
+        {(camps) =>
+          view === 'all' && !camps.some(isCurrent) ? (
+            <PastCamps camps={matching(pastCamps(camps))} empty={empty} />
+          ) : (
+            <RowList
+              data={matching(view === 'mine' ? ownCamps(camps) : camps.filter(isCurrent))}
+              ListEmptyComponent={empty}
+              renderItem={({ item }) => <CampRow camp={item} />}
+            />
+          )
+        }
       </Loaded>
       {editor.props && (
         <CampEditor {...editor.props} onSaved={({ id }) => navigation.navigate('Camp', { campId: id })} />

@@ -7,6 +7,20 @@ import { Button } from './Button';
 import { Note } from './Note';
 import { Question } from './Question';
 
+export function DiscardQuestion({ guard: { discard, stay } }: { guard: DiscardGuard }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    discard && (
+      <Question
+        text={t('common.discardQuestion')}
+        yesLabel={t('common.discard')}
+        onYes={discard}
+        onNo={stay}
+      />
+    )
+  );
+}
+
 interface Props {
   form: FormStatus;
   guard?: DiscardGuard;
@@ -16,16 +30,7 @@ interface Props {
 
 export function FormFooter({ form, guard, label, disabled }: Props): ReactNode {
   const { t } = useTranslation();
-  if (guard?.discard) {
-    return (
-      <Question
-        text={t('common.discardQuestion')}
-        yesLabel={t('common.discard')}
-        onYes={guard.discard}
-        onNo={guard.stay}
-      />
-    );
-  }
+  if (guard?.discard) return <DiscardQuestion guard={guard} />;
   return (
     <View className="gap-3 border-t border-line bg-surface p-4">
       {form.error !== undefined && <Note tone="danger" text={form.error} />}

@@ -17,10 +17,19 @@ export interface EditorProps<Item> {
 interface Props extends Omit<SheetProps, 'footer'> {
   form: FormStatus;
   submitLabel?: string;
-  removal?: { question: string; perform(): Promise<unknown>; refresh: Topic[]; onDone?(): void };
+  removal?: { question: string; perform(): Promise<unknown>; refresh: Topic[] };
+  onRemoved?(): void;
 }
 
-export function FormSheet({ title, form, submitLabel, removal, onClose, children }: Props): ReactNode {
+export function FormSheet({
+  title,
+  form,
+  submitLabel,
+  removal,
+  onClose,
+  onRemoved = onClose,
+  children,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const guard = useDiscardGuard(form.isDirty);
   return (
@@ -35,7 +44,7 @@ export function FormSheet({ title, form, submitLabel, removal, onClose, children
           destructive
           icon="trash-outline"
           label={t('common.delete')}
-          onDone={onClose}
+          onDone={onRemoved}
           {...removal}
         />
       )}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Text as PlainText, type TextProps } from 'react-native';
 
 const VARIANTS = {
+  giant: 'font-heavy text-[96px] leading-[120px]',
   hero: 'font-heavy text-2xl',
   title: 'font-heavy text-xl',
   heading: 'font-strong text-[17px] leading-[22px]',

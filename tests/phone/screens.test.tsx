@@ -3,10 +3,20 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { get } from '@/api/http';
 import { stackScreens, tabScreens } from '@/app/screens';
 import { signOut } from '@/hooks/account';
-import { launch, signInAs } from './support/app';
+import { launch, signInAs, untilSynced } from './support/app';
+import { liveEmitter } from './support/emitter';
 
 /** Who opens each screen, words that it must then show, and the list that holds its record if it needs one. */
 const SCREENS = {
+  Home: ['parent', 'Choir practice after lunch'],
+  Schedule: ['parent', 'Morning worship'],
+  Songbook: ['parent', 'Na beira do rio'],
+  Song: ['parent', 'Key of C', 'songs'],
+  Albums: ['parent', '4 photos'],
+  Album: ['organizer', 'First evening', 'albums'],
+  Community: ['parent', 'Swim only with a lifeguard'],
+  Teams: ['parent', '45 pts'],
+  Reveal: ['organizer', 'Start the countdown'],
   Camps: ['parent', 'Pathfinder Camporee'],
   Tickets: ['neighbour', '1 of 3'],
   Family: ['parent', 'Lívia Ribeiro'],
@@ -57,4 +67,45 @@ test('the system’s date picker gives the day that was picked, late in the even
   );
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
   expect(await screen.findByText('Child · 1 Jan 2016')).toBeOnTheScreen();
+});
+
+test('live events move the poll, the chat and the reveal', async () => {
+  const { id: campId } = await signInAs('parent');
+  const [[poll], [team]] = await Promise.all(
+    ['polls', 'teams'].map(async (list) => (await get(`/camps/${campId}/${list}`)).items),
+  );
+  await launch('Community', { campId });
+  fireEvent.press(await screen.findByText('Polls'));
+  await untilSynced();
+  liveEmitter.emit('poll.tally', { campId, pollId: poll.id, tally: [40, 2, 0] });
+  await screen.findByText('42 votes');
+
+  fireEvent.press(screen.getByText('Chat'));
+  liveEmitter.emit('chat.new', {
+    id: '9',
+    campId,
+    userName: 'Ruth',
+    text: 'Good night',
+    createdAt: new Date().toISOString(),
+  });
+  await screen.findByText('Good night');
+  liveEmitter.emit('chat.deleted', { id: '9', campId });
+  await screen.findByText('Message deleted');
+
+  const startedAt = '2040-01-01T20:00:00.000Z';
+  liveEmitter.emit('reveal.state', {
+    campId,
+    state: 'countdown',
+    startedAt,
+    serverTime: '2040-01-01T20:00:06.000Z',
+  });
+  expect(Number((await screen.findByRole('timer')).props.children)).toBeLessThanOrEqual(4);
+  liveEmitter.emit('reveal.state', {
+    campId,
+    state: 'revealed',
+    startedAt,
+    serverTime: '2040-01-01T20:00:10.000Z',
+    winnerTeamId: team.id,
+  });
+  expect(await screen.findByText(team.name)).toBeOnTheScreen();
 });

@@ -55,3 +55,7 @@ jest.mock('expo-brightness', () => {
     restoreSystemBrightnessAsync: async () => void (level = 0.3),
   };
 });
+
+jest.mock('expo-notifications', () => jest.requireActual('./notifications'));
+jest.mock('expo-file-system', () => jest.requireActual('./files'));
+jest.mock('expo-image', () => ({ Image: Object.assign(() => null, { clearDiskCache: jest.fn() }) }));
