@@ -36,7 +36,7 @@ export function TabNavigator(): ReactNode {
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { fontFamily: fonts.strong, fontWeight: 'normal', fontSize: 11, lineHeight: 16 },
         // Sized by their labels, since "Acampamentos" does not fit a fifth of a small phone.
-        tabBarItemStyle: { flex: undefined, flexGrow: 1, minWidth: TOUCH_SIZE },
+        tabBarItemStyle: { flex: 0, flexGrow: 1, flexBasis: 'auto', minWidth: TOUCH_SIZE },
         tabBarStyle: { height: 58 + bottom },
       })}
     >

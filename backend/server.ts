@@ -15,6 +15,8 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
+const CLOSING_TIME_MS = 20_000;
+
 const systemClock = (): string => new Date().toISOString();
 
 export async function startServer(
@@ -33,7 +35,12 @@ export async function startServer(
 
   async function close(): Promise<void> {
     live.stop();
+    // Calls in flight finish first. Their connections would then stay open for the next call.
+    const sweep = setInterval(() => http.closeIdleConnections(), 50);
+    const deadline = setTimeout(() => http.closeAllConnections(), CLOSING_TIME_MS);
+    http.prependListener('request', (_request, response) => response.setHeader('Connection', 'close'));
     await io.close();
+    [sweep, deadline].forEach(clearTimeout);
     await database.db.destroy();
   }
 

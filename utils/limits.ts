@@ -26,6 +26,7 @@ export const LIMITS = {
   errorMessage: 500,
   errorStack: 4000,
   errorReportsPerMinute: 30,
+  listItems: 200,
   attemptId: 64,
   /** Above the 7,089 characters that the largest QR code can hold. */
   scannedText: 8000,

@@ -1,6 +1,7 @@
 import type Joi from 'joi';
 import type { InputRefusal, Problem } from '@/types/refusals';
-import { Refusal } from '../refusal';
+import { LIMITS } from '@/utils/limits';
+import { badInput, Refusal } from '../refusal';
 
 const REASONS: Record<string, InputRefusal> = {
   'any.required': 'required',
@@ -34,6 +35,12 @@ export function inputReader<Input>(schema: Joi.ObjectSchema<Input>): (input: unk
     errors: { render: false },
   });
   return (input) => {
+    // Checking a huge list item by item would hold up the gate.
+    const [longList] =
+      Object.entries(input ?? {}).find(
+        ([, value]) => Array.isArray(value) && value.length > LIMITS.listItems,
+      ) ?? [];
+    if (longList) throw badInput('too_many', longList, LIMITS.listItems);
     const checked = ready.validate(input ?? {});
     if (!checked.error) return checked.value;
     const [first, ...others] = checked.error.details.slice(0, MAX_PROBLEMS).map(toProblem);

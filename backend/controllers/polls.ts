@@ -7,16 +7,17 @@ import { wholeList } from '../services/lists';
 import { castVote, changePoll, createPoll, getPolls } from '../services/polls';
 import type { CampCall } from './call';
 import * as field from './fields';
-import { inputReader, patchReader } from './input';
+import { inputReader, patchReader, refuseAs } from './input';
 
-const blankRow = Joi.string().trim().valid('').strip();
+function withoutBlankRows(rows: string[], helpers: Joi.CustomHelpers): string[] | Joi.ErrorReport {
+  const options = rows.filter(Boolean);
+  if (options.length > LIMITS.pollOptions) return refuseAs(helpers, 'too_many', LIMITS.pollOptions);
+  return options.length < 2 ? refuseAs(helpers, 'too_few', 2) : options;
+}
+
 const schema = Joi.object<PollInput>({
   question: field.text(LIMITS.question).required(),
-  options: Joi.array()
-    .items(Joi.when(blankRow, { then: blankRow, otherwise: field.text(LIMITS.title) }))
-    .min(2)
-    .max(LIMITS.pollOptions)
-    .required(),
+  options: Joi.array().items(field.text(LIMITS.title).allow('')).custom(withoutBlankRows).required(),
   state: field.oneOf(POLL_STATES).default('open'),
   closesAt: field.instant.allow(null).default(null),
 });

@@ -28,6 +28,11 @@ export async function raiseStamp(db: Db, scope: string, now: string): Promise<st
   return new Date(stampMs).toISOString();
 }
 
+export async function raiseAllStamps(db: Db, to: string): Promise<void> {
+  const stampMs = Date.parse(to);
+  await db.updateTable('syncScopes').set({ stampMs }).where('stampMs', '<', stampMs).execute();
+}
+
 export async function readStamp(db: Db, scope: string): Promise<string> {
   const row = await db
     .selectFrom('syncScopes')

@@ -8,6 +8,11 @@ import { found } from '../refusal';
 
 const LINK_LIFETIME_MS = 2 * 3_600_000;
 
+export async function flushToDisk(file: string): Promise<void> {
+  const handle = await open(file, 'r+');
+  await handle.sync().finally(() => handle.close());
+}
+
 export async function removeMedia({ settings }: Backend, names: (string | null)[]): Promise<void> {
   for (const name of names) if (name) await rm(path.join(mediaFolder(settings), name), { force: true });
 }
@@ -21,8 +26,7 @@ export async function keepMedia<Result>(
   try {
     for (const [name, source] of Object.entries(files)) {
       // On disk before any record names it.
-      const file = await open(source, 'r+');
-      await file.sync().finally(() => file.close());
+      await flushToDisk(source);
       await rename(source, path.join(mediaFolder(backend.settings), name));
     }
     return await record();

@@ -56,7 +56,7 @@ export function Household({ desk, scanId, members }: Props): ReactNode {
               <Button
                 kind="soft"
                 label={t('scanner.present')}
-                spokenLabel={t('scanner.checkin.admit', { name: member.personName })}
+                spokenLabel={`${member.personName}, ${t('scanner.present')}`}
                 onPress={() => desk.admit(member, scanId)}
               />
             )}

@@ -13,7 +13,7 @@ export function ScheduleRow({
   onPress?(): void;
 }): ReactNode {
   const hours = (
-    <View className="min-w-12">
+    <View className="min-w-14">
       <Text variant="strong" tone="action">
         {item.start}
       </Text>

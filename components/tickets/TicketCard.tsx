@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type LayoutRectangle, ScrollView, View } from 'react-native';
+import { type LayoutRectangle, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Pill, type TintTone } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
@@ -36,7 +36,7 @@ export function TicketCard({ ticket, size }: { ticket: Ticket; size: LayoutRecta
     Math.min(size.width - SIDE_MARGINS, size.height - FRAME_HEIGHT - lines.length * LINE_HEIGHT),
   );
   return (
-    <ScrollView contentContainerClassName="grow justify-center px-4 pt-3">
+    <View className="grow justify-center px-4 pt-3">
       <View className="items-center overflow-hidden rounded-3xl bg-surface pb-4">
         <View className={`flex-row items-center justify-center gap-2 self-stretch px-4 py-2.5 ${ground}`}>
           <Icon name={icon} color={colors.surface} />
@@ -71,6 +71,6 @@ export function TicketCard({ ticket, size }: { ticket: Ticket; size: LayoutRecta
           <Pill tone={STATUS_TONES[ticket.status]} label={status} />
         </View>
       </View>
-    </ScrollView>
+    </View>
   );
 }

@@ -31,7 +31,7 @@ export function RideDetails({ camp, ride }: { camp: Camp; ride: Ride }): ReactNo
   const isDriver = ride.driverId === useMyId();
   const { pickupLabel: label, pickupLat: lat, pickupLng: lng, status } = ride;
   const missing = ride.seats
-    .filter((seat) => seat.status === 'confirmed')
+    .filter((seat) => seat.status === 'confirmed' || seat.status === 'invited')
     .map(({ personName }) => personName);
 
   return (

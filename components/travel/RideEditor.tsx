@@ -23,8 +23,9 @@ interface Values extends Record<'vehicleId' | 'day' | 'time' | 'spot', string> {
 
 function initialValues({ item, camp, vehicles }: Props): Values {
   const vehicleId = item?.vehicleId ?? vehicles[0]?.id ?? '';
-  if (!item)
-    return { vehicleId, direction: 'toCamp', day: camp.startDate, time: '', spot: '', place: undefined };
+  const today = dayInZone(new Date(), camp.timeZone);
+  const day = today > camp.startDate ? today : camp.startDate;
+  if (!item) return { vehicleId, direction: 'toCamp', day, time: '', spot: '', place: undefined };
   return {
     vehicleId,
     direction: item.direction,

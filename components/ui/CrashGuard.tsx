@@ -2,13 +2,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { reportError } from '@/api/diagnostics';
-import { refetchLists } from '@/stores/cache';
+import { cache } from '@/stores/cache';
 import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';
 
 function Crashed({ resetErrorBoundary }: FallbackProps): ReactNode {
   const { t } = useTranslation();
-  const retry = (): void => void refetchLists([]).then(resetErrorBoundary);
+  // What the screen was showing may be the cause, so that is fetched again first.
+  const retry = (): void => void cache.refetchQueries({ type: 'inactive' }).then(resetErrorBoundary);
   return (
     <Screen title={t('common.appName')}>
       <EmptyState

@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, type LayoutRectangle, View } from 'react-native';
+import { FlatList, type LayoutRectangle, ScrollView, View } from 'react-native';
 import { IconButton } from './Button';
 import { Text } from './Text';
 
@@ -53,9 +53,14 @@ export function Pager<Item extends { id: string }>({
             getItemLayout={(_items, index) => ({ index, length: size.width, offset: size.width * index })}
             onScroll={({ nativeEvent }) => setReached(Math.round(nativeEvent.contentOffset.x / size.width))}
             renderItem={({ item, index }) => (
-              <View aria-hidden={index !== page} style={{ width: size.width, height: size.height }}>
+              <ScrollView
+                aria-hidden={index !== page}
+                tabIndex={index === page ? 0 : -1}
+                style={{ width: size.width, height: size.height }}
+                contentContainerClassName="grow"
+              >
                 {renderPage(item, size)}
-              </View>
+              </ScrollView>
             )}
           />
         )}

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { LIMITS } from '@/utils/limits';
-import { inParallel, listen, tally, times } from '../support/client';
+import { allPages, inParallel, listen, tally, times } from '../support/client';
 import { add } from '../support/content';
 import { createCamp, inDays, registeredFamily } from '../support/scenes';
 import { onBothDatabases } from '../support/server';
@@ -83,12 +83,7 @@ onBothDatabases((server) => {
     );
     expect(tally(outcomes)).toEqual({ 200: LIMITS.messagesPerMinute, '429 rate_limited': 5 });
     await organizer.post(`${path}/messages`, { text: 'Enough' });
-    const ids = [];
-    for (let cursor = ''; cursor !== null;) {
-      const page = await organizer.get(`${path}/messages?cursor=${cursor}`);
-      ids.push(...page.items.map(({ id }) => id));
-      cursor = page.nextCursor;
-    }
+    const ids = (await allPages(organizer, `${path}/messages`)).map(({ id }) => id);
     expect([ids.length, new Set(ids).size]).toEqual([
       LIMITS.messagesPerMinute + 1,
       LIMITS.messagesPerMinute + 1,

@@ -112,7 +112,7 @@ inBrowser('the scanner', (server, open) => {
     expect(await log()).toEqual(['ok', 'ok']);
 
     await press(page, /Ana Lima/);
-    await press(page, 'Check in Bia Lima');
+    await press(page, 'Bia Lima, Here');
     await see(page, '3 of 4 arrived');
   });
 

@@ -59,12 +59,7 @@ test('the system’s date picker gives the day that was picked, late in the even
   await launch('Tabs', { screen: 'Family' });
   fireEvent.press(await screen.findByText('Noé Marchand'));
   fireEvent.press(await screen.findByLabelText(/^Birth date/));
-  fireEvent(
-    screen.UNSAFE_getAllByProps({ themeVariant: 'light' })[0],
-    'valueChange',
-    {},
-    new Date(2016, 0, 1, 23, 30),
-  );
+  fireEvent(screen.UNSAFE_getByType('DateTimePicker'), 'valueChange', {}, new Date(2016, 0, 1, 23, 30));
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
   expect(await screen.findByText('Child · 1 Jan 2016')).toBeOnTheScreen();
 });

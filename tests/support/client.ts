@@ -80,3 +80,13 @@ export function tally(values) {
   for (const value of values) counts[value] = (counts[value] ?? 0) + 1;
   return counts;
 }
+
+export async function allPages(user, path) {
+  const items = [];
+  for (let cursor = ''; cursor !== null;) {
+    const page = await user.get(`${path}${path.includes('?') ? '&' : '?'}cursor=${cursor}`);
+    items.push(...page.items);
+    cursor = page.nextCursor;
+  }
+  return items;
+}

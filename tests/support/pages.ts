@@ -26,6 +26,7 @@ const STAGED_CAMERA = `
     const image = source && Object.assign(new Image(), { src: source });
     await image?.decode();
     scene = { image, ...conditions };
+    window.shownAt = performance.now();
     draw();
   };`;
 
@@ -114,4 +115,9 @@ export async function goOffline(page) {
   await page.evaluate(async () => void (await navigator.serviceWorker.ready));
   await page.context().setOffline(true);
   await see(page, 'Offline');
+}
+
+export async function chooseFiles(page, button, contentByName, mimeType) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, button)]);
+  await chooser.setFiles(Object.entries(contentByName).map(([name, buffer]) => ({ name, mimeType, buffer })));
 }

@@ -45,7 +45,7 @@ export async function startPostgres({ durable = false } = {}) {
 }
 
 export async function runSql(url, statement) {
-  const client = new Client(url);
+  const client = new Client(url).on('error', () => undefined);
   await client.connect();
   return client.query(statement).finally(() => client.end());
 }

@@ -59,3 +59,4 @@ jest.mock('expo-brightness', () => {
 jest.mock('expo-notifications', () => jest.requireActual('./notifications'));
 jest.mock('expo-file-system', () => jest.requireActual('./files'));
 jest.mock('expo-image', () => ({ Image: Object.assign(() => null, { clearDiskCache: jest.fn() }) }));
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');

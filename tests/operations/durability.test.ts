@@ -1,0 +1,89 @@
+import { execFileSync } from 'node:child_process';
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { json } from 'node:stream/consumers';
+import { sql } from 'kysely';
+import { expect, onTestFinished, test } from 'vitest';
+import { logger } from '@/backend/config/logger';
+import { inParallel, times } from '../support/client';
+import { rushWithKills } from '../support/crashes';
+import { runSql } from '../support/postgres';
+import { startProcess } from '../support/process';
+import { createCamp, registeredFamily } from '../support/scenes';
+import { hasPostgres, postgresVariables, startTestServer, tempFolder } from '../support/server';
+
+logger.level = 'silent';
+
+test('a hard kill in mid-rush loses no green and lets nobody in twice', async () => {
+  const { greens, ...damage } = await rushWithKills(tempFolder(), 4);
+  expect(greens).toBeGreaterThan(40);
+  expect(damage).toEqual({ lost: 0, inTwice: 0 });
+});
+
+/** Scans a crowd while storage fails, then again once it is back. */
+async function expectNoFalseGreen(server, { breakAt, mend }) {
+  const { camp, organizer, path } = await createCamp(server);
+  const { tickets } = await registeredFamily(server, camp, ...times(100).map(String));
+  const scan = ({ id, code }) => organizer.outcome('post', '/checkin', { code, attemptId: id });
+  const outcomes = await inParallel(8, tickets, async (ticket, index) => {
+    await breakAt(index);
+    return scan(ticket);
+  });
+  expect([...new Set(outcomes)].sort()).toEqual(['200', '503 storage_unavailable']);
+
+  await mend();
+  const arrived = (await organizer.items(`${path}/roster?status=checkedIn`)).map(({ id }) => id);
+  expect(arrived).toEqual(
+    expect.arrayContaining(tickets.filter((_, index) => outcomes[index] === '200').map(({ id }) => id)),
+  );
+  expect(await inParallel(8, tickets, scan)).toEqual(tickets.map(() => '200'));
+}
+
+test('a full database gives a clear error and never a green, and service resumes', async () => {
+  const server = await startTestServer({ DATABASE_URL: '' });
+  onTestFinished(server.close);
+  const allowPages = (count) => sql.raw(`pragma max_page_count = ${count}`).execute(server.backend.db);
+  await expectNoFalseGreen(server, {
+    breakAt: (index) => index === 10 && allowPages(1),
+    mend: () => allowPages(1e6),
+  });
+});
+
+test.runIf(process.platform === 'linux')('a disk that refuses the commit itself does the same', async () => {
+  const server = await startProcess({ DATA_DIR: tempFolder() });
+  onTestFinished(() => server.stop());
+  const limitFileSize = (bytes) => execFileSync('prlimit', [`--pid=${server.pid}`, `--fsize=${bytes}:`]);
+  await expectNoFalseGreen(server, {
+    breakAt: (index) => index === 20 && limitFileSize(1),
+    mend: () => limitFileSize('unlimited'),
+  });
+});
+
+test.skipIf(!hasPostgres)('dropped PostgreSQL connections do the same', async () => {
+  const variables = await postgresVariables();
+  const server = await startTestServer(variables);
+  onTestFinished(server.close);
+  const dropAll =
+    'select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and pid <> pg_backend_pid()';
+  await expectNoFalseGreen(server, {
+    breakAt: (index) =>
+      index < 60 && index % 10 === 0 && runSql(variables.DATABASE_URL, dropAll).catch(() => undefined),
+    mend: () => expect.poll(async () => (await fetch(`${server.url}/health`)).status).toBe(200),
+  });
+});
+
+test('SIGTERM finishes a scan that is in flight, and then ends cleanly', async () => {
+  const server = await startProcess({ DATA_DIR: tempFolder() });
+  const { camp, organizer } = await createCamp(server);
+  const [{ code }] = (await registeredFamily(server, camp)).tickets;
+  const scan = request(`${server.url}/checkin`, {
+    method: 'POST',
+    headers: { ...organizer.headers, 'content-type': 'application/json', expect: '100-continue' },
+  });
+  await once(scan, 'continue');
+  const ended = server.stop();
+  await expect.poll(() => fetch(`${server.url}/health`).catch(() => 'refused')).toBe('refused');
+  const [response] = await once(scan.end(JSON.stringify({ code })), 'response');
+  expect(await json(response)).toMatchObject({ result: 'ok' });
+  expect((await ended).code).toBe(0);
+});
