@@ -8,6 +8,7 @@ import {
   revokeSession,
   saveProfile,
 } from '@/api/accounts';
+import { clearDocuments } from '@/device/documents';
 import { keepOnDevice, wipeCache } from '@/stores/cache';
 import { clearDownloads } from '@/stores/downloads';
 import { usePreferences } from '@/stores/preferences';
@@ -21,7 +22,13 @@ import { type Form, useForm } from './useForm';
 async function wipeDevice(): Promise<void> {
   await dropToken();
   useUncountedVotes.setState({ votes: [] });
-  await Promise.all([wipeCache(), clearDownloads(), changeReminders(() => []), Image.clearDiskCache()]);
+  await Promise.all([
+    wipeCache(),
+    clearDownloads(),
+    clearDocuments(),
+    changeReminders(() => []),
+    Image.clearDiskCache(),
+  ]);
   // Last, so that a wipe which was cut short is finished when someone else signs in.
   await forgetUser();
 }

@@ -12,6 +12,7 @@ export type InputRefusal =
   | 'too_few'
   | 'too_small'
   | 'too_big'
+  | 'control_character'
   | 'invalid_value'
   | 'invalid_number'
   | 'invalid_date'

@@ -67,7 +67,10 @@ export function readSong(source: string): SongSheet {
     else if (value) lines.push({ kind: 'label', text: value });
   }
 
-  for (const raw of source.normalize('NFC').split(/\r\n?|\n/)) {
+  for (const raw of source
+    .normalize('NFC')
+    .replace(/\u00a0/g, ' ')
+    .split(/\r\n?|\n/)) {
     const line = raw.trim();
     if (/^\{[^{}]+\}$/.test(line)) follow(line.slice(1, -1).trim());
     else if (section === 'start_of_tab') lines.push({ kind: 'tab', text: raw.trimEnd() });

@@ -33,7 +33,7 @@ export function TicketsScreen({ route }: ScreenProps<'Tickets'>): ReactNode {
     ticket.code ? [{ ...wordsOf(ticket), code: ticket.code }] : [],
   );
   const print = useAction(async () =>
-    printOrShare(await ticketSheet(t('tickets.title'), language, printable)),
+    printOrShare(await ticketSheet(t('tickets.title'), language, printable), t('tickets.title')),
   );
 
   return (

@@ -4,15 +4,18 @@ import { LIMITS } from '@/utils/limits';
 import { refuseAs } from './input';
 
 // Control characters other than tab and line ends. PostgreSQL cannot store NUL at all.
-const CONTROL_CHARACTER = /[^\P{Cc}\t\r\n]/u;
+const CONTROL_CHARACTER = /[^\P{Cc}\s]/u;
 
 /** Text that must not be blank. Its length counts characters, so an emoji is one. */
 export const text = (limit: number): Joi.StringSchema =>
   Joi.string()
     .trim()
     .custom((value: string, helpers) => {
-      if (CONTROL_CHARACTER.test(value)) return refuseAs(helpers, 'invalid_value');
-      const clean = value.toWellFormed().normalize('NFC').replace(/\r\n?/g, '\n');
+      if (CONTROL_CHARACTER.test(value)) return refuseAs(helpers, 'control_character');
+      const clean = value
+        .toWellFormed()
+        .normalize('NFC')
+        .replace(/\r\n?|[\v\f]/g, '\n');
       return clean.length > limit && [...clean].length > limit ? refuseAs(helpers, 'too_long', limit) : clean;
     });
 

@@ -5,13 +5,14 @@ import type { Song, SongInput } from '@/types/programme';
 import { LIMITS } from '@/utils/limits';
 import { found, notFound } from '../refusal';
 import { signLink } from '../services/media';
-import { removeSong, setAudio, songs, toSong } from '../services/songs';
+import { getSongs, removeSong, setAudio, songs, toSong } from '../services/songs';
 import { songList } from '../services/sync';
 import type { Call } from './call';
 import * as field from './fields';
 import { sendMedia, withUpload } from './files';
 import { inputReader, patchReader } from './input';
 import { readUpdatedSince } from './listQueries';
+import { sendPacked } from './packedAnswers';
 
 /** Without a camp, the call is about the songs that are in every songbook. */
 type SongbookCall = Call & { campId?: string | null };
@@ -26,9 +27,16 @@ const schema = Joi.object<SongInput>({
 const readSong = inputReader(schema);
 const readChanges = patchReader(schema);
 
-export async function list({ backend, request, campId = null }: SongbookCall): Promise<List<Song>> {
-  const changes = await songList.changesSince(backend, campId, readUpdatedSince(request.query).updatedSince);
-  return { ...changes, items: changes.items.map(toSong) };
+export async function list({
+  backend,
+  request,
+  response,
+  campId = null,
+}: SongbookCall): Promise<List<Song> | void> {
+  const { updatedSince } = readUpdatedSince(request.query);
+  const read = (): Promise<List<Song>> => getSongs(backend, campId, updatedSince);
+  if (updatedSince || !request.acceptsEncodings('gzip')) return read();
+  return sendPacked(response, `songs ${campId}`, await songList.version(backend, campId), read);
 }
 
 export async function create({ backend, request, campId = null }: SongbookCall): Promise<Song> {

@@ -1,6 +1,7 @@
 import { fileTypeFromFile } from 'file-type';
+import type { List } from '@/types/lists';
 import type { Song } from '@/types/programme';
-import type { Backend } from '../context';
+import type { Backend, Reader } from '../context';
 import { newOrderedId } from '../models/ids';
 import { rowsOf } from '../models/rows';
 import type { Tables } from '../models/tables';
@@ -16,6 +17,15 @@ export const toSong = ({ audioFile, ...song }: Tables['songs']): Song => ({
   ...song,
   audioUrl: audioFile && `/songs/${song.id}/audio/${audioFile}`,
 });
+
+export async function getSongs(
+  reader: Reader,
+  campId: string | null,
+  updatedSince: string | undefined,
+): Promise<List<Song>> {
+  const changes = await songList.changesSince(reader, campId, updatedSince);
+  return { ...changes, items: changes.items.map(toSong) };
+}
 
 export async function setAudio(backend: Backend, id: string, upload: string): Promise<Song> {
   // Judged by its content, since the name and the declared type are the sender's word.

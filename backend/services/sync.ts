@@ -16,6 +16,8 @@ import type { Tables } from '../models/tables';
 import { found } from '../refusal';
 
 export interface SyncedList<Row> {
+  /** Changes whenever the list does. */
+  version(reader: Reader, campId: string | null): Promise<string>;
   changesSince(reader: Reader, campId: string | null, updatedSince: string | undefined): Promise<List<Row>>;
   add(work: Work, fields: Omit<Row, 'id' | 'updatedAt'>): Promise<Row>;
   change(work: Work, id: string, changes: Partial<Row>): Promise<Row>;
@@ -37,6 +39,7 @@ function syncedList<Name extends SyncedTable>(
   }
 
   return {
+    version: ({ db }, campId) => readStamp(db, scopeOf(campId)),
     async changesSince({ db }, campId, updatedSince) {
       const scope = scopeOf(campId);
       // Read first: a change that lands during the other reads is then sent twice, and never missed.

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,9 +29,11 @@ export function Screen({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { top, bottom } = useSafeAreaInsets();
+  // On the web, a tab behind another could still be reached with the keyboard.
+  const isCovered = !useIsFocused() && isTab;
   const demoLabel = useSession(({ isDemo }) => isDemo) && <Pill tone="warning" label={t('common.demo')} />;
   return (
-    <KeyboardAvoidingView behavior="padding" className="flex-1 bg-page">
+    <KeyboardAvoidingView behavior="padding" className={`flex-1 bg-page ${isCovered ? 'invisible' : ''}`}>
       <LinearGradient colors={[colors.headerTop, colors.headerBottom]} style={{ paddingTop: top }}>
         <View className="min-h-14 flex-row items-center gap-1 px-2">
           {isTab ? (

@@ -73,6 +73,15 @@ onBothDatabases((server) => {
     expect(await scene.organizer.items(`${scene.path}/schedule`)).toEqual([item]);
   });
 
+  test('a word processor’s line ends become plain ones, and a control character is named as the cause', async () => {
+    const scene = await createCamp(server);
+    const { id, lyricsChordPro } = await add(scene, 'songs', { lyricsChordPro: 'One\vTwo\r\nThree\fFour' });
+    expect(lyricsChordPro).toBe('One\nTwo\nThree\nFour');
+    expect(await scene.organizer.outcome('patch', `/songs/${id}`, { lyricsChordPro: '\u001b[31mOne' })).toBe(
+      '400 control_character',
+    );
+  });
+
   test('announcements come pinned first, then newest first', async () => {
     const scene = await createCamp(server);
     for (const title of ['pinned', 'older', 'newer'])

@@ -2,8 +2,10 @@ import { afterEach, expect, test } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { assert, constantFrom, oneof, property, string } from 'fast-check';
+import { PaperProvider } from 'react-native-paper';
 import { get, post } from '@/api/http';
 import { SongView } from '@/components/songs/SongView';
+import { drawPaperIcon } from '@/components/ui/Icon';
 import { cache } from '@/stores/cache';
 import { launch, setAirplaneMode, signInAs } from './support/app';
 import { disk } from './support/files';
@@ -82,7 +84,11 @@ test('no text crashes the song view', () => {
       oneof(string({ unit: 'binary' }), string({ unit: pieces, maxLength: 30 })),
       string(),
       (lyrics, key) => {
-        render(<SongView song={{ key, lyricsChordPro: `First line\n${lyrics}` }} />);
+        render(
+          <PaperProvider settings={{ icon: drawPaperIcon }}>
+            <SongView song={{ key, lyricsChordPro: `First line\n${lyrics}` }} />
+          </PaperProvider>,
+        );
         for (const button of screen.queryAllByLabelText('Transpose up')) fireEvent.press(button);
         expect(screen.getByText('First line')).toBeOnTheScreen();
       },

@@ -29,7 +29,7 @@ test.each([
 });
 
 test('CRLF, LF and CR give the same view', () => {
-  const lines = ['\uFEFF{title: Dawn}', '', '', '{soc}', '[C]Rise a[G]gain ', '{eoc}', ''];
+  const lines = ['\uFEFF{title: Dawn}', '', '', '{soc}', '[C]Rise\u00a0a[G]gain ', '{eoc}', ''];
   for (const end of ['\r\n', '\r']) expect(readSong(lines.join(end))).toEqual(readSong(lines.join('\n')));
   expect(readSong(lines.join('\r')).lines).toEqual([
     {

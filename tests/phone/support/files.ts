@@ -1,7 +1,7 @@
 /** A stand-in for expo-file-system. As on Android, a broken download leaves its first part behind. */
 export const disk = { files: new Map(), isFull: false, breaksDownloads: false };
 
-export const Paths = { document: { uri: 'file:///documents' } };
+export const Paths = { document: { uri: 'file:///documents' }, cache: { uri: 'file:///cache' } };
 
 export class Directory {
   constructor(parent, name) {
