@@ -55,9 +55,9 @@ export function useChat(campId: string): Chat {
   useLiveEvent('chat.deleted', blank);
 
   async function deliver(typed: string): Promise<void> {
-    // A failed text may have arrived after all, so it goes again under its first attempt id, and any more after it.
+    // A failed text may have arrived after all, so it goes again under its first attempt id, and any further lines after it.
     const attempt =
-      failed.current && typed.startsWith(failed.current.text)
+      failed.current && `${typed}\n`.startsWith(`${failed.current.text}\n`)
         ? failed.current
         : { text: typed, attemptId: newAttemptId() };
     const rest = typed.slice(attempt.text.length).trim();

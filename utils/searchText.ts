@@ -10,18 +10,19 @@ const PLAIN_SPELLINGS: Record<string, string> = {
   ʼ: "'",
 };
 
+// The lookaheads spare plain letters the slow Unicode classes, which counts over a whole songbook.
 const withoutAccents = (text: string): string =>
   text
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/\p{M}/gu, '')
+    .replace(/(?![ -~])\p{M}/gu, '')
     .replace(/[œæßøłđıʼ]/g, (letter) => PLAIN_SPELLINGS[letter] ?? letter);
 
 /** Text as it is searched: no case, accents or punctuation. "Jean-Noël D'Ávila" gives "jeannoel davila". */
 export const foldText = (text: string): string =>
   withoutAccents(text)
-    .replace(/[^\p{L}\p{N}\s]/gu, '')
-    .replace(/\s+/g, ' ')
+    .replace(/(?![a-z ])[^\p{L}\p{N}\s]/gu, '')
+    .replace(/\s\s+|[^\S ]/g, ' ')
     .trim();
 
 /** A query's words. Punctuation splits them, so "jean-noel" finds both "Jean Noël" and "Jean-Noël". */

@@ -9,11 +9,17 @@ import { colors } from '@/theme/tokens';
 import type { Album } from '@/types/programme';
 import { Picture } from './Picture';
 
-export function AlbumCard({ album, namesCamp }: { album: Album; namesCamp?: boolean }): ReactNode {
+/** As a memory, the card stands for its camp. */
+export function AlbumCard({ album, isMemory }: { album: Album; isMemory?: boolean }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { id, campId } = album;
   return (
-    <Touchable onPress={() => navigation.navigate('Album', { campId: album.campId, id: album.id })}>
+    <Touchable
+      onPress={() =>
+        isMemory ? navigation.navigate('Camp', { campId }) : navigation.navigate('Album', { campId, id })
+      }
+    >
       <View
         aria-hidden
         className="mb-1.5 aspect-square items-center justify-center overflow-hidden rounded-xl bg-line"
@@ -23,7 +29,7 @@ export function AlbumCard({ album, namesCamp }: { album: Album; namesCamp?: bool
       </View>
       <Text variant="strong">{album.title}</Text>
       <Text variant="small" tone="secondary">
-        {namesCamp ? album.campTitle : t('albums.photoCount', { count: album.photoCount })}
+        {isMemory ? album.campTitle : t('albums.photoCount', { count: album.photoCount })}
       </Text>
     </Touchable>
   );

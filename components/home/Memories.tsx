@@ -24,7 +24,7 @@ export function Memories(): ReactNode {
               contentContainerClassName="gap-3 px-4"
               renderItem={({ item }) => (
                 <View className="w-60">
-                  <AlbumCard album={item} namesCamp />
+                  <AlbumCard album={item} isMemory />
                 </View>
               )}
             />

@@ -30,8 +30,6 @@ const STAGED_CAMERA = `
     draw();
   };`;
 
-export const stageCamera = (context) => context.addInitScript(STAGED_CAMERA);
-
 /** Shows a PNG to the staged camera, or nothing when there is none. */
 export const holdUp = (page, png, conditions) =>
   page.evaluate(
@@ -59,7 +57,7 @@ export async function openPage(
     baseURL: `${server.url}/app/`,
     ...options,
   });
-  if (camera) await stageCamera(context);
+  if (camera) await context.addInitScript(STAGED_CAMERA);
   const page = Object.assign(await context.newPage(), { faults: [] });
   context.on('request', (request) => {
     const { protocol, origin } = new URL(request.url());
