@@ -10,6 +10,7 @@ import { rowsOf, tabScreens } from './screens';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
+const LETTER_WIDTH = 10;
 const ICONS = {
   Home: 'home',
   Camps: 'bonfire',
@@ -36,7 +37,7 @@ export function TabNavigator(): ReactNode {
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { fontFamily: fonts.strong, fontWeight: 'normal', fontSize: 11, lineHeight: 16 },
         // Sized by their labels, since "Acampamentos" does not fit a fifth of a small phone.
-        tabBarItemStyle: { flex: 0, flexGrow: 1, flexBasis: 'auto', minWidth: TOUCH_SIZE },
+        tabBarItemStyle: { minWidth: Math.max(TOUCH_SIZE, LETTER_WIDTH * (t(`tabs.${name}`).length - 2)) },
         tabBarStyle: { height: 58 + bottom },
       })}
     >

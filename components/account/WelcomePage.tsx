@@ -19,7 +19,7 @@ export function WelcomePage({ icon, title, lead, children }: Props): ReactNode {
     <KeyboardAvoidingView behavior="padding" className="flex-1 bg-surface">
       <Scroller
         style={{ marginTop: top, marginBottom: bottom }}
-        contentContainerClassName="grow justify-center p-6"
+        contentContainerClassName="grow justify-center px-4 py-6"
       >
         <View role="main" className="w-full max-w-md gap-4 self-center">
           <View className="mb-2 items-center gap-2">

@@ -14,7 +14,7 @@ export type TintTone = keyof typeof TINTS;
 
 export function Pill({ label, tone = 'action' }: { label: string; tone?: TintTone }): ReactNode {
   return (
-    <View className={`rounded-full px-2.5 py-1 ${TINTS[tone]}`}>
+    <View className={`max-w-full rounded-full px-2.5 py-1 ${TINTS[tone]}`}>
       <Text variant="caption" tone={tone}>
         {label}
       </Text>

@@ -15,7 +15,7 @@ async function findFaults() {
     'button, input, textarea, [role=tab], [role=radio], [role=checkbox], [role=switch], [role=slider]',
   ).filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < 44);
   const clipped = shown('div[dir=auto]').filter(
-    ({ scrollWidth, clientWidth }) => scrollWidth > clientWidth + 1,
+    (text) => text.scrollWidth > text.clientWidth + 1 || text.scrollHeight > text.clientHeight * 1.25,
   );
   return [
     ...serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
