@@ -10,3 +10,15 @@ export function keepAppOffline(): void {
 export function declareLanguage(language: Language): void {
   document.documentElement.lang = language;
 }
+
+/** In a browser every button takes the focus, and a reader's next code would then be typed into nothing. */
+export function onStrayTyping(focusField: () => void): () => void {
+  const watching = new AbortController();
+  const isTyping = ({ key, ctrlKey, metaKey }: KeyboardEvent): boolean =>
+    /^\S$/.test(key) && !ctrlKey && !metaKey;
+  document.addEventListener('keydown', (event) => isTyping(event) && focusField(), {
+    capture: true,
+    signal: watching.signal,
+  });
+  return () => watching.abort();
+}

@@ -15,7 +15,9 @@ export function EarlierScans({ desk }: { desk: Desk }): ReactNode {
   const earlier = desk.attempts
     .filter(
       ({ id, parentId, outcome }) =>
-        id !== desk.shownId && !(parentId && (parentId === desk.shownId || outcome.result === 'ok')),
+        id !== desk.shownId &&
+        outcome.result !== 'found' &&
+        !(parentId && (parentId === desk.shownId || outcome.result === 'ok')),
     )
     .slice(0, ROWS);
   if (earlier.length === 0) return null;

@@ -1,8 +1,10 @@
-import { type ReactNode, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactNode, useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { type TextInput, View } from 'react-native';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Input } from '@/components/ui/Input';
+import { onStrayTyping } from '@/device/page';
 import type { Desk } from '@/hooks/useScanDesk';
 import type { Attempt } from '@/stores/scanDesk';
 import { colors } from '@/theme/tokens';
@@ -18,6 +20,9 @@ export function ManualEntry({ desk, autoFocus }: { desk: Desk; autoFocus?: boole
   const [text, setText] = useState('');
   const mistyped = desk.shown && mayBeMistyped(desk.shown) ? desk.shown.text : undefined;
 
+  const field = useRef<TextInput>(null);
+  useFocusEffect(useCallback(() => onStrayTyping(() => field.current?.focus()), []));
+
   function submit(entered: string): void {
     setText('');
     if (entered.trim()) desk.present(entered, 'typed');
@@ -28,6 +33,7 @@ export function ManualEntry({ desk, autoFocus }: { desk: Desk; autoFocus?: boole
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
           <Input
+            ref={field}
             label={t('scanner.manual')}
             placeholder={t('scanner.manual')}
             autoFocus={autoFocus}

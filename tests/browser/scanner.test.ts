@@ -153,6 +153,20 @@ inBrowser('the scanner', (server, open) => {
     ).toEqual(['', true]);
   });
 
+  test('a reader’s code arrives whole without the field being tapped, and after a button took the focus', async () => {
+    const { page, log, ticketsOf } = await atTheGate();
+    const [[first], [second]] = [
+      await ticketsOf('Ana Lima', 'Bia Lima', 'Caio Lima'),
+      await ticketsOf('Paul Roy'),
+    ];
+    await see(page, 'Ready. Hold a ticket');
+    await page.keyboard.type(`${first.code}\n`);
+    await press(page, 'Bia Lima, Here');
+    await page.keyboard.type(`${second.code}\n`);
+    await seeVerdict(page, 'green', 'Paul Roy');
+    await expect.poll(log).toEqual(['ok', 'ok', 'ok']);
+  });
+
   test('a ticket number finds the person, who is then confirmed by name; a typo can be corrected', async () => {
     const { page, log, ticketsOf } = await atTheGate({ camera: false });
     const [ticket] = await ticketsOf('Ana Lima');
