@@ -34,6 +34,8 @@ export function openSqlite(file: string): Database {
   connection.pragma('foreign_keys = ON');
   connection.pragma('secure_delete = ON');
   connection.pragma('temp_store = MEMORY');
+  // A rush rewrites the same pages, so a longer log copies fewer of them back. Each commit is still synced.
+  connection.pragma('wal_autocheckpoint = 4000');
 
   const statements = new Map<string, Sqlite.Statement>();
   function prepare(sql: string): Sqlite.Statement {

@@ -40,7 +40,13 @@ function controllersFor<Ticket extends GateTicket>(
     byCode(call) {
       const scan = readScan(call.request.body);
       return answerVerdict(call, (work) =>
-        admitByCode(work, gate, { ...scan, userId: call.userId, scopeId: scan[stationField] }),
+        admitByCode(work, gate, {
+          userId: call.userId,
+          scopeId: scan[stationField],
+          code: scan.code,
+          attemptId: scan.attemptId,
+          method: scan.method,
+        }),
       );
     },
     byName(call) {

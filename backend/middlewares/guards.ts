@@ -17,7 +17,7 @@ export const signedIn: Guard<UserCall> = async (call) => {
   const token = /^Bearer +(\S+)$/i.exec(call.request.headers.authorization ?? '')?.[1];
   const session = await resumeSession(call.backend, token);
   if (!session) throw new Refusal(401, { reason: 'no_session' });
-  return { ...call, ...session };
+  return Object.assign(call, session);
 };
 
 export const campCreator: Guard<UserCall> = async (call) => {

@@ -74,7 +74,11 @@ async function judge<Ticket extends GateTicket>(
   if (isAdmitted(ticket))
     return { verdict: await alreadyIn(work.db, gate, ticket), admissionId: ticket.admissionId };
 
-  const admitted = { ...ticket, admissionId: newId(), admittedAt: work.now(), admittedBy: userId };
+  const admitted = Object.assign(ticket, {
+    admissionId: newId(),
+    admittedAt: work.now(),
+    admittedBy: userId,
+  });
   await gate.admit(work, admitted);
   return { verdict: await gate.green(work, admitted), admissionId: admitted.admissionId };
 }

@@ -23,7 +23,12 @@ function toSeat(seat: SeatView, viewerId: string): Seat {
   const { id, rideId, personName, personId, status, endedBy, boardedAt } = seat;
   const isFamily = seat.personType === 'family';
   return {
-    ...{ id, rideId, personName, status, endedBy, boardedAt },
+    id,
+    rideId,
+    personName,
+    status,
+    endedBy,
+    boardedAt,
     passengerType: isFamily ? 'family' : 'member',
     familyMemberId: isFamily ? personId : null,
     userId: isFamily ? null : personId,
@@ -36,17 +41,8 @@ function toSeat(seat: SeatView, viewerId: string): Seat {
 
 /** The one place that decides who sees what of a ride. */
 function toRide(ride: RideView, stored: SeatView[], { userId, role }: Viewer, now: string): Ride {
-  const {
-    vehicleSeats,
-    state,
-    pickupLabel,
-    pickupLat,
-    pickupLng,
-    vehicleModel,
-    plate,
-    driverPhone,
-    ...common
-  } = ride;
+  const { id, campId, vehicleId, driverId, departAt, town, direction, state } = ride;
+  const { pickupLabel, pickupLat, pickupLng, vehicleModel, plate, driverPhone } = ride;
   const upcoming = isUpcoming(ride, now);
   const seats = stored.map((seat) =>
     !upcoming && isOffer(seat) ? { ...seat, ...endedSeat('expiry') } : seat,
@@ -56,7 +52,13 @@ function toRide(ride: RideView, stored: SeatView[], { userId, role }: Viewer, no
   const seatsFree = state === 'cancelled' ? 0 : Math.max(0, seatsLeft(ride, seats));
   const upcomingStatus = seatsFree > 0 ? 'open' : 'full';
   return {
-    ...common,
+    id,
+    campId,
+    vehicleId,
+    driverId,
+    departAt,
+    town,
+    direction,
     ...(isInside && { pickupLabel, pickupLat, pickupLng, vehicleModel, plate, driverPhone }),
     driverName: ride.driverName ?? '',
     status: upcoming ? upcomingStatus : state === 'cancelled' ? state : 'departed',

@@ -1,4 +1,4 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { setImmediate as nextTurn, setTimeout as pause } from 'node:timers/promises';
 import { type Options, stringify } from 'csv-stringify/sync';
 import type { Language } from '@/types/accounts';
 import type { RosterEntry } from '@/types/gate';
@@ -13,6 +13,15 @@ import { CSV_WORDS } from './rosterCsvWords';
 
 // Small, so that a scan never waits long behind an export.
 const ROWS_PER_CHUNK = 50;
+const BUSY_TURN_MS = 0.5;
+const PAUSE_MS = 25;
+
+/** An export runs flat out on an idle server, and steps back when other calls are waiting. */
+async function giveWay(): Promise<void> {
+  const yieldedAt = performance.now();
+  await nextTurn();
+  if (performance.now() - yieldedAt > BUSY_TURN_MS) await pause(PAUSE_MS);
+}
 
 /** Excel reads a phone such as 0612345678 as a number, and a note such as 1/2 as a date. */
 const keptAsText = (text: string): string => (/^\d[\d\s.,/:e%-]*$/i.test(text) ? `'${text}` : text);
@@ -59,6 +68,6 @@ export async function* rosterCsv(
       format,
     );
     afterId = rows[ROWS_PER_CHUNK - 1]?.id;
-    await letOthersRun();
+    await giveWay();
   } while (afterId);
 }
