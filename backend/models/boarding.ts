@@ -1,3 +1,4 @@
+import type { AdmittedTicket } from './checkin';
 import { prepared } from './prepared';
 
 /** Locks one seat and nothing else. A seat that was never confirmed has no ticket. */
@@ -20,20 +21,11 @@ export const lockBoardingTicket = prepared((db, { id }: { id: string }) =>
     .forNoKeyUpdate('seats'),
 );
 
-export const markBoarded = prepared(
-  (
-    db,
-    {
-      id,
-      admissionId,
-      admittedAt,
-      admittedBy,
-    }: Record<'id' | 'admissionId' | 'admittedAt' | 'admittedBy', string>,
-  ) =>
-    db
-      .updateTable('seats')
-      .set({ status: 'boarded', admissionId, boardedAt: admittedAt, boardedBy: admittedBy })
-      .where('id', '=', id),
+export const markBoarded = prepared((db, { id, admissionId, admittedAt, admittedBy }: AdmittedTicket) =>
+  db
+    .updateTable('seats')
+    .set({ status: 'boarded', admissionId, boardedAt: admittedAt, boardedBy: admittedBy })
+    .where('id', '=', id),
 );
 
 /** The ride's camp and driver, with the user's id as `organizerId` if they organize that camp. */

@@ -26,20 +26,13 @@ export const lockCampTicket = prepared((db, { id }: { id: string }) =>
     .forNoKeyUpdate('registrations'),
 );
 
-export const markCheckedIn = prepared(
-  (
-    db,
-    {
-      id,
-      admissionId,
-      admittedAt,
-      admittedBy,
-    }: Record<'id' | 'admissionId' | 'admittedAt' | 'admittedBy', string>,
-  ) =>
-    db
-      .updateTable('registrations')
-      .set({ status: 'checkedIn', admissionId, checkedInAt: admittedAt, checkedInBy: admittedBy })
-      .where('id', '=', id),
+export type AdmittedTicket = Record<'id' | 'admissionId' | 'admittedAt' | 'admittedBy', string>;
+
+export const markCheckedIn = prepared((db, { id, admissionId, admittedAt, admittedBy }: AdmittedTicket) =>
+  db
+    .updateTable('registrations')
+    .set({ status: 'checkedIn', admissionId, checkedInAt: admittedAt, checkedInBy: admittedBy })
+    .where('id', '=', id),
 );
 
 /** The columns of a registration that is not checked in. */

@@ -35,8 +35,11 @@ export const getMemories = async ({ db, now }: Reader): Promise<Album[]> =>
     .filter((album) => album.coverId && currentStatus(album, now()) === 'past')
     .map(toAlbum);
 
-export async function announceAlbum(work: Work, { id, campId }: Tables['albums']): Promise<Album> {
+const refreshAlbums = (work: Work, campId: string): void =>
   work.afterCommit((live) => live.refreshSoon('albums', campId));
+
+export async function announceAlbum(work: Work, { id, campId }: Tables['albums']): Promise<Album> {
+  refreshAlbums(work, campId);
   return toAlbum(found((await listAlbumViews(work.db, { 'albums.id': id }))[0]));
 }
 
@@ -51,7 +54,7 @@ const removePhotoFiles = (backend: Backend, gone: { id: string }[]): Promise<voi
 
 export async function removeAlbum(backend: Backend, id: string): Promise<void> {
   const gone = await backend.write(async (work) => {
-    await announceAlbum(work, found(await albums.lock(work.db, id)));
+    refreshAlbums(work, found(await albums.lock(work.db, id)).campId);
     const held = await listPhotos(work.db, id);
     await albums.remove(work.db, id);
     return held;
@@ -64,7 +67,8 @@ export async function addPhoto(backend: Backend, albumId: string, upload: string
   const id = newOrderedId();
   return keepMedia(backend, { [photoFile(id, 'full')]: full, [photoFile(id, 'thumb')]: thumb }, () =>
     backend.write(async (work) => {
-      const { campId } = await announceAlbum(work, found(await albums.lock(work.db, albumId)));
+      const { campId } = found(await albums.lock(work.db, albumId));
+      refreshAlbums(work, campId);
       return toPhoto(await photos.insert(work.db, { id, albumId, campId, width, height }));
     }),
   );
