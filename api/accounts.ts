@@ -1,13 +1,4 @@
-import type {
-  FamilyMember,
-  FamilyMemberInput,
-  Language,
-  Profile,
-  Session,
-  SignInConfig,
-  User,
-} from '@/types/accounts';
-import type { List } from '@/types/lists';
+import type { Language, Profile, Session, SignInConfig, User } from '@/types/accounts';
 import { get, patch, post, remove } from './http';
 
 export const fetchSignInConfig = (): Promise<SignInConfig> => get('/auth/config');
@@ -18,8 +9,3 @@ export const revokeSession = (): Promise<unknown> => remove('/auth/session');
 export const fetchMe = (): Promise<User> => get('/me');
 export const saveProfile = (changes: Partial<Profile>): Promise<User> => patch('/me', changes);
 export const deleteMe = (): Promise<unknown> => remove('/me');
-
-export const fetchFamily = (): Promise<List<FamilyMember>> => get('/family');
-export const saveFamilyMember = (id: string | undefined, input: FamilyMemberInput): Promise<FamilyMember> =>
-  id ? patch(`/family/${id}`, input) : post('/family', input);
-export const deleteFamilyMember = (id: string): Promise<unknown> => remove(`/family/${id}`);

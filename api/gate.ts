@@ -1,5 +1,4 @@
-import type { Language } from '@/types/accounts';
-import type { Arrivals, RosterFilter, RosterPage, ScanEntry, ScanRequest, Verdict } from '@/types/gate';
+import type { ScanEntry, ScanRequest, Verdict } from '@/types/gate';
 import type { Page } from '@/types/lists';
 import { CallFailure } from './failure';
 import { get, http } from './http';
@@ -23,17 +22,5 @@ export const boardByCode = (rideId: string, scan: ScanRequest): Promise<Verdict>
 export const boardByName = (id: string, attemptId: string): Promise<Verdict> =>
   askVerdict(`/seats/${id}/board`, { attemptId });
 
-export const fetchArrivals = (campId: string): Promise<Arrivals> => get(`/camps/${campId}/arrivals`);
-export const fetchRoster = (campId: string, filter: RosterFilter, cursor?: string): Promise<RosterPage> =>
-  get(`/camps/${campId}/roster`, { ...filter, cursor });
 export const fetchScans = (campId: string, cursor?: string): Promise<Page<ScanEntry>> =>
   get(`/camps/${campId}/scans`, { cursor });
-
-export const fetchRosterCsv = async (campId: string, language: Language): Promise<ArrayBuffer> =>
-  (
-    await http.get<ArrayBuffer>(`/camps/${campId}/roster.csv`, {
-      params: { language },
-      responseType: 'arraybuffer',
-      timeout: 120_000,
-    })
-  ).data;

@@ -8,7 +8,7 @@ import { type Settings, StartupError } from './config/settings';
 import { openStorage } from './config/startup';
 import { writeMeta } from './models/meta';
 import { raiseAllStamps } from './models/sync';
-import { flushToDisk } from './services/media';
+import { flushToDisk } from './services/shared/media';
 
 // Written last, so that a backup which was cut short is never restored.
 const MANIFEST = 'backup.json';

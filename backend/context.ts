@@ -2,7 +2,7 @@ import type { Database } from './config/database';
 import { logger } from './config/logger';
 import type { Settings } from './config/settings';
 import type { Db } from './models/tables';
-import { createIdentityProvider, type IdentityProvider } from './services/identity';
+import { createIdentityProvider, type IdentityProvider } from './services/accounts/identity';
 import type { Live } from './socket/live';
 
 /** What a service needs to read. */

@@ -5,7 +5,7 @@ import type { Settings } from './config/settings';
 import { explainStartFailure, openStorage } from './config/startup';
 import { type Backend, createBackend } from './context';
 import { createHttpApp } from './httpApp';
-import { prepareDatabase } from './services/setup';
+import { prepareDatabase } from './services/operations/setup';
 import { acceptConnections } from './socket/connections';
 import { createLive, createSocketServer } from './socket/live';
 

@@ -1,13 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { Image } from 'expo-image';
-import {
-  createSession,
-  deleteMe,
-  fetchFamily,
-  fetchSignInConfig,
-  revokeSession,
-  saveProfile,
-} from '@/api/accounts';
+import { createSession, deleteMe, fetchSignInConfig, revokeSession, saveProfile } from '@/api/accounts';
+import { fetchFamily } from '@/api/family';
 import { clearDocuments } from '@/device/documents';
 import { keepOnDevice, wipeCache } from '@/stores/cache';
 import { clearDownloads } from '@/stores/downloads';

@@ -1,5 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
-import { fetchCamps, fetchOrganizers, fetchTickets, fetchTimeZones } from '@/api/camps';
+import { fetchCamps, fetchTimeZones } from '@/api/camps';
+import { fetchOrganizers } from '@/api/organizers';
+import { fetchTickets } from '@/api/tickets';
 import { keepOnDevice } from '@/stores/cache';
 import type { Camp, Organizer } from '@/types/camps';
 import type { CampTicket, Ticket } from '@/types/tickets';

@@ -1,8 +1,8 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import en from './en.json';
-import fr from './fr.json';
-import pt from './pt.json';
+import { en } from './en';
+import { fr } from './fr';
+import { pt } from './pt';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -1,5 +1,5 @@
 import type { ChatMessage, Reveal } from './community';
-import type { Arrivals } from './gate';
+import type { Arrivals } from './roster';
 import type { PushMessage } from './travel';
 
 /** Names a kind of list. It is the first part of the list's key in the app's cache. */
@@ -11,6 +11,9 @@ export type Topic =
   | 'organizers'
   | 'tickets'
   | 'gate'
+  | 'passes'
+  | 'rollCalls'
+  | 'accounts'
   | 'vehicles'
   | 'rides'
   | 'members'

@@ -1,8 +1,12 @@
 import type { AccountRefusal } from './accounts';
 import type { CampRefusal } from './camps';
 import type { CommunityRefusal } from './community';
+import type { GateRefusal } from './gate';
+import type { OperationsRefusal } from './operations';
 import type { MediaRefusal } from './programme';
 import type { RegistrationRefusal } from './registrations';
+import type { RosterRefusal } from './roster';
+import type { TicketRefusal } from './tickets';
 import type { TravelRefusal } from './travel';
 
 export type InputRefusal =
@@ -22,14 +26,7 @@ export type InputRefusal =
   | 'invalid_time_zone';
 
 type GeneralRefusal =
-  | 'bad_request'
-  | 'no_session'
-  | 'forbidden'
-  | 'not_found'
-  | 'too_large'
-  | 'rate_limited'
-  | 'storage_unavailable'
-  | 'server_error';
+  'bad_request' | 'no_session' | 'forbidden' | 'not_found' | 'too_large' | 'rate_limited' | 'server_error';
 
 export type RefusalReason =
   | GeneralRefusal
@@ -37,6 +34,10 @@ export type RefusalReason =
   | AccountRefusal
   | CampRefusal
   | RegistrationRefusal
+  | TicketRefusal
+  | GateRefusal
+  | RosterRefusal
+  | OperationsRefusal
   | TravelRefusal
   | MediaRefusal
   | CommunityRefusal;
@@ -46,6 +47,8 @@ export interface Problem {
   field?: string;
   /** The bound that was passed, for reasons such as `too_long`. */
   limit?: number;
+  /** The people whom the refusal is about, such as those aboard a ride. */
+  names?: string[];
 }
 
 export interface RefusalBody extends Problem {

@@ -26,10 +26,4 @@ export interface Registration {
 
 export type RegistrationAction = 'cancel' | 'reissue' | 'hold' | 'release' | 'undo-checkin';
 
-export type RegistrationRefusal =
-  | 'camp_full'
-  | 'camp_not_open'
-  | 'already_registered'
-  | 'already_checked_in'
-  | 'not_checked_in'
-  | 'cancelled';
+export type RegistrationRefusal = 'camp_full' | 'camp_not_open' | 'already_registered' | 'cancelled';

@@ -38,3 +38,5 @@ export interface BoardingTicket extends TicketBase {
 }
 
 export type Ticket = CampTicket | BoardingTicket;
+
+export type TicketRefusal = never;

@@ -105,5 +105,4 @@ export type TravelRefusal =
   | 'departure_in_past'
   | 'seat_ended'
   | 'seat_not_confirmed'
-  | 'already_boarded'
-  | 'not_boarded';
+  | 'already_boarded';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CampScreen } from '@/components/camps/CampScreen';
-import { RegistrationForm } from '@/components/camps/RegistrationForm';
+import { RegistrationForm } from '@/components/registrations/RegistrationForm';
 import { Loaded } from '@/components/ui/Loaded';
 import { useFamily } from '@/hooks/account';
 import { usePlaces } from '@/hooks/camps';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { fetchRosterCsv } from '@/api/gate';
+import { fetchRosterCsv } from '@/api/roster';
 import { CampScreen } from '@/components/camps/CampScreen';
-import { RosterList } from '@/components/gate/RosterList';
+import { RosterList } from '@/components/roster/RosterList';
 import { FailureNote, Note } from '@/components/ui/Note';
 import { saveSpreadsheet } from '@/device/documents';
 import { useAction } from '@/hooks/useAction';

@@ -10,7 +10,7 @@ import { Loaded } from '@/components/ui/Loaded';
 import { Pill } from '@/components/ui/Pill';
 import { RowList } from '@/components/ui/Scroller';
 import { reasonKey } from '@/hooks/describeAttempt';
-import { useScanLog } from '@/hooks/gate';
+import { useScanLog } from '@/hooks/scanLog';
 import { useLanguage } from '@/stores/preferences';
 import { colors } from '@/theme/tokens';
 import type { ScanEntry } from '@/types/gate';

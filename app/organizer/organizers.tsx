@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { addOrganizer, removeOrganizer } from '@/api/camps';
+import { addOrganizer, removeOrganizer } from '@/api/organizers';
 import { CampScreen } from '@/components/camps/CampScreen';
 import { ActionRow } from '@/components/ui/ActionRow';
 import { TextField } from '@/components/ui/Fields';

@@ -8,9 +8,9 @@ import {
   type User,
 } from '@/types/accounts';
 import { LIMITS } from '@/utils/limits';
-import { deleteAccount } from '../services/erasure';
-import { getUser, updateProfile } from '../services/profile';
-import { closeSession, openSession } from '../services/sessions';
+import { deleteAccount } from '../services/accounts/erasure';
+import { getUser, updateProfile } from '../services/accounts/profile';
+import { closeSession, openSession } from '../services/accounts/sessions';
 import type { Call, UserCall } from './call';
 import * as field from './fields';
 import { inputReader, patchReader } from './input';

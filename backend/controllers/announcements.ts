@@ -3,7 +3,7 @@ import type { List } from '@/types/lists';
 import type { Announcement, AnnouncementInput } from '@/types/programme';
 import { LIMITS } from '@/utils/limits';
 import type { Tables } from '../models/tables';
-import { announcementList } from '../services/sync';
+import { announcementList } from '../services/shared/sync';
 import type { CampCall } from './call';
 import * as field from './fields';
 import { inputReader, patchReader } from './input';

@@ -1,7 +1,7 @@
 import type { Request, Response } from 'express';
 import type { CampRole } from '@/types/camps';
 import type { Backend } from '../context';
-import type { ActiveSession } from '../services/sessions';
+import type { ActiveSession } from '../services/accounts/sessions';
 
 export interface Call {
   backend: Backend;

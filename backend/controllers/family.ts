@@ -3,9 +3,9 @@ import { type FamilyMember, type FamilyMemberInput, RELATIONS } from '@/types/ac
 import type { List } from '@/types/lists';
 import { LIMITS } from '@/utils/limits';
 import { listFamily } from '../models/family';
-import { removeFamilyMember } from '../services/erasure';
-import { addFamilyMember, changeFamilyMember } from '../services/family';
-import { wholeList } from '../services/lists';
+import { removeFamilyMember } from '../services/accounts/erasure';
+import { addFamilyMember, changeFamilyMember } from '../services/accounts/family';
+import { wholeList } from '../services/shared/lists';
 import type { UserCall } from './call';
 import * as field from './fields';
 import { inputReader, patchReader } from './input';

@@ -1,7 +1,7 @@
 import Joi from 'joi';
 import { type Language, LANGUAGES } from '@/types/accounts';
 import { LIMITS } from '@/utils/limits';
-import { getUser } from '../services/profile';
+import { getUser } from '../services/accounts/profile';
 import type { UserCall } from './call';
 import * as field from './fields';
 import { inputReader } from './input';

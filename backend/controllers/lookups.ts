@@ -1,8 +1,8 @@
 import type { List, Page } from '@/types/lists';
 import type { Member, Place } from '@/types/travel';
 import { listMembers } from '../models/members';
-import { pageOf, wholeList } from '../services/lists';
-import { searchPlaces } from '../services/places';
+import { pageOf, wholeList } from '../services/shared/lists';
+import { searchPlaces } from '../services/travel/places';
 import type { CampCall, UserCall } from './call';
 import { languageOf, readCursor, readSearch } from './listQueries';
 

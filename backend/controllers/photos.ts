@@ -2,8 +2,8 @@ import type { List } from '@/types/lists';
 import type { Photo } from '@/types/programme';
 import { LIMITS } from '@/utils/limits';
 import { listPhotos } from '../models/albums';
-import { addPhoto, photoFile, removePhoto, toPhoto } from '../services/albums';
-import { wholeList } from '../services/lists';
+import { addPhoto, photoFile, removePhoto, toPhoto } from '../services/albums/albums';
+import { wholeList } from '../services/shared/lists';
 import type { Call } from './call';
 import { sendMedia, withUpload } from './files';
 

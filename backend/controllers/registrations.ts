@@ -1,14 +1,10 @@
 import Joi from 'joi';
-import type { List } from '@/types/lists';
 import { PERSON_TYPES, type PersonToRegister, type Registration } from '@/types/registrations';
-import type { Ticket } from '@/types/tickets';
 import { LIMITS } from '@/utils/limits';
-import { cancelRegistration } from '../services/cancellation';
-import { undoCheckin } from '../services/checkin';
-import { wholeList } from '../services/lists';
-import { registerPeople, reissueCampTicket, setHold } from '../services/registrations';
-import { getTickets } from '../services/tickets';
-import type { CampCall, UserCall } from './call';
+import { cancelRegistration } from '../services/registrations/cancellation';
+import { undoCheckin } from '../services/gate/checkin';
+import { registerPeople, reissueCampTicket, setHold } from '../services/registrations/registrations';
+import type { CampCall } from './call';
 import * as field from './fields';
 import { inputReader } from './input';
 
@@ -56,6 +52,3 @@ export const release = ({ backend, id }: CampCall): Promise<Registration> =>
 
 export const undo = ({ backend, userId, id }: CampCall): Promise<Registration> =>
   backend.write((work) => undoCheckin(work, id, userId));
-
-export const tickets = async ({ backend, userId }: UserCall): Promise<List<Ticket>> =>
-  wholeList(backend, await getTickets(backend, userId));

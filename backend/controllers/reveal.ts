@@ -1,7 +1,7 @@
 import Joi from 'joi';
 import type { Reveal } from '@/types/community';
 import { reveals } from '../models/teams';
-import { announceReveal, getReveal, startReveal } from '../services/reveal';
+import { announceReveal, getReveal, startReveal } from '../services/teams/reveal';
 import type { CampCall } from './call';
 import * as field from './fields';
 import { inputReader } from './input';

@@ -1,9 +1,9 @@
 import Joi from 'joi';
 import { type Passenger, PASSENGER_TYPES, type Seat } from '@/types/travel';
 import type { Work } from '../context';
-import { undoBoarding } from '../services/boarding';
-import { getSeat } from '../services/rideViews';
-import { acceptSeat, addSeat, declineSeat, reissueSeat } from '../services/seats';
+import { undoBoarding } from '../services/gate/boarding';
+import { getSeat } from '../services/travel/rideViews';
+import { acceptSeat, addSeat, declineSeat, reissueSeat } from '../services/travel/seats';
 import type { CampCall } from './call';
 import * as field from './fields';
 import { inputReader } from './input';

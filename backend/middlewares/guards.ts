@@ -5,8 +5,8 @@ import { messages } from '../models/messages';
 import { registrations } from '../models/registrations';
 import type { Db } from '../models/tables';
 import { forbidden, found, Refusal } from '../refusal';
-import { getUser } from '../services/profile';
-import { resumeSession } from '../services/sessions';
+import { getUser } from '../services/accounts/profile';
+import { resumeSession } from '../services/accounts/sessions';
 
 /** Lets a call through, with what it learned about the caller, or throws a refusal. */
 export type Guard<Passed extends Call> = (call: Call) => Promise<Passed>;

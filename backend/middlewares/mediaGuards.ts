@@ -2,8 +2,8 @@ import type { Call, CampCall, UserCall } from '../controllers/call';
 import { findCampIdOf } from '../models/access';
 import { camps } from '../models/camps';
 import { forbidden, found } from '../refusal';
-import { currentStatus } from '../services/camps';
-import { isValidPass } from '../services/media';
+import { currentStatus } from '../services/camps/camps';
+import { isValidPass } from '../services/shared/media';
 import { campCreator, campOrganizer, campViewer, type Guard, signedIn } from './guards';
 
 const songGuard =

@@ -1,6 +1,6 @@
 import { rowsOf } from './rows';
 import type { Db, Tables } from './tables';
-import type { CampRow } from './tables/core';
+import type { CampRow } from './tables/accounts';
 
 export const albums = rowsOf('albums');
 export const photos = rowsOf('photos');

@@ -3,7 +3,7 @@ import type { CampRole } from '@/types/camps';
 import { hasRegistration, roleInCamp } from './access';
 import { rowsOf } from './rows';
 import type { Db } from './tables';
-import type { CampRow } from './tables/core';
+import type { CampRow } from './tables/accounts';
 
 /** Lock a camp before counting its places or seats, so that the count is still true at commit. */
 export const camps = rowsOf('camps');

@@ -2,7 +2,7 @@ import { foldText } from '@/utils/searchText';
 import { prepared } from './prepared';
 import { rowsOf } from './rows';
 import type { Db } from './tables';
-import type { PersonColumns, RegistrationRow } from './tables/core';
+import type { PersonColumns, RegistrationRow } from './tables/registrations';
 
 export const registrations = rowsOf('registrations');
 

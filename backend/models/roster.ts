@@ -1,5 +1,5 @@
 import { type Expression, expressionBuilder, type SqlBool, sql } from 'kysely';
-import type { Arrivals, RosterEntry, RosterFilter } from '@/types/gate';
+import type { Arrivals, RosterEntry, RosterFilter } from '@/types/roster';
 import { searchTerms } from '@/utils/searchText';
 import { readCode } from '@/utils/ticketCode';
 import type { Db, Tables } from './tables';

@@ -2,7 +2,7 @@ import type { ScanEntry } from '@/types/gate';
 import { newOrderedId } from './ids';
 import { prepared } from './prepared';
 import type { Db } from './tables';
-import type { ScanRow } from './tables/core';
+import type { ScanRow } from './tables/gate';
 
 // The log is append-only. It stores ids and joins names on reading, so deleting a person never edits it.
 

@@ -1,6 +1,6 @@
 import { rowsOf } from './rows';
 import type { Db } from './tables';
-import type { UserRow } from './tables/core';
+import type { UserRow } from './tables/accounts';
 
 /** Locking a user puts that account's changes in single file. Lock order: user, camp, then the camp's rows. */
 export const users = rowsOf('users');

@@ -1,7 +1,6 @@
 import * as camps from '../controllers/camps';
 import * as organizers from '../controllers/organizers';
-import * as registrations from '../controllers/registrations';
-import { campCreator, campOrganizer, campViewer, ownerOrOrganizer, signedIn } from '../middlewares/guards';
+import { campCreator, campOrganizer, campViewer, signedIn } from '../middlewares/guards';
 import { type Route, route } from './route';
 
 export const campRoutes: Route[] = [
@@ -13,10 +12,4 @@ export const campRoutes: Route[] = [
   route('get', '/camps/:id/organizers', campOrganizer(), organizers.list),
   route('post', '/camps/:id/organizers', campOrganizer(), organizers.add),
   route('delete', '/camps/:id/organizers/:email', campOrganizer(), organizers.remove),
-  route('post', '/camps/:id/registrations', campViewer(), registrations.create),
-  route('post', '/registrations/:id/cancel', ownerOrOrganizer, registrations.cancel),
-  route('post', '/registrations/:id/reissue', ownerOrOrganizer, registrations.reissue),
-  route('post', '/registrations/:id/hold', campOrganizer('registrations'), registrations.hold),
-  route('post', '/registrations/:id/release', campOrganizer('registrations'), registrations.release),
-  route('get', '/tickets', signedIn, registrations.tickets),
 ];

@@ -1,5 +1,5 @@
-import * as desk from '../controllers/desk';
 import * as registrations from '../controllers/registrations';
+import * as scanLog from '../controllers/scanLog';
 import { boarding, checkin } from '../controllers/scans';
 import * as seats from '../controllers/seats';
 import { campOrganizer, signedIn } from '../middlewares/guards';
@@ -14,8 +14,5 @@ export const gateRoutes: Route[] = [
   route('post', '/registrations/:id/undo-checkin', campOrganizer('registrations'), registrations.undo),
   route('post', '/seats/:id/board', driverOrOrganizer, boarding.byName),
   route('post', '/seats/:id/undo-boarding', driverOrOrganizer, seats.undo),
-  route('get', '/camps/:id/arrivals', campOrganizer(), desk.arrivals),
-  route('get', '/camps/:id/roster', campOrganizer(), desk.roster),
-  route('get', '/camps/:id/roster.csv', campOrganizer(), desk.exportRoster),
-  route('get', '/camps/:id/scans', campOrganizer(), desk.scans),
+  route('get', '/camps/:id/scans', campOrganizer(), scanLog.list),
 ];

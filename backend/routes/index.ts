@@ -2,8 +2,12 @@ import { accountRoutes } from './accounts';
 import { campRoutes } from './camps';
 import { communityRoutes } from './community';
 import { gateRoutes } from './gate';
+import { operationsRoutes } from './operations';
 import { programmeRoutes } from './programme';
+import { registrationRoutes } from './registrations';
+import { rosterRoutes } from './roster';
 import type { Route } from './route';
+import { ticketRoutes } from './tickets';
 import { travelRoutes } from './travel';
 
 /** The whole API. The gate comes first, because routes are matched in order. */
@@ -11,7 +15,11 @@ export const routes: Route[] = [
   ...gateRoutes,
   ...accountRoutes,
   ...campRoutes,
+  ...registrationRoutes,
+  ...ticketRoutes,
+  ...rosterRoutes,
   ...travelRoutes,
   ...programmeRoutes,
   ...communityRoutes,
+  ...operationsRoutes,
 ];

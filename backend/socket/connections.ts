@@ -2,8 +2,8 @@ import type { JoinAnswer } from '@/types/events';
 import { logger } from '../config/logger';
 import type { Backend } from '../context';
 import { findSession } from '../models/sessions';
-import { getReveal } from '../services/reveal';
-import { resumeSession } from '../services/sessions';
+import { getReveal } from '../services/teams/reveal';
+import { resumeSession } from '../services/accounts/sessions';
 import { type LiveServer, type LiveSocket, rooms, seatInCamp } from './rooms';
 
 async function joinCamp(backend: Backend, socket: LiveSocket, room: unknown): Promise<boolean> {

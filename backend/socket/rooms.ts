@@ -1,7 +1,7 @@
 import type { DefaultEventsMap, Server, Socket } from 'socket.io';
 import { findRole } from '../models/access';
 import type { Db } from '../models/tables';
-import type { ActiveSession } from '../services/sessions';
+import type { ActiveSession } from '../services/accounts/sessions';
 
 export type LiveServer = Server<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, ActiveSession>;
 export type LiveSocket = Socket<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, ActiveSession>;

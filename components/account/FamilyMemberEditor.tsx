@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { deleteFamilyMember, saveFamilyMember } from '@/api/accounts';
+import { deleteFamilyMember, saveFamilyMember } from '@/api/family';
 import { ChoiceField, TextField } from '@/components/ui/Fields';
 import { type EditorProps, FormSheet } from '@/components/ui/FormSheet';
 import { DayField } from '@/components/ui/PickerFields';

@@ -5,7 +5,7 @@ import { IconButton } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import type { RegistrationAction, RegistrationStatus } from '@/types/registrations';
 import type { Ticket } from '@/types/tickets';
-import { RegistrationActions } from './RegistrationActions';
+import { RegistrationActions } from '@/components/registrations/RegistrationActions';
 
 const OWNER_ACTIONS: Record<RegistrationStatus, RegistrationAction[]> = {
   pending: ['cancel'],

@@ -1,6 +1,6 @@
-import { readFileSync } from 'node:fs';
 import { source as axeSource } from 'axe-core';
 import { expect, test } from 'vitest';
+import { i18n } from '@/locales';
 import { inBrowser } from '../support/browser';
 import { tourOfDemo, walk } from '../support/tour';
 
@@ -34,7 +34,7 @@ inBrowser(
     ])(
       'in %s at %i wide has nothing serious for axe, no small target and no clipped text',
       async (locale, width, height) => {
-        const tour = await tourOfDemo(server, JSON.parse(readFileSync(`locales/${locale}.json`, 'utf8')));
+        const tour = await tourOfDemo(server, i18n.getResourceBundle(locale, 'translation'));
         const faults = [];
         await walk(server, open, tour, { locale, viewport: { width, height } }, async (page, stop) => {
           await page.evaluate(axeSource);

@@ -1,0 +1,3 @@
+export interface TicketTables {
+  retiredTokens: { ticketId: string; tokenHash: string };
+}

@@ -1,0 +1,11 @@
+import { LIMITS } from '@/utils/limits';
+import { reportError } from '../controllers/diagnostics';
+import { checkHealth } from '../controllers/health';
+import { anyone } from '../middlewares/guards';
+import { perMinute } from '../middlewares/rateLimit';
+import { type Route, route } from './route';
+
+export const operationsRoutes: Route[] = [
+  route('get', '/health', anyone, checkHealth),
+  route('post', '/diagnostics', perMinute(LIMITS.errorReportsPerMinute, anyone), reportError),
+];

@@ -1,0 +1,48 @@
+import type { Registration } from '@/types/registrations';
+import type { Work } from '../../context';
+import { camps } from '../../models/camps';
+import { registrations, updatePersonRegistrations } from '../../models/registrations';
+import type { RegistrationRow } from '../../models/tables/registrations';
+import { found } from '../../refusal';
+
+/** A registration as callers see it. Its token stays behind. */
+export function toRegistration(row: RegistrationRow): Registration {
+  const { id, campId, userId, personType, familyMemberId, personName, notes, status, checkedInAt } = row;
+  return { id, campId, userId, personType, familyMemberId, personName, notes, status, checkedInAt };
+}
+
+/** Tells the ticket's owner and the camp's organizers, and nobody else. */
+export function announceRegistration(
+  work: Work,
+  { campId, userId }: Pick<Registration, 'campId' | 'userId'>,
+): void {
+  work.afterCommit((live) => {
+    if (userId) live.toUser(userId, 'changed', { topic: 'tickets' });
+    live.recountArrivals(campId);
+  });
+}
+
+/** For a change that can end a membership, which depends on the account's other registrations too. */
+export async function lockWithCamp({ db }: Work, id: string): Promise<RegistrationRow> {
+  await camps.lock(db, found(await registrations.find(db, id)).campId);
+  return found(await registrations.lock(db, id));
+}
+
+export async function changeRegistration(
+  work: Work,
+  id: string,
+  changes: Partial<RegistrationRow>,
+): Promise<Registration> {
+  const row = found(await registrations.update(work.db, id, changes));
+  announceRegistration(work, row);
+  return toRegistration(row);
+}
+
+export async function changePersonRegistrations(
+  work: Work,
+  person: { userId: string; personId: string },
+  changes: Partial<RegistrationRow>,
+): Promise<void> {
+  for (const row of await updatePersonRegistrations(work.db, person, changes))
+    announceRegistration(work, row);
+}

@@ -1,0 +1,1 @@
+export type OperationsRefusal = 'storage_unavailable';
