@@ -1,27 +1,35 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { safeFileName } from '@/utils/fileName';
+import { type Paper, PAPERS } from '@/utils/printedPage';
+import { usualPaper } from './paper';
 
 // Another app may read a shared file late, so these stay until sign-out.
 const outbox = new Directory(Paths.cache, 'outbox');
 
 function outgoing(name: string): File {
   outbox.create({ idempotent: true });
-  return new File(outbox, name);
+  return new File(outbox, safeFileName(name));
 }
 
 /** The share sheet offers both printing and sending. */
-export async function printOrShare(html: string, title: string): Promise<void> {
+export async function printOrShare(html: string, title: string, paper: Paper = usualPaper()): Promise<void> {
   const file = outgoing(`${title}.pdf`);
-  await new File((await printToFileAsync({ html })).uri).move(file, { overwrite: true });
-  await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+  const { uri } = await printToFileAsync({ html, ...PAPERS[paper] });
+  await new File(uri).move(file, { overwrite: true });
+  await shareAsync(file.uri, { mimeType: 'application/pdf' });
 }
 
-export async function saveSpreadsheet(name: string, bytes: ArrayBuffer): Promise<void> {
+/** `name` ends in an extension, from which iOS takes the type. */
+export async function saveFile(name: string, bytes: ArrayBuffer, mimeType: string): Promise<void> {
   const file = outgoing(name);
   file.write(new Uint8Array(bytes));
-  await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
+  await shareAsync(file.uri, { mimeType });
 }
+
+export const saveSpreadsheet = (name: string, bytes: ArrayBuffer): Promise<void> =>
+  saveFile(name, bytes, 'text/csv');
 
 export async function clearDocuments(): Promise<void> {
   if (outbox.exists) outbox.delete();

@@ -1,6 +1,11 @@
+import { safeFileName } from '@/utils/fileName';
+
 const FRAME_ID = 'print-frame';
 
-/** The browser's print dialog also saves a PDF. */
+/**
+ * The browser's print dialog also saves a PDF. The frame stays until the next printing or sign-out, because
+ * Android's Chrome fires `afterprint` before it has read the page.
+ */
 export async function printOrShare(html: string): Promise<void> {
   await clearDocuments();
   const frame = Object.assign(document.createElement('iframe'), { id: FRAME_ID, srcdoc: html, inert: true });
@@ -9,14 +14,16 @@ export async function printOrShare(html: string): Promise<void> {
     frame.onload = loaded;
     document.body.append(frame);
   });
-  frame.contentWindow?.addEventListener('afterprint', () => frame.remove());
   frame.contentWindow?.print();
 }
 
-export async function saveSpreadsheet(name: string, bytes: ArrayBuffer): Promise<void> {
-  const href = URL.createObjectURL(new Blob([bytes], { type: 'text/csv' }));
-  Object.assign(document.createElement('a'), { href, download: name }).click();
+export async function saveFile(name: string, bytes: ArrayBuffer, mimeType: string): Promise<void> {
+  const href = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
+  Object.assign(document.createElement('a'), { href, download: safeFileName(name) }).click();
   setTimeout(() => URL.revokeObjectURL(href), 60_000);
 }
+
+export const saveSpreadsheet = (name: string, bytes: ArrayBuffer): Promise<void> =>
+  saveFile(name, bytes, 'text/csv');
 
 export const clearDocuments = async (): Promise<void> => document.getElementById(FRAME_ID)?.remove();
