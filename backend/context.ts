@@ -18,28 +18,36 @@ type Effect = (live: Live) => void | Promise<void>;
 export interface Work extends Reader {
   /** Runs once the transaction is committed, so that nobody hears of a change that is rolled back. */
   afterCommit(effect: Effect): void;
+  /** Once committed, wipes what the database's own log still holds of the erased rows. */
+  scrubAfterCommit(): void;
 }
 
 export interface Backend extends Reader {
   settings: Settings;
   identity: IdentityProvider;
   live: Live;
+  /** The origin at which people reach this server: the base of every link. */
+  publicUrl(): string;
   write<Result>(job: (work: Work) => Promise<Result>): Promise<Result>;
 }
 
 export function createBackend(
-  settings: Settings,
   database: Database,
-  live: Live,
-  now: () => string,
+  { settings, live, now, publicUrl }: Pick<Backend, 'settings' | 'live' | 'now' | 'publicUrl'>,
 ): Backend {
+  const scrub: Effect = () => database.scrub();
+
   async function write<Result>(job: (work: Work) => Promise<Result>): Promise<Result> {
     const { result, effects } = await database.transact(async (db) => {
       const queued: Effect[] = [];
-      return {
-        result: await job({ db, now, afterCommit: (effect) => queued.push(effect) }),
-        effects: queued,
-      };
+      let hasErased = false;
+      const result = await job({
+        db,
+        now,
+        afterCommit: (effect) => queued.push(effect),
+        scrubAfterCommit: () => (hasErased = true),
+      });
+      return { result, effects: hasErased ? [...queued, scrub] : queued };
     });
     for (const effect of effects) {
       try {
@@ -52,5 +60,13 @@ export function createBackend(
     return result;
   }
 
-  return { settings, db: database.db, identity: createIdentityProvider(settings.signIn), live, now, write };
+  return {
+    settings,
+    db: database.db,
+    identity: createIdentityProvider(settings.signIn),
+    live,
+    now,
+    publicUrl,
+    write,
+  };
 }

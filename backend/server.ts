@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { ownUrls } from './config/address';
 import type { Settings } from './config/settings';
 import { explainStartFailure, openStorage } from './config/startup';
 import { type Backend, createBackend } from './context';
@@ -26,7 +27,13 @@ export async function startServer(
   const database = openStorage(settings);
   const io = createSocketServer();
   const live = createLive(io, database.db);
-  const backend = createBackend(settings, database, live, now);
+  const ownUrl = (): string => ownUrls(settings, (http.address() as AddressInfo).port)[0];
+  const backend = createBackend(database, {
+    settings,
+    live,
+    now,
+    publicUrl: () => settings.publicUrl ?? ownUrl(),
+  });
   const http = createServer(createHttpApp(backend));
   // Longer than the pause between two people at the gate, so that a scan seldom opens a new connection.
   http.keepAliveTimeout = 65_000;
@@ -52,6 +59,5 @@ export async function startServer(
     throw explainStartFailure(error, settings);
   }
 
-  const host = settings.host.includes(':') ? `[${settings.host}]` : settings.host;
-  return { url: `http://${host}:${(http.address() as AddressInfo).port}`, backend, close };
+  return { url: ownUrl(), backend, close };
 }

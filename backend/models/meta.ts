@@ -21,3 +21,24 @@ export async function writeMeta(db: Db, name: string, value: string): Promise<vo
     .onConflict((conflict) => conflict.column('key').doUpdateSet({ value }))
     .execute();
 }
+
+/** Writes the value unless someone else has changed it from `seen`, and says whether it did. */
+export async function replaceMeta(
+  db: Db,
+  name: string,
+  seen: string | undefined,
+  value: string,
+): Promise<boolean> {
+  const written = await db
+    .insertInto('meta')
+    .values({ key: name, value })
+    .onConflict((conflict) =>
+      conflict
+        .column('key')
+        .doUpdateSet({ value })
+        .where('meta.value', '=', seen ?? ''),
+    )
+    .returning('key')
+    .executeTakeFirst();
+  return written !== undefined;
+}

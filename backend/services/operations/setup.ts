@@ -8,8 +8,8 @@ import { migrations } from '../../models/migrations';
 import type { Db } from '../../models/tables';
 
 const WRONG_MODE = {
-  demo: 'This database holds a real camp, so the demo will not open it. Set OIDC_ISSUER, or use another DATA_DIR or DATABASE_URL.',
-  oidc: 'This database was made by the demo. Use another DATA_DIR or DATABASE_URL for a real camp.',
+  demo: 'This database holds a real camp, so the demo will not open it. Use the camp command, or another DATA_DIR or DATABASE_URL.',
+  real: 'This database was made by the demo. Use another DATA_DIR or DATABASE_URL for a real camp.',
 };
 
 /** Returns whether the database was new. */
@@ -21,13 +21,14 @@ async function migrate(db: Db, mode: keyof typeof WRONG_MODE): Promise<boolean> 
       `This database is from a newer release (format ${version}; this release reads up to ${migrations.length}). Upgrade to open it.`,
     );
   }
-  if (version > 0 && (await readMeta(db, 'mode')) !== mode) throw new StartupError(WRONG_MODE[mode]);
+  const isDemoData = (await readMeta(db, 'mode')) === 'demo';
+  if (version > 0 && isDemoData !== (mode === 'demo')) throw new StartupError(WRONG_MODE[mode]);
   if (version === migrations.length) return false;
 
   for (const migration of migrations.slice(version)) await migration(db as unknown as Kysely<unknown>);
   await writeMeta(db, 'version', String(migrations.length));
   await writeMeta(db, 'mode', mode);
-  await writeMeta(db, 'linkSecret', newToken());
+  if (version === 0) await writeMeta(db, 'linkSecret', newToken());
   return version === 0;
 }
 
