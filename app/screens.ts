@@ -37,7 +37,12 @@ export const tabScreens: ScreenTable<keyof TabParams> = {
   Settings: { path: 'settings', component: SettingsScreen },
 };
 
-export const stackScreens: ScreenTable<Exclude<keyof StackParams, 'SignIn' | 'ProfileSetup' | 'Tabs'>> = {
+export const stackScreens: ScreenTable<
+  Exclude<
+    keyof StackParams,
+    'SignIn' | 'ProfileSetup' | 'Tabs' | 'GatePasses' | 'RollCalls' | 'RollCall' | 'Import' | 'Badges'
+  >
+> = {
   Camp: { path: 'camps/:campId', component: CampDetailScreen },
   Registration: { path: 'camps/:campId/register', component: RegistrationScreen },
   Console: { path: 'camps/:campId/console', component: ConsoleScreen },

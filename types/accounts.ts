@@ -1,3 +1,5 @@
+import type { LinkRefusal } from './links';
+
 export const LANGUAGES = ['en', 'pt', 'fr'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
@@ -47,4 +49,5 @@ export interface FamilyMember extends FamilyMemberInput {
   ownerId: string;
 }
 
-export type AccountRefusal = 'invalid_id_token' | 'provider_unreachable' | 'birth_date_in_future';
+export type AccountRefusal =
+  LinkRefusal | 'invalid_id_token' | 'provider_unreachable' | 'birth_date_in_future';

@@ -27,6 +27,11 @@ export type StackParams = {
   Scanner: InCamp;
   Roster: InCamp;
   ScanLog: InCamp;
+  GatePasses: InCamp;
+  RollCalls: InCamp;
+  RollCall: CampRecord;
+  Import: InCamp;
+  Badges: InCamp & { group?: string; ids?: string[] };
   Travel: InCamp;
   Ride: CampRecord;
   Boarding: CampRecord;
@@ -39,6 +44,11 @@ export type StackParams = {
   Teams: InCamp;
   Reveal: InCamp;
 };
+
+/** The screens that need nothing but their camp. */
+export type CampScreenName = {
+  [Name in keyof StackParams]: InCamp extends StackParams[Name] ? Name : never;
+}[keyof StackParams];
 
 type AllParams = StackParams & TabParams;
 

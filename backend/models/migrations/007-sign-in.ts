@@ -1,3 +1,62 @@
-import type { Migration } from './columns';
+import { sql } from 'kysely';
+import { key, linkedTo, type Migration, ownedBy, required } from './columns';
 
-export const signIn: Migration = async () => undefined;
+export const signIn: Migration = async (db) => {
+  const { schema } = db;
+  await schema
+    .createTable('links')
+    .addColumn('id', 'text', key)
+    .addColumn('shortHash', 'text', (column) => column.unique())
+    .addColumn('kind', 'text', required)
+    .addColumn('campId', 'text', (column) => column.references('camps.id').onDelete('cascade'))
+    .addColumn('subject', 'text')
+    // No foreign key: emptied, it would pass for a link from the command line.
+    .addColumn('issuedBy', 'text')
+    .addColumn('expiresAt', 'text')
+    .addColumn('endedAs', 'text')
+    .execute();
+  await schema.createIndex('linksBySubject').on('links').columns(['kind', 'subject']).execute();
+
+  await schema
+    .createTable('passwords')
+    .addColumn('id', 'text', (column) => ownedBy('users')(column).primaryKey())
+    .addColumn('email', 'text', (column) => column.notNull().unique())
+    .addColumn('hash', 'text', required)
+    .execute();
+
+  await schema
+    .createTable('knownDevices')
+    .addColumn('userId', 'text', ownedBy('users'))
+    .addColumn('deviceHash', 'text', required)
+    .addColumn('lastUsedAt', 'text', required)
+    .addPrimaryKeyConstraint('devicesByUser', ['userId', 'deviceHash'])
+    .execute();
+
+  await schema
+    .createTable('erasedSessions')
+    .addColumn('id', 'text', key)
+    .addColumn('erasedAt', 'text', required)
+    .execute();
+
+  for (const flag of ['hasJoined', 'isCreator']) {
+    await schema
+      .alterTable('users')
+      .addColumn(flag, 'integer', (column) => column.notNull().defaultTo(0))
+      .execute();
+  }
+  await schema.alterTable('users').addColumn('resetAt', 'text').execute();
+  await schema.alterTable('users').addColumn('resetBy', 'text').execute();
+  await schema.alterTable('camps').addColumn('creatorId', 'text', linkedTo('users')).execute();
+
+  await sql`
+    update users set "hasJoined" = 1
+    where issuer = 'demo'
+      or id in (select "userId" from registrations)
+      or id in (select "userId" from "campOrganizers")`.execute(db);
+  // Who created a camp was not recorded. It is only certain where there is one organizer.
+  await sql`
+    update camps set "creatorId" =
+      (select case count(*) when 1 then min("userId") end from "campOrganizers" where "campId" = camps.id)`.execute(
+    db,
+  );
+};

@@ -21,10 +21,16 @@ export const ensureUser = ({ db, now }: Work, identity: Identity, language: Lang
     language,
     pushToken: null,
     createdAt: now(),
+    hasJoined: Number(identity.issuer === 'demo'),
+    isCreator: 0,
+    resetAt: null,
+    resetBy: null,
   });
 
 export async function getUser({ db, settings: { signIn } }: Backend, userId: string): Promise<User> {
-  const { issuer, emailVerified, profileComplete, ...user } = found(await users.find(db, userId));
+  const { issuer, emailVerified, profileComplete, hasJoined, isCreator, resetAt, resetBy, ...user } = found(
+    await users.find(db, userId),
+  );
   const canCreateCamps =
     signIn.mode === 'demo'
       ? user.providerSub === DEMO_ORGANIZER

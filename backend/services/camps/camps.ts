@@ -38,7 +38,13 @@ function checkDates({ startDate, endDate }: CampRow): void {
 
 export async function createCamp(work: Work, userId: string, input: CampInput): Promise<Camp> {
   const blank = { lat: null, lng: null, description: '', priceNote: '' };
-  const camp = { ...blank, ...input, id: newId(), featured: Number(input.featured ?? false) };
+  const camp = {
+    ...blank,
+    ...input,
+    id: newId(),
+    creatorId: userId,
+    featured: Number(input.featured ?? false),
+  };
   checkDates(camp);
   await camps.insert(work.db, camp);
   await insertOrganizer(work.db, { campId: camp.id, userId });
