@@ -2,6 +2,10 @@ import type { HouseholdMember } from './gate';
 import type { Page } from './lists';
 import type { RegistrationStatus } from './registrations';
 
+export const WHEREABOUTS = ['expected', 'onTheWay', 'onSite', 'away', 'gone'] as const;
+/** Everyone who has a place is in exactly one of these. */
+export type Whereabouts = (typeof WHEREABOUTS)[number];
+
 export interface Arrivals {
   expected: number;
   arrived: number;
