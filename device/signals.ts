@@ -1,28 +1,30 @@
-import { type AudioPlayer, createAudioPlayer } from 'expo-audio';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
-import amberSound from '@/assets/sounds/amber.wav';
-import greenSound from '@/assets/sounds/green.wav';
-import redSound from '@/assets/sounds/red.wav';
+import amber from '@/assets/sounds/amber.wav';
+import counted from '@/assets/sounds/counted.wav';
+import green from '@/assets/sounds/green.wav';
+import leaving from '@/assets/sounds/leaving.wav';
+import red from '@/assets/sounds/red.wav';
+import { playSound, readySpeaker } from './speaker';
 
-const SIGNALS = {
-  green: { sound: greenSound, vibration: NotificationFeedbackType.Success },
-  red: { sound: redSound, vibration: NotificationFeedbackType.Error },
-  amber: { sound: amberSound, vibration: NotificationFeedbackType.Warning },
+/** A green sounds different in each mode, so that a scanner left in the wrong one is heard. */
+const CUES = {
+  green: { sound: green, vibration: NotificationFeedbackType.Success },
+  leaving: { sound: leaving, vibration: NotificationFeedbackType.Success },
+  counted: { sound: counted, vibration: NotificationFeedbackType.Success },
+  red: { sound: red, vibration: NotificationFeedbackType.Error },
+  amber: { sound: amber, vibration: NotificationFeedbackType.Warning },
 };
 
-export type Signal = keyof typeof SIGNALS;
+export type Cue = keyof typeof CUES;
+export type Signal = 'green' | 'red' | 'amber';
 
-const players: Partial<Record<Signal, AudioPlayer>> = {};
-
-async function playSound(signal: Signal): Promise<void> {
-  const player = (players[signal] ??= createAudioPlayer(SIGNALS[signal].sound));
-  await player.seekTo(0);
-  player.play();
-}
+export const readySignals = (): (() => void) | undefined =>
+  readySpeaker(Object.values(CUES).map(({ sound }) => sound));
 
 /** Gives a verdict to the senses other than sight. A device that lacks one of them still shows it. */
-export function giveSignal(signal: Signal, words: string, muted: boolean): void {
+export function giveSignal(cue: Cue, words: string, muted: boolean): void {
+  const { sound, vibration } = CUES[cue];
   AccessibilityInfo.announceForAccessibility(words);
-  void Promise.allSettled([notificationAsync(SIGNALS[signal].vibration), muted || playSound(signal)]);
+  void Promise.allSettled([notificationAsync(vibration), muted || playSound(sound)]);
 }

@@ -19,17 +19,23 @@ export type CodeReading =
 
 const ONLY_ALPHABET = new RegExp(`^[${CODE_ALPHABET}]+$`);
 
+/** "No.", "N°" or "Nº" as a ticket prints it before its number, and as people type that. */
+const NUMBER_LABEL = /^(?:n\.?\s?[°º˚]\.?|n\.o|no?\.|no\s|[#№])/i;
+
 export const formatCode = ({ scopeId, ticketId, token }: TicketCode): string =>
   `${scopeId}:${ticketId}:${token}`;
 
 export const formatTicketNumber = (id: string): string => `${id.slice(0, 4)}-${id.slice(4)}`;
 
-function readPlain(text: string): CodeReading | undefined {
-  const symbols = text
+const symbolsOf = (text: string): string =>
+  text
     .toUpperCase()
     .replace(/[\s:\p{Pd}\p{Cf}]/gu, '')
     .replace(/O/g, '0')
     .replace(/[IL]/g, '1');
+
+function readPlain(text: string): CodeReading | undefined {
+  const symbols = symbolsOf(text);
   if (!ONLY_ALPHABET.test(symbols)) return undefined;
   if (symbols.length === ID_LENGTH) return { type: 'number', ticketId: symbols };
   if (symbols.length !== 2 * ID_LENGTH + TOKEN_LENGTH) return undefined;
@@ -45,8 +51,15 @@ function readPlain(text: string): CodeReading | undefined {
 export function readCode(input: string): CodeReading {
   const text = input.normalize('NFC').trim();
   const retyped = undoKeyboardLayout(text);
-  const reading = (retyped === undefined ? undefined : readPlain(retyped)) ?? readPlain(text);
+  const reading =
+    (retyped === undefined ? undefined : readPlain(retyped)) ??
+    readPlain(text) ??
+    readPlain(text.replace(NUMBER_LABEL, ''));
   return (
     reading ?? { type: 'unreadable', reason: looksLikeWrongLayout(text) ? 'keyboard_layout' : 'not_a_ticket' }
   );
 }
+
+/** Text that `readCode` cannot read, but that is a slip of the finger away from a ticket number. */
+export const isMistypedNumber = (text: string): boolean =>
+  readCode(text).type === 'unreadable' && /^\w{6,9}$/.test(symbolsOf(text.trim().replace(NUMBER_LABEL, '')));

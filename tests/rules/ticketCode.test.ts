@@ -1,7 +1,13 @@
-import { array, assert, constantFrom, oneof, property, record, string } from 'fast-check';
+import { array, assert, constantFrom, nat, oneof, property, record, string } from 'fast-check';
 import { expect, test } from 'vitest';
 import { createSightings, OUT_OF_VIEW_MS } from '@/utils/sightings';
-import { CODE_ALPHABET, formatCode, formatTicketNumber, readCode } from '@/utils/ticketCode';
+import {
+  CODE_ALPHABET,
+  formatCode,
+  formatTicketNumber,
+  isMistypedNumber,
+  readCode,
+} from '@/utils/ticketCode';
 import { onAzerty } from '../support/keyboards';
 
 const symbols = (length) =>
@@ -43,6 +49,22 @@ test('a code or number reads the same however it is typed', () =>
         ticketId: code.ticketId,
       });
     }),
+  ));
+
+test('a number is read with the label that a ticket prints, and is called mistyped when a character is missing', () =>
+  assert(
+    property(
+      symbols(8),
+      constantFrom('', 'No. ', 'no.', 'NO ', 'N° ', 'Nº ', 'n.º ', '#'),
+      nat(7),
+      (ticketId, label, lost) => {
+        const whole = label + formatTicketNumber(ticketId);
+        expect([readCode(whole), isMistypedNumber(whole)]).toEqual([{ type: 'number', ticketId }, false]);
+        expect(
+          isMistypedNumber(label + formatTicketNumber(ticketId.slice(0, lost) + ticketId.slice(lost + 1))),
+        ).toBe(true);
+      },
+    ),
   ));
 
 test('a reader’s code is read rightly on French and Portuguese keyboards', () => {
