@@ -1,8 +1,11 @@
+import type { NewPerson } from '@/types/registrations';
 import { foldText } from '@/utils/searchText';
+import { inBatches } from './batches';
+import { newId, newOrderedId, newToken } from './ids';
 import { prepared } from './prepared';
 import { rowsOf } from './rows';
 import type { Db } from './tables';
-import type { PersonColumns, RegistrationRow } from './tables/registrations';
+import type { HouseholdRow, PersonColumns, PhoneColumns, RegistrationRow } from './tables/registrations';
 
 export const registrations = rowsOf('registrations');
 
@@ -11,6 +14,59 @@ export function personColumns(personName: string, birthDate: string | null): Per
   return { personName, searchName, nameKey: searchName.replaceAll(' ', ''), birthDate };
 }
 
+export const phoneColumns = (phone?: string | null): PhoneColumns => ({
+  phone: phone || null,
+  phoneDigits: phone?.replace(/\D/g, '') ?? '',
+});
+
+type AccountColumns = Pick<RegistrationRow, 'userId' | 'personType' | 'personId' | 'familyMemberId'>;
+
+/** Ties a registration to an account, and to the holder or the family member that `personId` names. */
+export function accountColumns(userId: string | null, personId: string | null = null): AccountColumns {
+  const isHolder = personId !== null && personId === userId;
+  return {
+    userId,
+    personId,
+    personType: isHolder ? 'self' : 'family',
+    familyMemberId: isHolder ? null : personId,
+  };
+}
+
+export interface Enrollee extends NewPerson {
+  /** The holder of the household's account, or one of its family members. */
+  personId?: string;
+}
+
+export const newRegistration = (household: HouseholdRow, person: Enrollee): RegistrationRow => ({
+  id: newId(),
+  campId: household.campId,
+  householdId: household.id,
+  ...accountColumns(household.userId, person.personId),
+  ...personColumns(person.name, person.birthDate ?? null),
+  ...phoneColumns(person.phone),
+  isChild: Number(person.isChild ?? false),
+  group: person.group ?? '',
+  notes: person.notes ?? '',
+  noteFollowedUpAt: null,
+  status: 'confirmed',
+  holdReason: null,
+  qrToken: newToken(),
+  admissionId: null,
+  checkedInAt: null,
+  checkedInBy: null,
+  sequence: newOrderedId(),
+  distinctUpTo: '',
+  mergedIntoId: null,
+  erasureAskedAt: null,
+  erasedAt: null,
+  presence: 'expected',
+  leftAt: null,
+  leftWith: null,
+  collectors: null,
+  organizerOnly: 0,
+  organizerOnlyLocked: 0,
+});
+
 export const listAccountRegistrations = (db: Db, userId: string): Promise<RegistrationRow[]> =>
   db.selectFrom('registrations').selectAll().where('userId', '=', userId).orderBy('campId').execute();
 
@@ -18,7 +74,7 @@ export const listAccountRegistrations = (db: Db, userId: string): Promise<Regist
 export const listHousehold = prepared((db, { userId, campId }: { userId: string; campId: string }) =>
   db
     .selectFrom('registrations')
-    .select(['id', 'personId', 'personName', 'status', 'birthDate', 'notes', 'holdsAccount'])
+    .select(['id', 'personId', 'personName', 'status', 'birthDate', 'notes'])
     .where('userId', '=', userId)
     .where('campId', '=', campId)
     .orderBy('sequence'),
@@ -56,7 +112,7 @@ export async function hasOtherAccounts(db: Db, campId: string, userId: string): 
 }
 
 export async function insertRegistrations(db: Db, rows: RegistrationRow[]): Promise<void> {
-  await db.insertInto('registrations').values(rows).execute();
+  await inBatches(rows, (batch) => db.insertInto('registrations').values(batch).execute());
 }
 
 export const updatePersonRegistrations = (
@@ -71,3 +127,23 @@ export const updatePersonRegistrations = (
     .where('personId', '=', personId)
     .returningAll()
     .execute();
+
+export async function listGroups(db: Db, campId: string): Promise<string[]> {
+  const rows = await db
+    .selectFrom('registrations')
+    .select('group')
+    .distinct()
+    .where('campId', '=', campId)
+    .execute();
+  return rows.map(({ group }) => group);
+}
+
+export async function countPlacesTaken(db: Db, campId: string): Promise<number> {
+  const { count } = await db
+    .selectFrom('registrations')
+    .select(({ fn }) => fn.countAll().as('count'))
+    .where('campId', '=', campId)
+    .where('status', '!=', 'cancelled')
+    .executeTakeFirstOrThrow();
+  return Number(count);
+}

@@ -27,7 +27,7 @@ async function erasePerson(work: Work, userId: string, personId: string): Promis
   await changePersonRegistrations(
     work,
     { userId, personId },
-    { ...personColumns('', null), personId: null, notes: '' },
+    { ...personColumns('', null), personId: null, notes: '', erasedAt: work.now() },
   );
 }
 

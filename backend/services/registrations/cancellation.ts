@@ -3,6 +3,7 @@ import type { Registration } from '@/types/registrations';
 import { isActiveSeat } from '@/utils/seats';
 import type { Work } from '../../context';
 import { NOT_CHECKED_IN } from '../../models/checkin';
+import { households } from '../../models/households';
 import { listSeatViews } from '../../models/seats';
 import { brokenRule } from '../../refusal';
 import { settleMembership } from '../camps/membership';
@@ -20,10 +21,10 @@ export async function cancelRegistration(
   if (before.status === 'checkedIn' && by.role !== 'organizer') throw brokenRule('already_checked_in');
 
   // Otherwise, registering again would undo what an organizer decided.
-  const holdsAccount = Number(before.status === 'pending' || before.userId !== by.userId);
+  if (before.status === 'pending' || before.userId !== by.userId)
+    await households.update(work.db, before.householdId, { hold: 1, holdReason: before.holdReason });
   const registration = await changeRegistration(work, id, {
     status: 'cancelled',
-    holdsAccount,
     ...NOT_CHECKED_IN,
   });
   for (const seat of await listSeatViews(work.db, { registrationId: id })) {

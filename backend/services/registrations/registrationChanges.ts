@@ -6,10 +6,21 @@ import type { RegistrationRow } from '../../models/tables/registrations';
 import { found } from '../../refusal';
 
 /** A registration as callers see it. Its token stays behind. */
-export function toRegistration(row: RegistrationRow): Registration {
-  const { id, campId, userId, personType, familyMemberId, personName, notes, status, checkedInAt } = row;
-  return { id, campId, userId, personType, familyMemberId, personName, notes, status, checkedInAt };
-}
+export const toRegistration = (row: RegistrationRow): Registration => ({
+  id: row.id,
+  campId: row.campId,
+  householdId: row.householdId,
+  userId: row.userId,
+  personType: row.personType,
+  familyMemberId: row.familyMemberId,
+  personName: row.personName,
+  group: row.group,
+  notes: row.notes,
+  status: row.status,
+  holdReason: row.holdReason,
+  checkedInAt: row.checkedInAt,
+  mergedIntoId: row.mergedIntoId,
+});
 
 /** Tells the ticket's owner and the camp's organizers, and nobody else. */
 export function announceRegistration(

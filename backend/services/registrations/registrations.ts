@@ -1,23 +1,17 @@
 import type { PersonToRegister, Registration } from '@/types/registrations';
 import type { Work } from '../../context';
 import { camps } from '../../models/camps';
-import { NOT_CHECKED_IN } from '../../models/checkin';
 import { listFamily } from '../../models/family';
-import { newId, newOrderedId, newToken } from '../../models/ids';
-import { insertRegistrations, listHousehold, personColumns, registrations } from '../../models/registrations';
+import { newToken } from '../../models/ids';
+import { type Enrollee, listHousehold, registrations } from '../../models/registrations';
 import { retireToken } from '../../models/retiredTokens';
-import { countArrivals } from '../../models/roster';
-import type { RegistrationRow } from '../../models/tables/registrations';
 import { users } from '../../models/users';
 import { brokenRule, found } from '../../refusal';
 import { currentStatus } from '../camps/camps';
 import { settleMembership } from '../camps/membership';
-import {
-  announceRegistration,
-  changeRegistration,
-  lockWithCamp,
-  toRegistration,
-} from './registrationChanges';
+import { byUser } from '../moves/actor';
+import { enrol, ensureAccountHousehold } from './enrolment';
+import { changeRegistration, lockWithCamp, toRegistration } from './registrationChanges';
 
 /** Registers all of them or none. */
 export async function registerPeople(
@@ -34,36 +28,22 @@ export async function registerPeople(
 
   const earlier = await listHousehold(db, { userId, campId });
   const registered = new Set(earlier.filter((row) => row.status !== 'cancelled').map((row) => row.personId));
-  const status = earlier.some((row) => row.holdsAccount) ? 'pending' : 'confirmed';
-
-  const rows = people.map(({ personType, familyMemberId, notes = '' }): RegistrationRow => {
-    const member =
-      personType === 'family' ? found(family.find(({ id }) => id === familyMemberId)) : undefined;
-    const person = member ?? { ...user, birthDate: null };
-    if (registered.has(person.id)) throw brokenRule('already_registered');
-    registered.add(person.id);
-    return {
-      id: newId(),
-      campId,
-      userId,
-      personType,
-      familyMemberId: member?.id ?? null,
-      personId: person.id,
-      ...personColumns(person.name, person.birthDate),
-      notes,
-      status,
-      qrToken: newToken(),
-      ...NOT_CHECKED_IN,
-      holdsAccount: 0,
-      sequence: newOrderedId(),
-    };
+  const enrollees = people.map(({ personType, familyMemberId, notes }): Enrollee => {
+    const { id, name, birthDate } =
+      personType === 'family'
+        ? found(family.find(({ id }) => id === familyMemberId))
+        : { ...user, birthDate: null };
+    if (registered.has(id)) throw brokenRule('already_registered');
+    registered.add(id);
+    return { personId: id, name, birthDate, notes, group: user.church ?? '' };
   });
 
-  if ((await countArrivals(db, campId)).expected + rows.length > camp.capacity) throw brokenRule('camp_full');
-  await insertRegistrations(db, rows);
-  announceRegistration(work, { campId, userId });
-  await settleMembership(work, campId, userId);
-  return rows.map(toRegistration);
+  const household = await ensureAccountHousehold(db, user, campId);
+  const enrolled = await enrol(work, campId, [{ id: household.id, people: enrollees }], {
+    actor: byUser(userId),
+    why: 'registered',
+  });
+  return enrolled.flatMap(({ items }) => items);
 }
 
 export async function setHold(work: Work, id: string, held: boolean): Promise<Registration> {

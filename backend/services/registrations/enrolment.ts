@@ -1,0 +1,108 @@
+import type { EnrolledHousehold, EnrolmentPreview, HouseholdContact, NewPerson } from '@/types/registrations';
+import { dayInZone } from '@/utils/campTime';
+import { isChild } from '@/utils/children';
+import type { Reader, Work } from '../../context';
+import { camps } from '../../models/camps';
+import {
+  contactColumns,
+  findAccountHousehold,
+  households,
+  insertHouseholds,
+  listHouseholds,
+  newHousehold,
+} from '../../models/households';
+import {
+  countPlacesTaken,
+  type Enrollee,
+  insertRegistrations,
+  newRegistration,
+} from '../../models/registrations';
+import type { Db } from '../../models/tables';
+import type { UserRow } from '../../models/tables/accounts';
+import type { HouseholdRow, RegistrationRow } from '../../models/tables/registrations';
+import { brokenRule, found } from '../../refusal';
+import { settleMembership } from '../camps/membership';
+import type { Actor } from '../moves/actor';
+import { findNamesakes } from './duplicates';
+import { groupSpeller } from './groups';
+import { announceRegistration, toRegistration } from './registrationChanges';
+
+export interface Party extends HouseholdContact {
+  /** A household of the camp that these people join. Without it they form a new one. */
+  id?: string;
+  people: Enrollee[];
+}
+
+export const ensureAccountHousehold = async (db: Db, user: UserRow, campId: string): Promise<HouseholdRow> =>
+  (await findAccountHousehold(db, user.id, campId)) ??
+  households.insert(db, newHousehold(campId, user.id, contactColumns(user.name, user.phone)));
+
+function formHousehold(campId: string, { name, phone, people }: Party, today: string): HouseholdRow {
+  const head = people.find((person) => !isChild(person, today)) ?? people[0];
+  const anyPhone = phone || head?.phone || people.find((person) => person.phone)?.phone;
+  return newHousehold(campId, null, contactColumns(name || (head?.name ?? ''), anyPhone));
+}
+
+export async function previewEnrolment(
+  { db }: Reader,
+  campId: string,
+  people: NewPerson[],
+): Promise<EnrolmentPreview> {
+  const { capacity } = found(await camps.find(db, campId));
+  const namesakes = await findNamesakes(db, campId, people);
+  return {
+    capacity,
+    placesLeft: Math.max(0, capacity - (await countPlacesTaken(db, campId))),
+    duplicates: namesakes.map((others) => others.filter(({ status }) => status !== 'cancelled')),
+  };
+}
+
+/**
+ * The one way into a camp: all of these people get a place, or none does. The answer keeps their order.
+ * A `camp_full` refusal has as its `limit` the capacity that would hold them.
+ */
+export async function enrol(
+  work: Work,
+  campId: string,
+  parties: Party[],
+  cause: { actor: Actor; why: string },
+): Promise<EnrolledHousehold[]> {
+  const { db } = work;
+  const camp = found(await camps.lock(db, campId));
+  const newcomers = parties.reduce((count, { people }) => count + people.length, 0);
+  const needed = (await countPlacesTaken(db, campId)) + newcomers;
+  if (newcomers > 0 && needed > camp.capacity) throw brokenRule('camp_full', undefined, needed);
+
+  const today = dayInZone(work.now(), camp.timeZone);
+  const spell = await groupSpeller(db, campId);
+  const named = await listHouseholds(
+    db,
+    parties.flatMap(({ id }) => id ?? []),
+  );
+  const joined = new Map(named.filter((row) => row.campId === campId).map((row) => [row.id, row]));
+  const enrolled = parties.map((party) => {
+    const household = party.id ? found(joined.get(party.id)) : formHousehold(campId, party, today);
+    const held = household.hold === 1 && household.userId === cause.actor.id;
+    const rows = party.people.map((person): RegistrationRow => ({
+      ...newRegistration(household, { ...person, group: spell(person.group ?? '') }),
+      ...(held && { status: 'pending', holdReason: household.holdReason }),
+    }));
+    return { household, rows };
+  });
+
+  await insertHouseholds(
+    db,
+    enrolled.map(({ household }) => household).filter(({ id }) => !joined.has(id)),
+  );
+  await insertRegistrations(
+    db,
+    enrolled.flatMap(({ rows }) => rows),
+  );
+  announceRegistration(work, { campId, userId: null });
+  for (const { userId } of joined.values()) {
+    if (!userId) continue;
+    announceRegistration(work, { campId, userId });
+    await settleMembership(work, campId, userId);
+  }
+  return enrolled.map(({ household, rows }) => ({ id: household.id, items: rows.map(toRegistration) }));
+}
