@@ -30,14 +30,20 @@ export interface Passenger {
   userId?: string | null;
 }
 
+/** `POST /rides/:id/passengers`: an organizer seats anyone who is registered, with or without an account. */
+export interface Seating {
+  registrationId: string;
+}
+
 export type SeatStatus = 'invited' | 'requested' | 'confirmed' | 'declined' | 'boarded';
 
-/** Who or what made a seat `declined`. */
-export type SeatEnd = 'passenger' | 'driver' | 'expiry' | 'ride' | 'registration';
+/** Who or what made a seat `declined`. `departure` is a confirmed passenger who did not board. */
+export type SeatEnd = 'passenger' | 'driver' | 'organizer' | 'expiry' | 'departure' | 'ride' | 'registration';
 
 export interface Seat extends Required<Passenger> {
   id: string;
   rideId: string;
+  registrationId: string;
   personName: string;
   status: SeatStatus;
   endedBy: SeatEnd | null;
@@ -46,8 +52,11 @@ export interface Seat extends Required<Passenger> {
   phone: string | null;
   /** The passenger is the caller or one of their family. */
   mine: boolean;
+  /** The family asked for or accepted the seat. Until then, it has not named this driver to take a child home. */
+  familyAgreed: boolean;
 }
 
+export type RideAction = 'cancel' | 'depart' | 'undo-departure';
 export type SeatAction = 'accept' | 'decline' | 'reissue' | 'undo-boarding';
 
 /** Seen only by the driver, invited and confirmed passengers, and organizers. */
@@ -69,9 +78,11 @@ export interface Ride extends Partial<RideParticulars> {
   departAt: string;
   town: string;
   direction: Direction;
+  /** `departed` once the time has passed, since the ride then takes no requests. */
   status: 'open' | 'full' | 'departed' | 'cancelled';
-  /** A ride counts as departed once its time has passed, even if the driver has not said so. */
   markedDeparted: boolean;
+  /** The time has passed, and nothing shows that the car has left. */
+  isLate: boolean;
   seatsFree: number;
   /** Every active seat for the driver and organizers, and the caller's own household's seats. */
   seats: Seat[];
@@ -86,12 +97,35 @@ export interface Place {
 export interface Member {
   id: string;
   name: string;
+  /** Tells two members of one name apart. */
+  church: string | null;
 }
 
+export type NoticeKind =
+  | 'invited'
+  | 'requested'
+  | 'confirmed'
+  | 'declined'
+  | 'removed'
+  | 'seated'
+  | 'unseated'
+  | 'did_not_board'
+  | 'departure_undone'
+  | 'ride_changed'
+  | 'ride_cancelled';
+
 export interface PushMessage {
-  kind: 'invited' | 'requested' | 'confirmed' | 'declined' | 'removed' | 'ride_changed' | 'ride_cancelled';
+  kind: NoticeKind;
   campId: string;
   rideId: string;
+}
+
+/** `GET /ride-notices`: what was pushed, until `POST /ride-notices/seen` names its id. */
+export interface RideNotice extends PushMessage {
+  id: string;
+  at: string;
+  /** The passenger whom it is about. */
+  personName: string;
 }
 
 export type TravelRefusal =
@@ -102,7 +136,14 @@ export type TravelRefusal =
   | 'ride_departed'
   | 'ride_cancelled'
   | 'ride_has_passengers'
+  | 'passengers_aboard'
   | 'departure_in_past'
+  | 'vehicle_busy'
+  | 'driver_busy'
+  | 'driver_seated'
+  | 'passenger_drives'
+  | 'too_many_rides'
+  | 'too_many_vehicles'
   | 'seat_ended'
   | 'seat_not_confirmed'
   | 'already_boarded';

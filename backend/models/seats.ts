@@ -44,7 +44,7 @@ export const listSeatViews = (db: Db, filter: SeatFilter): Promise<SeatView[]> =
       'personType',
       'personName',
       'name as householdName',
-      'phone',
+      'users.phone',
     ])
     .where((where) => where.and(filter))
     .orderBy('departAt')

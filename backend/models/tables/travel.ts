@@ -1,4 +1,4 @@
-import type { Direction, SeatEnd, SeatStatus, Vehicle } from '@/types/travel';
+import type { Direction, NoticeKind, SeatEnd, SeatStatus, Vehicle } from '@/types/travel';
 
 export interface RideRow {
   id: string;
@@ -13,6 +13,8 @@ export interface RideRow {
   town: string;
   direction: Direction;
   state: 'planned' | 'departed' | 'cancelled';
+  /** When the driver said so. */
+  departedAt: string | null;
 }
 
 export interface SeatRow {
@@ -28,10 +30,22 @@ export interface SeatRow {
   boardedAt: string | null;
   boardedBy: string | null;
   admissionId: string | null;
+  /** 1 once the family asked for or accepted the seat, which names the driver as someone who may take a child home. */
+  familyAgreed: number;
+}
+
+/** Waits until its reader has seen it. A later notice about the same seat takes its place. */
+export interface RideNoticeRow {
+  id: string;
+  userId: string;
+  seatId: string;
+  kind: NoticeKind;
+  at: string;
 }
 
 export interface TravelTables {
   vehicles: Vehicle;
   rides: RideRow;
   seats: SeatRow;
+  rideNotices: RideNoticeRow;
 }
