@@ -12,6 +12,7 @@ const ICONS: Record<RegistrationAction, IconName> = {
   release: 'play-outline',
   reissue: 'refresh-outline',
   cancel: 'close-circle-outline',
+  'not-duplicate': 'people-outline',
 };
 
 interface Props {

@@ -49,11 +49,7 @@ export function RegistrationForm({ camp, family, places }: Props): ReactNode {
 
   const notes = useForm(
     {} as Record<string, string>,
-    (typed) =>
-      register(
-        camp.id,
-        chosen.map((id) => toPerson(id, typed[id])),
-      ),
+    (typed) => register(camp.id, { people: chosen.map((id) => toPerson(id, typed[id])) }, ''),
     {
       refresh: ['tickets', 'camps'],
       onDone: () =>
