@@ -16,8 +16,6 @@ export function keepAwake(reason: string): Undo {
   return () => inTurn(() => deactivateKeepAwake(reason));
 }
 
-export const CAN_BRIGHTEN = Platform.OS !== 'web';
-
 export function brighten(): Undo {
   let before: number | undefined;
   inTurn(async () => {

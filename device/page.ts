@@ -2,7 +2,9 @@ import type { Language } from '@/types/accounts';
 
 // These concern the web page. A phone has no need of them.
 
-export function keepAppOffline(): void {}
+export const keepAppOffline = async (): Promise<boolean> => true;
+
+export function keepStorage(): void {}
 
 export function declareLanguage(_language: Language): void {}
 

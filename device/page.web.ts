@@ -2,9 +2,16 @@ import type { Language } from '@/types/accounts';
 
 export const LINK_BASE = 'app';
 
-export function keepAppOffline(): void {
-  // Browsers offer service workers only over HTTPS and on loopback. Without one the app works online.
-  navigator.serviceWorker?.register(`/${LINK_BASE}/sw.js`).catch(() => undefined);
+/** Says whether the page will open with no network. That takes loopback or a certificate that the browser trusts. */
+export async function keepOffline(folder: string): Promise<boolean> {
+  return Boolean(await navigator.serviceWorker?.register(`${folder}sw.js`).catch(() => undefined));
+}
+
+export const keepAppOffline = (): Promise<boolean> => keepOffline(`/${LINK_BASE}/`);
+
+/** Asks the browser not to clear the site's storage by itself. Safari agrees only for an installed app. */
+export function keepStorage(): void {
+  navigator.storage?.persist?.().catch(() => undefined);
 }
 
 export function declareLanguage(language: Language): void {
@@ -14,8 +21,8 @@ export function declareLanguage(language: Language): void {
 /** In a browser every button takes the focus, and a reader's next code would then be typed into nothing. */
 export function onStrayTyping(focusField: () => void): () => void {
   const watching = new AbortController();
-  const isTyping = ({ key, ctrlKey, metaKey }: KeyboardEvent): boolean =>
-    /^\S$/.test(key) && !ctrlKey && !metaKey;
+  const isTyping = ({ key, ctrlKey, metaKey, target }: KeyboardEvent): boolean =>
+    /^\S$/.test(key) && !ctrlKey && !metaKey && !(target as Element).closest('input, textarea, [aria-modal]');
   document.addEventListener('keydown', (event) => isTyping(event) && focusField(), {
     capture: true,
     signal: watching.signal,

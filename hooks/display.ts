@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useId, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { brighten, CAN_BRIGHTEN, keepAwake } from '@/device/display';
+import { brighten, keepAwake } from '@/device/display';
 
 function watchAppState(onChange: () => void): () => void {
   const listener = AppState.addEventListener('change', onChange);
@@ -18,5 +18,5 @@ export function useAwakeScreen({ bright }: { bright: boolean }): void {
   const isShowing = useIsShowing();
   const reason = useId();
   useEffect(() => (isShowing ? keepAwake(reason) : undefined), [isShowing, reason]);
-  useEffect(() => (isShowing && bright && CAN_BRIGHTEN ? brighten() : undefined), [isShowing, bright]);
+  useEffect(() => (isShowing && bright ? brighten() : undefined), [isShowing, bright]);
 }

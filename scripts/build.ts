@@ -14,6 +14,8 @@ const APP = [
   'theme',
   'locales',
   'assets',
+  'public',
+  'web',
 ];
 const APP_CONFIG = [
   'index.ts',

@@ -7,9 +7,10 @@ import type { Settings } from '../config/settings';
 
 const HASHED_NAME = /[0-9a-f]{32}/;
 
-export function serveWebApp({ signIn }: Settings): Router {
+export function serveWebApp({ signIn, lan }: Settings): Router {
   // The browser trades its sign-in code at the provider's token endpoint, which may be on any HTTPS host.
-  const provider = signIn.mode === 'oidc' ? ['https:', new URL(signIn.issuer).origin] : [];
+  const provider =
+    signIn.mode === 'real' && signIn.provider ? ['https:', new URL(signIn.provider.issuer).origin] : [];
   const headers = helmet({
     contentSecurityPolicy: {
       directives: {
@@ -23,7 +24,8 @@ export function serveWebApp({ signIn }: Settings): Router {
         upgradeInsecureRequests: null,
       },
     },
-    strictTransportSecurity: { includeSubDomains: false },
+    // With HSTS, a browser would offer no way past the warning about our own certificate.
+    strictTransportSecurity: !lan && { includeSubDomains: false },
   });
   const files = expressStaticGzip(WEB_BUILD, {
     enableBrotli: true,

@@ -1,13 +1,15 @@
-import { CameraView } from 'expo-camera';
-import { memo, type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { Viewfinder } from '@/device/viewfinder';
 import { useIsShowing } from '@/hooks/display';
 import { colors } from '@/theme/tokens';
+import { createAim, frameSide, REMEMBERED_MS, type SeenCode, type Size } from '@/utils/aiming';
 
 interface Props {
-  /** Must keep its identity: the web camera holds on to the first one that it is given. */
+  /** Called many times a second, for as long as the code is held up. */
   onRead(text: string): void;
   onFailure(): void;
 }
@@ -15,28 +17,49 @@ interface Props {
 export const CameraFrame = memo(function CameraFrame({ onRead, onFailure }: Props): ReactNode {
   const { t } = useTranslation();
   const [isTorchOn, setTorchOn] = useState(false);
+  const [size, setSize] = useState<Size>({ width: 0, height: 0 });
+  const [aim] = useState(createAim);
+  const [seesSeveral, setSeesSeveral] = useState(false);
+  const fading = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => () => clearTimeout(fading.current), []);
+
+  function choose(codes: SeenCode[]): void {
+    const choice = aim(codes, size, performance.now());
+    if (choice.type === 'nothing') return;
+    clearTimeout(fading.current);
+    setSeesSeveral(choice.type === 'several');
+    if (choice.type === 'read') onRead(choice.text);
+    // A phone says nothing once the codes are gone.
+    else fading.current = setTimeout(() => setSeesSeveral(false), REMEMBERED_MS);
+  }
+
   return (
-    <View className="flex-1 items-center justify-center">
+    <View
+      testID="camera"
+      className="flex-1 items-center justify-center"
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+    >
       {/* Only unmounting stops the camera on every platform. */}
       {useIsShowing() && (
-        <CameraView
-          style={StyleSheet.absoluteFill}
-          facing="back"
-          enableTorch={isTorchOn}
-          barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
-          onBarcodeScanned={({ data }) => onRead(data)}
-          onMountError={onFailure}
-        />
+        <Viewfinder size={size} isTorchOn={isTorchOn} onCodes={choose} onFailure={onFailure} />
       )}
       <View
         role="img"
-        aria-label={t('scanner.aim')}
-        className="aspect-square h-4/5 rounded-3xl border-4 border-accent"
+        aria-label={t('camera.aim')}
+        className={`rounded-3xl border-4 ${seesSeveral ? 'border-warningTint' : 'border-accent'}`}
+        style={{ width: frameSide(size), height: frameSide(size) }}
       />
+      {seesSeveral && (
+        <View role="alert" className="absolute mx-4 rounded-xl bg-warningTint px-4 py-2">
+          <Text variant="heading" tone="warning" className="text-center">
+            {t('camera.several')}
+          </Text>
+        </View>
+      )}
       <View className="absolute bottom-3 right-3">
         <IconButton
           icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}
-          label={t(isTorchOn ? 'scanner.torchOff' : 'scanner.torchOn')}
+          label={t(isTorchOn ? 'camera.torchOff' : 'camera.torchOn')}
           color={colors.surface}
           ground={isTorchOn ? colors.action : colors.ink}
           onPress={() => setTorchOn(!isTorchOn)}

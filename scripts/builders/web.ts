@@ -2,9 +2,18 @@ import { readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
-import { generateSW } from 'workbox-build';
-import { EXPO_VARIABLES } from '../expo';
+import { build } from 'esbuild';
+import sharp from 'sharp';
+import { generateSW, type GenerateSWOptions } from 'workbox-build';
 import { runStep } from '../step.js';
+
+const EXPO_VARIABLES = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  WEB_BASE_URL: '/app',
+  NODE_ENV: 'production',
+};
+const ICON_SIZES = [180, 192, 512];
 
 async function precompress(file: string): Promise<void> {
   const content = await readFile(file);
@@ -12,24 +21,52 @@ async function precompress(file: string): Promise<void> {
   await writeFile(`${file}.gz`, await promisify(gzip)(content, { level: 9 }));
 }
 
-export async function buildInto(folder: string): Promise<void> {
-  const variables = { ...EXPO_VARIABLES, WEB_BASE_URL: '/app', NODE_ENV: 'production' };
-  await runStep('Building the web app', `npx expo export --platform web --output-dir ${folder}`, variables);
+/** What `web/` holds runs outside the Expo app, and so is bundled without it. */
+export async function bundleWebParts(folder: string): Promise<void> {
+  await build({
+    entryPoints: { 'qr-worker': 'web/qrWorker.ts' },
+    outdir: folder,
+    bundle: true,
+    minify: true,
+    charset: 'utf8',
+    target: 'es2019',
+    logLevel: 'error',
+    resolveExtensions: ['.web.ts', '.ts', '.js'],
+    loader: { '.html': 'copy' },
+  });
+}
 
+async function addServiceWorker(folder: string, options: Partial<GenerateSWOptions> = {}): Promise<void> {
   await generateSW({
+    ...options,
     globDirectory: folder,
     swDest: path.join(folder, 'sw.js'),
-    // The QR decoder is left out: scanning needs the server anyway.
-    globPatterns: ['**/*.{html,js,css,ttf,ico,wav}'],
-    // Expo keeps fonts under assets/node_modules, which Workbox ignores by default.
-    globIgnores: [],
-    dontCacheBustURLsMatching: /[0-9a-f]{32}/,
-    maximumFileSizeToCacheInBytes: 10_000_000,
     navigateFallback: 'index.html',
     inlineWorkboxRuntime: true,
     clientsClaim: true,
     skipWaiting: true,
     sourcemap: false,
+  });
+}
+
+export async function buildInto(folder: string): Promise<void> {
+  await runStep(
+    'Building the web app',
+    `npx expo export --platform web --output-dir ${folder}`,
+    EXPO_VARIABLES,
+  );
+  await bundleWebParts(folder);
+  for (const size of ICON_SIZES)
+    await sharp('assets/icon.png').resize(size).toFile(`${folder}/icon-${size}.png`);
+
+  await addServiceWorker(folder, {
+    // The QR decoder is left out: scanning needs the server anyway.
+    globPatterns: ['**/*.{html,js,css,ttf,ico,wav}'],
+    // In place of Workbox's default, which would leave out the fonts under assets/node_modules.
+    globIgnores: ['t/**'],
+    navigateFallbackDenylist: [/^\/app\/t\//],
+    dontCacheBustURLsMatching: /[0-9a-f]{32}/,
+    maximumFileSizeToCacheInBytes: 10_000_000,
   });
 
   const names = await readdir(folder, { recursive: true });

@@ -1,15 +1,24 @@
-import { chromiumPath, initdbPath } from './programs';
+import * as programs from './programs';
 import { startPostgres } from './postgres';
 
+const NEEDS = [
+  [programs.chromiumPath, 'Chromium', 'the browser tests'],
+  [programs.initdbPath, 'PostgreSQL', 'the PostgreSQL half of the backend tests'],
+  [programs.caddyPath, 'Caddy', 'the tests behind a proxy'],
+  [programs.stracePath, 'strace', 'the test of syncs to disk'],
+  [programs.libreOfficePath, 'LibreOffice', 'the workbook tests'],
+  [programs.pdftoppmPath, 'Poppler', 'the tests of printed badges'],
+  [programs.webKitDriverPath, 'WebKitWebDriver or Xvfb', 'the tests in WebKit'],
+];
+
 export default async function setup({ provide }) {
-  const skipped = [
-    !chromiumPath && 'SKIPPED the browser tests: Chromium is not installed.',
-    !initdbPath && 'SKIPPED the PostgreSQL half of the backend tests: PostgreSQL is not installed.',
-  ].filter(Boolean);
+  const skipped = NEEDS.filter(([found]) => !found).map(
+    ([, name, tests]) => `SKIPPED ${tests}: ${name} is not installed.`,
+  );
   if (skipped.length > 0 && process.env.CI === 'true')
     throw new Error(`${skipped.join(' ')} Under CI=true a skip is a failure.`);
 
-  const postgres = initdbPath && (await startPostgres());
+  const postgres = programs.initdbPath && (await startPostgres());
   provide('postgresUrl', postgres?.url);
   return () => {
     postgres?.stop();

@@ -13,3 +13,8 @@ export const chromiumPath = [
 ].find(existsSync);
 
 export const initdbPath = [...onPath('initdb'), ...versionsIn('/usr/lib/postgresql')].find(existsSync);
+export const caddyPath = onPath('caddy').find(existsSync);
+export const stracePath = onPath('strace').find(existsSync);
+export const libreOfficePath = onPath('soffice').find(existsSync);
+export const pdftoppmPath = onPath('pdftoppm').find(existsSync);
+export const webKitDriverPath = onPath('Xvfb').some(existsSync) && onPath('WebKitWebDriver').find(existsSync);
