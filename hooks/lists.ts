@@ -1,9 +1,11 @@
 import {
+  hashKey,
   keepPreviousData,
   type QueryKey,
   useInfiniteQuery,
   type UseQueryOptions,
 } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 import type { Keeper } from '@/stores/cache';
 import type { Topic } from '@/types/events';
 import type { List, Page } from '@/types/lists';
@@ -18,6 +20,8 @@ export interface Loadable<Data> {
 
 export interface Paged<Item> extends Loadable<Item[]> {
   hasMore: boolean;
+  /** The items are those of the search before, while this one is on its way. */
+  isOutdated: boolean;
   loadMore(): void;
 }
 
@@ -44,20 +48,41 @@ export function usePages<Item>(
   queryKey: [Topic, ...QueryKey],
   fetchPage: (cursor?: string) => Promise<Page<Item>>,
 ): Paged<Item> {
-  const { data, error, refetch, hasNextPage, isFetching, fetchNextPage } = useInfiniteQuery({
+  const query = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => fetchPage(pageParam),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap(itemsOf),
+    select: ({ pages }) => ({ items: pages.flatMap(itemsOf), count: pages.length }),
     placeholderData: keepPreviousData,
   });
-  return {
+  const {
     data,
     error,
     refetch,
+    hasNextPage,
+    isPlaceholderData,
+    isRefetching,
+    isFetchingNextPage,
+    fetchNextPage,
+  } = query;
+
+  // The next page and a refetch cancel each other, so the wish for more is kept until that page is in.
+  const end = hashKey([...queryKey, data?.count]);
+  const [reachedEnd, setReachedEnd] = useState<string>();
+  const mustFetch = reachedEnd === end && hasNextPage && !isFetchingNextPage && !isPlaceholderData && !error;
+  useEffect(() => {
+    if (mustFetch) void fetchNextPage().then(() => void (isRefetching && refetch({ cancelRefetch: false })));
+  }, [mustFetch, end, isRefetching, fetchNextPage, refetch]);
+
+  return {
+    // That the search before found nobody says nothing about this one.
+    data: isPlaceholderData && data?.items.length === 0 ? undefined : data?.items,
+    error,
+    refetch,
     hasMore: hasNextPage,
-    loadMore: () => void (hasNextPage && !isFetching && fetchNextPage()),
+    isOutdated: isPlaceholderData,
+    loadMore: () => setReachedEnd(end),
   };
 }
 

@@ -1,5 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
+import { failedWith } from '@/api/failure';
+import { newAttemptId } from '@/device/attemptId';
 import { refetchLists } from '@/stores/cache';
 import type { Topic } from '@/types/events';
 
@@ -18,21 +20,26 @@ export interface Action<Input> {
 const refreshTopics = (topics: Topic[]): Promise<unknown> =>
   Promise.all(topics.map((topic) => refetchLists([topic])));
 
-/** A change on the server. It is done once its lists are fresh, and presses meanwhile do nothing. */
+/**
+ * A change on the server. It is done once its lists are fresh, and presses meanwhile do nothing.
+ * `attemptId` stays the same until a try is known to be saved, so that one whose reply was lost counts once.
+ */
 export function useAction<Input = void, Result = unknown>(
-  perform: (input: Input) => Promise<Result>,
+  perform: (input: Input, attemptId: string) => Promise<Result>,
   { refresh = [], onDone }: ActionOptions<Result> = {},
 ): Action<Input> {
   const isRunning = useRef(false);
+  const attemptId = useRef<string>(undefined);
   const { mutate, isPending, error } = useMutation({
-    mutationFn: perform,
+    mutationFn: (input: Input) => perform(input, (attemptId.current ??= newAttemptId())),
     async onSuccess(result) {
       await refreshTopics(refresh);
       onDone?.(result);
     },
     // A refusal often means that the screen was out of date.
     onError: () => void refreshTopics(refresh),
-    onSettled() {
+    onSettled(_result, failure) {
+      if (!failure || failedWith(failure, 'attempt_changed')) attemptId.current = undefined;
       isRunning.current = false;
     },
   });

@@ -7,10 +7,14 @@ export interface Editor<Item> {
   edit(item: Item): void;
 }
 
-export function useEditor<Item>(): Editor<Item> {
+/** The open item follows `liveItems`. One that leaves the list stays open, so that nothing typed is lost. */
+export function useEditor<Item extends { id: string }>(liveItems: Item[] = []): Editor<Item> {
   const [opened, setOpened] = useState<{ item?: Item }>();
   return {
-    props: opened && { ...opened, onClose: () => setOpened(undefined) },
+    props: opened && {
+      item: liveItems.find(({ id }) => id === opened.item?.id) ?? opened.item,
+      onClose: () => setOpened(undefined),
+    },
     create: () => setOpened({}),
     edit: (item) => setOpened({ item }),
   };

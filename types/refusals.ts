@@ -14,6 +14,7 @@ export type InputRefusal =
   | 'too_long'
   | 'too_many'
   | 'too_few'
+  | 'repeated'
   | 'too_small'
   | 'too_big'
   | 'control_character'
@@ -26,7 +27,14 @@ export type InputRefusal =
   | 'invalid_time_zone';
 
 type GeneralRefusal =
-  'bad_request' | 'no_session' | 'forbidden' | 'not_found' | 'too_large' | 'rate_limited' | 'server_error';
+  | 'bad_request'
+  | 'no_session'
+  | 'forbidden'
+  | 'not_found'
+  | 'attempt_changed'
+  | 'too_large'
+  | 'rate_limited'
+  | 'server_error';
 
 export type RefusalReason =
   | GeneralRefusal
@@ -54,6 +62,8 @@ export interface Problem {
 export interface RefusalBody extends Problem {
   /** Further fields at fault, so that a form can mark them all at once. */
   others?: Problem[];
+  /** With `attempt_changed`: the answer to the try that was saved. */
+  saved?: unknown;
 }
 
 /** A request as a form holds it: numbers may still be text, which the server reads or refuses. */

@@ -84,6 +84,8 @@ export function openSqlite(file: string): Database {
 
   return {
     db,
+    // The log keeps earlier versions of each page until it is emptied.
+    scrub: () => db.connection().execute(async () => void connection.pragma('wal_checkpoint(TRUNCATE)')),
     transact: (job) =>
       new Promise((resolve, reject) => {
         const run: Waiting['run'] = async (held) => {

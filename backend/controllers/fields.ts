@@ -5,12 +5,18 @@ import { refuseAs } from './input';
 
 // Control characters other than tab and line ends. PostgreSQL cannot store NUL at all.
 const CONTROL_CHARACTER = /[^\P{Cc}\s]/u;
+// Unicode's stream-safe format allows 30 marks on one letter, and no language needs more.
+const PILED_ACCENTS = /[\p{M}\p{Grapheme_Extend}]{31}/u;
+const MAX_UNITS_PER_CHARACTER = 4;
 
 /** Text that must not be blank. Its length counts characters, so an emoji is one. */
 export const text = (limit: number): Joi.StringSchema =>
   Joi.string()
     .trim()
     .custom((value: string, helpers) => {
+      // Normalising a long run of accents takes seconds, so what cannot fit is refused first.
+      if (value.length > limit * MAX_UNITS_PER_CHARACTER) return refuseAs(helpers, 'too_long', limit);
+      if (PILED_ACCENTS.test(value)) return refuseAs(helpers, 'invalid_value');
       if (CONTROL_CHARACTER.test(value)) return refuseAs(helpers, 'control_character');
       const clean = value
         .toWellFormed()
@@ -32,8 +38,21 @@ export const oneOf = (choices: readonly string[]): Joi.StringSchema =>
     .valid(...choices)
     .insensitive();
 
+const IN_THOUSANDS = /^[+-]?[1-9]\d{0,2}([.,'’\s])\d{3}(\1\d{3})*$/;
+const typedNumber = (
+  Joi.extend({
+    type: 'number',
+    base: Joi.number(),
+    prepare: (value: unknown) =>
+      typeof value === 'string' && IN_THOUSANDS.test(value.trim())
+        ? { value: value.replace(/[^\d+-]/g, '') }
+        : { value },
+  }) as Joi.Root
+).number();
+
+/** A whole number has no decimals, so "1.000", "1,000" and "1 000" can only mean a thousand. */
 export const wholeNumber = (min: number, max: number): Joi.NumberSchema =>
-  Joi.number().integer().min(min).max(max);
+  typedNumber.integer().min(min).max(max);
 
 export const id = text(64);
 export const latitude = Joi.number().min(-90).max(90);

@@ -9,6 +9,7 @@ const REASONS: Record<string, InputRefusal> = {
   'string.max': 'too_long',
   'string.email': 'invalid_email',
   'array.max': 'too_many',
+  'array.unique': 'repeated',
   'array.min': 'too_few',
   'number.base': 'invalid_number',
   'number.integer': 'invalid_number',

@@ -3,6 +3,7 @@ import { type Express, json, type RequestHandler } from 'express';
 import type { Backend } from '../context';
 import type { Call } from '../controllers/call';
 import type { Guard } from '../middlewares/guards';
+import { repeatable } from '../middlewares/repeats';
 import { notFound } from '../refusal';
 
 type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
@@ -14,12 +15,23 @@ export interface Route {
 }
 
 /** A route cannot be declared without a guard. What its controller returns is sent as JSON. */
-export const route = <Passed extends Call>(
+type Declare = <Passed extends Call>(
   method: Method,
   path: string,
   guard: Guard<Passed>,
   controller: (call: Passed) => Promise<unknown>,
-): Route => ({ method, path, answer: async (call) => controller(await guard(call)) });
+) => Route;
+
+/** For a call that answers a verdict: whether an earlier one still stands is the gate's to judge. */
+export const scanRoute: Declare = (method, path, guard, controller) => ({
+  method,
+  path,
+  answer: async (call) => controller(await guard(call)),
+});
+
+/** Every POST is safe to repeat with an `attemptId`. */
+export const route: Declare = (method, path, guard, controller) =>
+  scanRoute(method, path, guard, method === 'post' ? repeatable(controller) : controller);
 
 export function mountRoutes(app: Express, routes: Route[], backend: Backend): void {
   const readJson = json({ limit: '256kb' });

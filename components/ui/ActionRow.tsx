@@ -6,7 +6,7 @@ import { FailureNote } from './Note';
 import { Question } from './Question';
 
 interface Props extends Omit<MenuRowProps, 'onPress' | 'isBusy'>, ActionOptions<unknown> {
-  perform(): Promise<unknown>;
+  perform(attemptId: string): Promise<unknown>;
   /** Asked before anything is done. */
   question?: string;
 }
@@ -14,7 +14,7 @@ interface Props extends Omit<MenuRowProps, 'onPress' | 'isBusy'>, ActionOptions<
 /** A menu row that does something, and shows that it is busy or why it failed. */
 export function ActionRow({ perform, question, refresh, onDone, ...row }: Props): ReactNode {
   const [isAsking, setAsking] = useState(false);
-  const { run, isBusy, error } = useAction(perform, {
+  const { run, isBusy, error } = useAction((_: void, attemptId) => perform(attemptId), {
     refresh,
     onDone(result) {
       setAsking(false);

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ActivityIndicator, IconButton as PaperIconButton, TouchableRipple } from 'react-native-paper';
+import { noteTap } from '@/stores/lastTap';
 import { colors, CONTROL_RADIUS, TOUCH_SIZE } from '@/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -46,7 +47,10 @@ export function Button({
       aria-label={spokenLabel ?? label}
       aria-busy={isBusy}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={(event) => {
+        noteTap(event);
+        onPress();
+      }}
       style={{ backgroundColor: ground, borderRadius: CONTROL_RADIUS }}
     >
       <View
@@ -70,6 +74,8 @@ export function Button({
 interface IconButtonProps extends Command {
   color?: string;
   ground?: string;
+  /** Meant to be pressed several times in a row. */
+  isStepper?: boolean;
   disabled?: boolean;
 }
 
@@ -79,6 +85,7 @@ export function IconButton({
   onPress,
   color = colors.ink,
   ground,
+  isStepper,
   disabled,
 }: IconButtonProps): ReactNode {
   return (
@@ -88,7 +95,10 @@ export function IconButton({
       iconColor={color}
       containerColor={disabled ? undefined : ground}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={(event) => {
+        if (!isStepper) noteTap(event);
+        onPress();
+      }}
       style={{ margin: 0, width: TOUCH_SIZE, height: TOUCH_SIZE, borderRadius: TOUCH_SIZE / 2 }}
     />
   );

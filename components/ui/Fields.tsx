@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Chips, type ChoiceProps } from './Chips';
 import { Input, type InputProps } from './Input';
+import { InSight } from './Scroller';
 import { Text } from './Text';
 
 interface FieldProps {
@@ -13,7 +13,7 @@ interface FieldProps {
 
 export function Field({ label, hint, error, children }: FieldProps): ReactNode {
   return (
-    <View className="gap-1.5">
+    <InSight reason={error} className="gap-1.5">
       <Text variant="label">{label}</Text>
       {children}
       {(error ?? hint) !== undefined && (
@@ -21,7 +21,7 @@ export function Field({ label, hint, error, children }: FieldProps): ReactNode {
           {error ?? hint}
         </Text>
       )}
-    </View>
+    </InSight>
   );
 }
 

@@ -26,20 +26,25 @@ interface Props {
   guard?: DiscardGuard;
   label?: string;
   disabled?: boolean;
+  /** Buttons in place of the one that submits. */
+  children?: ReactNode;
 }
 
-export function FormFooter({ form, guard, label, disabled }: Props): ReactNode {
+export function FormFooter({ form, guard, label, disabled, children }: Props): ReactNode {
   const { t } = useTranslation();
   if (guard?.discard) return <DiscardQuestion guard={guard} />;
+  if (form.question) return <Question isHarmless yesLabel={t('common.saveAnyway')} {...form.question} />;
   return (
     <View className="gap-3 border-t border-line bg-surface p-4">
       {form.error !== undefined && <Note tone="danger" text={form.error} />}
-      <Button
-        label={label ?? t('common.save')}
-        isBusy={form.isBusy}
-        disabled={disabled}
-        onPress={form.submit}
-      />
+      {children ?? (
+        <Button
+          label={label ?? t('common.save')}
+          isBusy={form.isBusy}
+          disabled={disabled}
+          onPress={form.submit}
+        />
+      )}
     </View>
   );
 }

@@ -14,7 +14,9 @@ export interface EditorProps<Item> {
   onClose(): void;
 }
 
-interface Props extends Omit<SheetProps, 'footer'> {
+interface Props extends SheetProps {
+  /** Buttons in place of Save. */
+  footer?: ReactNode;
   form: FormStatus;
   submitLabel?: string;
   removal?: { question: string; perform(): Promise<unknown>; refresh: Topic[] };
@@ -25,6 +27,7 @@ export function FormSheet({
   title,
   form,
   submitLabel,
+  footer,
   removal,
   onClose,
   onRemoved = onClose,
@@ -36,7 +39,11 @@ export function FormSheet({
     <Sheet
       title={title}
       onClose={() => guard.leave(onClose)}
-      footer={<FormFooter form={form} guard={guard} label={submitLabel} />}
+      footer={
+        <FormFooter form={form} guard={guard} label={submitLabel}>
+          {footer}
+        </FormFooter>
+      }
     >
       <View className="gap-4 px-4 py-2">{children}</View>
       {removal && (

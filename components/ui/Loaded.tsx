@@ -12,6 +12,15 @@ interface Props<Data> {
   children(data: Data): ReactNode;
 }
 
+export function Spinner(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View className="py-12">
+      <ActivityIndicator aria-label={t('common.loading')} />
+    </View>
+  );
+}
+
 /** The loading, error and offline states of every screen. A cached copy wins over a failed refresh. */
 export function Loaded<Data>({ from: { data, error, refetch }, children }: Props<Data>): ReactNode {
   const { t } = useTranslation();
@@ -26,9 +35,5 @@ export function Loaded<Data>({ from: { data, error, refetch }, children }: Props
       />
     );
   }
-  return (
-    <View className="py-12">
-      <ActivityIndicator aria-label={t('common.loading')} />
-    </View>
-  );
+  return <Spinner />;
 }

@@ -4,6 +4,7 @@ import { useFailureText } from '@/hooks/useFailureText';
 import { colors } from '@/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { TINTS, type TintTone } from './Pill';
+import { InSight } from './Scroller';
 import { Text } from './Text';
 
 interface Props {
@@ -29,7 +30,13 @@ export function Note({ text, tone = 'action', icon = 'information-circle-outline
 
 export function FailureNote({ error }: { error: Error | null }): ReactNode {
   const failureText = useFailureText();
-  return error && <Note tone="danger" text={failureText(error)} />;
+  return (
+    error && (
+      <InSight reason={error}>
+        <Note tone="danger" text={failureText(error)} />
+      </InSight>
+    )
+  );
 }
 
 /** One line of a record's details. */

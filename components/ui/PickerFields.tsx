@@ -4,7 +4,7 @@ import { useLanguage } from '@/stores/preferences';
 import { formatDay } from '@/utils/campTime';
 import { SystemPicker } from './SystemPicker';
 
-export type PickerFieldProps = FieldState<string> & { label: string };
+export type PickerFieldProps = FieldState<string> & { label: string; isOptional?: boolean };
 
 /** Holds a calendar day, `YYYY-MM-DD`. */
 export function DayField(field: PickerFieldProps): ReactNode {

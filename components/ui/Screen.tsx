@@ -16,14 +16,20 @@ export interface ScreenFrame {
   subtitle?: string;
   /** A tab has no back arrow, and the tab bar keeps it clear of the home bar. */
   isTab?: boolean;
+  /** Uses a laptop's whole width, as for a table. */
+  isWide?: boolean;
   command?: Command | false;
+  /** For a screen with none behind it. */
+  onBack?(): void;
 }
 
 export function Screen({
   title,
   subtitle,
   isTab,
+  isWide,
   command,
+  onBack,
   children,
 }: ScreenFrame & { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
@@ -39,7 +45,7 @@ export function Screen({
           {isTab ? (
             <View className="w-16 items-start">{demoLabel}</View>
           ) : (
-            <IconButton icon="arrow-back" label={t('common.back')} onPress={navigation.goBack} />
+            <IconButton icon="arrow-back" label={t('common.back')} onPress={onBack ?? navigation.goBack} />
           )}
           <View className={`flex-1 py-1 ${isTab ? 'items-center' : ''}`}>
             <Text role="heading" variant={isTab ? 'title' : 'heading'} numberOfLines={2}>
@@ -60,7 +66,7 @@ export function Screen({
       <OfflineBanner />
       <View
         role="main"
-        className="w-full max-w-2xl flex-1 self-center"
+        className={`w-full flex-1 self-center ${isWide ? 'max-w-screen-2xl' : 'max-w-2xl'}`}
         style={{ paddingBottom: isTab ? 0 : bottom }}
       >
         {children}

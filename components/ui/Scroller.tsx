@@ -1,19 +1,69 @@
-import { createContext, type ReactNode, type RefObject, useRef } from 'react';
-import { FlatList, type FlatListProps, ScrollView, type ScrollViewProps } from 'react-native';
+import { createContext, type ReactNode, useCallback, useContext, useEffect, useRef } from 'react';
+import {
+  FlatList,
+  type FlatListProps,
+  ScrollView,
+  type ScrollViewProps,
+  View,
+  type ViewProps,
+} from 'react-native';
 
 // A tab stop lets a keyboard scroll content that holds no control.
 const SHARED = { tabIndex: 0, keyboardShouldPersistTaps: 'handled' } as const;
+const MARGIN = 12;
 
-/** The nearest scroller, for content that appears at its end and must be seen. */
-export const ScrollerContext = createContext<RefObject<ScrollView | null> | null>(null);
+type Measurable = Pick<View, 'measureInWindow'>;
+
+const edgesOf = (view: Measurable): Promise<{ top: number; bottom: number }> =>
+  new Promise((resolve) =>
+    view.measureInWindow((_x, top, _width, height) => resolve({ top, bottom: top + height })),
+  );
+
+const RevealContext = createContext<(view: Measurable) => void>(() => undefined);
 
 export function Scroller(props: ScrollViewProps): ReactNode {
   const scroller = useRef<ScrollView>(null);
+  const offset = useRef(0);
+  const waiting = useRef<Measurable[]>([]);
+
+  const reveal = useCallback((view: Measurable) => {
+    if (waiting.current.push(view) > 1) return;
+    // Of all that ask within one frame, the topmost is shown.
+    requestAnimationFrame(async () => {
+      const views = waiting.current.splice(0);
+      const viewport = scroller.current?.getNativeScrollRef();
+      if (!viewport) return;
+      const [frame, ...edges] = await Promise.all([edgesOf(viewport), ...views.map(edgesOf)]);
+      const first = edges.reduce((highest, other) => (other.top < highest.top ? other : highest));
+      const distance = Math.min(
+        first.top - frame.top - MARGIN,
+        Math.max(0, first.bottom - frame.bottom + MARGIN),
+      );
+      scroller.current?.scrollTo({ y: offset.current + distance, animated: false });
+    });
+  }, []);
+
   return (
-    <ScrollerContext value={scroller}>
-      <ScrollView ref={scroller} {...SHARED} {...props} />
-    </ScrollerContext>
+    <RevealContext value={reveal}>
+      <ScrollView
+        ref={scroller}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y)}
+        {...SHARED}
+        {...props}
+      />
+    </RevealContext>
   );
+}
+
+/** A view that the nearest scroller brings into sight whenever there is a new `reason` to see it. */
+export function InSight({ reason, ...props }: ViewProps & { reason: unknown }): ReactNode {
+  const reveal = useContext(RevealContext);
+  const view = useRef<View>(null);
+  useEffect(() => {
+    if (reason && view.current) reveal(view.current);
+  }, [reason, reveal]);
+  return <View ref={view} collapsable={false} {...props} />;
 }
 
 export function RowList<Item extends { id: string }>(props: FlatListProps<Item>): ReactNode {

@@ -3,7 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { noteTap } from '@/stores/lastTap';
 import { IconButton } from './Button';
+import { TapShield } from './PressGuards';
 import { Scroller } from './Scroller';
 import { Text } from './Text';
 
@@ -31,7 +33,10 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNo
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={onClose}
+          onPress={(event) => {
+            noteTap(event);
+            onClose();
+          }}
           className="flex-1"
           style={{ minHeight: top + 24 }}
         />
@@ -50,6 +55,7 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNo
           {footer}
         </View>
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 }

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform } from 'react-native';
 import { useLanguage } from '@/stores/preferences';
 import { LOCALES } from '@/utils/campTime';
+import { Button } from './Button';
 import { Field } from './Fields';
 import { Icon } from './Icon';
 import type { PickerFieldProps } from './PickerFields';
@@ -28,7 +29,15 @@ const MODES = {
   time: { icon: 'time-outline', pattern: 'HH:mm', toDate: (time: string) => parseISO(`2024-01-15T${time}`) },
 } as const;
 
-export function SystemPicker({ mode, label, shown, value, error, onChange }: SystemPickerProps): ReactNode {
+export function SystemPicker({
+  mode,
+  label,
+  shown,
+  value,
+  error,
+  isOptional,
+  onChange,
+}: SystemPickerProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const [isOpen, setOpen] = useState(false);
@@ -64,6 +73,16 @@ export function SystemPicker({ mode, label, shown, value, error, onChange }: Sys
           onValueChange={(_event, date) => {
             setOpen(isInline);
             onChange(lightFormat(date, pattern));
+          }}
+        />
+      )}
+      {isOptional && value !== '' && (
+        <Button
+          kind="soft"
+          label={t('common.leaveEmpty')}
+          onPress={() => {
+            setOpen(false);
+            onChange('');
           }}
         />
       )}
