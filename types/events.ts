@@ -40,6 +40,7 @@ export interface LiveEvents {
   'chat.deleted': { id: string; campId: string };
   'poll.tally': { campId: string; pollId: string; tally: number[] };
   'reveal.state': Reveal;
+  'camp.places': { campId: string; placesLeft: number };
   'gate.count': Arrivals & { campId: string };
 }
 

@@ -1,13 +1,17 @@
 import { Server } from 'socket.io';
 import type { LiveEventName, LiveEvents, Topic } from '@/types/events';
 import { logger } from '../config/logger';
+import { camps } from '../models/camps';
 import { countArrivals } from '../models/roster';
 import type { Db } from '../models/tables';
+import { inTurn } from '../rightOfWay';
+import { createDelivery } from './crowds';
 import { type LiveServer, rooms, seatInCamp } from './rooms';
+import { ALL_ACCOUNTS, watchersOf } from './watchers';
 
 type Send = <Name extends LiveEventName>(id: string, event: Name, payload: LiveEvents[Name]) => void;
 
-/** How services reach connected phones. */
+/** How services reach connected phones. Each command acts on this server's sockets, and a second server repeats it. */
 export interface Live {
   toUser: Send;
   toCamp: Send;
@@ -17,6 +21,8 @@ export interface Live {
   /** Tells a camp, or with no camp everyone, to fetch a list again. A burst of changes makes one event. */
   refreshSoon(topic: Topic, campId: string | null, audience?: 'toCamp' | 'toOrganizers'): void;
   recountArrivals(campId: string): void;
+  /** Call when a place is taken or freed, or the capacity changes. */
+  recountPlaces(campId: string): void;
   /** Checks again who may listen to a camp: one user, or all who do. */
   reviewAccess(campId: string, userId?: string): Promise<void>;
   dropSession(sessionId: string): void;
@@ -33,14 +39,13 @@ export const createSocketServer = (): LiveServer =>
 
 export function createLive(io: LiveServer, db: Db): Live {
   const timers = new Map<string, NodeJS.Timeout>();
+  const deliver = createDelivery(io);
   let stopped = false;
 
   const sender =
     (roomOf: (id: string) => string): Send =>
-    (id, event, payload) => {
-      // Socket.IO encodes a message even when its room is empty, as a ticket owner's often is.
-      if (io.sockets.adapter.rooms.has(roomOf(id))) io.to(roomOf(id)).emit<string>(event, payload);
-    };
+    (id, event, payload) =>
+      deliver(roomOf(id), event, payload);
 
   const live: Live = {
     toUser: sender(rooms.user),
@@ -51,14 +56,18 @@ export function createLive(io: LiveServer, db: Db): Live {
       if (stopped || timers.has(key)) return;
       const run = (): void => {
         timers.delete(key);
-        task().catch((err: unknown) => logger.error({ err }, 'A delayed live update failed'));
+        inTurn(async () => stopped || task()).catch((err: unknown) =>
+          logger.error({ err }, 'A delayed live update failed'),
+        );
       };
       timers.set(key, setTimeout(run, delayMs));
     },
 
     refreshSoon: (topic, campId, audience = 'toCamp') =>
       live.soon(`${topic} ${campId} ${audience}`, REFRESH_DELAY_MS, async () =>
-        campId ? live[audience](campId, 'changed', { topic, campId }) : io.emit('changed', { topic }),
+        campId
+          ? live[audience](campId, 'changed', { topic, campId })
+          : deliver(ALL_ACCOUNTS, 'changed', { topic }),
       ),
 
     recountArrivals: (campId) =>
@@ -66,14 +75,24 @@ export function createLive(io: LiveServer, db: Db): Live {
         live.toOrganizers(campId, 'gate.count', { campId, ...(await countArrivals(db, campId)) }),
       ),
 
+    recountPlaces: (campId) =>
+      live.soon(`places ${campId}`, REFRESH_DELAY_MS, async () => {
+        if (!io.sockets.adapter.rooms.has(watchersOf(campId))) return;
+        const camp = await camps.find(db, campId);
+        if (!camp || camp.status === 'draft') return;
+        const placesLeft = camp.capacity - (await countArrivals(db, campId)).expected;
+        sender(watchersOf)(campId, 'camp.places', { campId, placesLeft });
+      }),
+
     async reviewAccess(campId, userId) {
-      for (const socket of await io.in(userId ? rooms.user(userId) : rooms.camp(campId)).fetchSockets()) {
+      const room = userId ? rooms.user(userId) : rooms.camp(campId);
+      for (const socket of await io.local.in(room).fetchSockets()) {
         if (socket.rooms.has(rooms.camp(campId))) await seatInCamp(db, socket, campId);
       }
     },
 
-    dropSession: (sessionId) => io.in(rooms.session(sessionId)).disconnectSockets(true),
-    dropUser: (userId) => io.in(rooms.user(userId)).disconnectSockets(true),
+    dropSession: (sessionId) => io.local.in(rooms.session(sessionId)).disconnectSockets(true),
+    dropUser: (userId) => io.local.in(rooms.user(userId)).disconnectSockets(true),
 
     stop() {
       stopped = true;
