@@ -9,6 +9,7 @@ import type {
   HouseholdContact,
   Namesake,
   NewPerson,
+  PersonToRegister,
   Registration,
   RegistrationAction,
   RegistrationChanges,
@@ -16,13 +17,27 @@ import type {
   SignUp,
 } from '@/types/registrations';
 import type { List } from '@/types/lists';
+import { CallFailure } from './failure';
 import { get, patch, post } from './http';
 
-export const register = (
-  campId: string,
-  signUp: SignUp,
-  attemptId: string,
-): Promise<{ items: Registration[] }> => post(`/camps/${campId}/registrations`, { ...signUp, attemptId });
+export async function register(campId: string, signUp: SignUp, attemptId: string): Promise<void> {
+  try {
+    await post(`/camps/${campId}/registrations`, { ...signUp, attemptId });
+  } catch (error) {
+    const saved = error instanceof CallFailure && (error.body.saved as { items: Registration[] } | undefined);
+    if (!saved) throw error;
+    // The first try was saved after all, so what was typed since corrects it and adds to it.
+    const others: PersonToRegister[] = [];
+    for (const person of signUp.people) {
+      const known = saved.items.find(
+        ({ familyMemberId }) => familyMemberId === (person.familyMemberId ?? null),
+      );
+      if (known) await saveRegistration(known.id, { notes: person.notes });
+      else others.push(person);
+    }
+    if (others.length > 0) await register(campId, { ...signUp, people: others }, `${attemptId}+`);
+  }
+}
 
 export const fetchRegistration = (id: string): Promise<RegistrationDetails> => get(`/registrations/${id}`);
 export const saveRegistration = (id: string, changes: RegistrationChanges): Promise<RegistrationDetails> =>
@@ -30,8 +45,8 @@ export const saveRegistration = (id: string, changes: RegistrationChanges): Prom
 export const actOnRegistration = (
   id: string,
   action: RegistrationAction,
-  reason?: string,
-): Promise<Registration> => post(`/registrations/${id}/${action}`, { reason });
+  body?: { reason?: string; attemptId?: string },
+): Promise<Registration> => post(`/registrations/${id}/${action}`, body);
 export const changeSeveral = (campId: string, action: BulkAction, change: BulkChange): Promise<BulkOutcome> =>
   post(`/camps/${campId}/registrations/${action}`, change);
 

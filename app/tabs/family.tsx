@@ -11,18 +11,18 @@ import { RowList } from '@/components/ui/Scroller';
 import { useFamily } from '@/hooks/account';
 import { useEditor } from '@/hooks/useEditor';
 import { useLanguage } from '@/stores/preferences';
-import type { FamilyMember } from '@/types/accounts';
 import { formatDay } from '@/utils/campTime';
 import { joinDetails } from '@/utils/joinDetails';
 
 export function FamilyScreen(): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const editor = useEditor<FamilyMember>();
+  const members = useFamily();
+  const editor = useEditor(members.data);
   const add: Command = { icon: 'add', label: t('family.add'), onPress: editor.create };
   return (
     <Screen isTab title={t('tabs.Family')} command={add}>
-      <Loaded from={useFamily()}>
+      <Loaded from={members}>
         {(family) => (
           <RowList
             data={family}

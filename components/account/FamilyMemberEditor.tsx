@@ -15,13 +15,17 @@ const BLANK: FamilyMemberInput = { name: '', birthDate: '', relation: 'child' };
 
 export function FamilyMemberEditor({ item, onClose, onSaved }: Props): ReactNode {
   const { t } = useTranslation();
-  const form = useForm(item ?? BLANK, (values) => saveFamilyMember(item?.id, values), {
-    refresh: ['family'],
-    onDone(member) {
-      onSaved?.(member);
-      onClose();
+  const form = useForm(
+    item ?? BLANK,
+    (values, submission) => saveFamilyMember(item?.id, values, submission),
+    {
+      refresh: ['family'],
+      onDone(member) {
+        onSaved?.(member);
+        onClose();
+      },
     },
-  });
+  );
   return (
     <FormSheet
       title={item?.name ?? t('family.add')}

@@ -4,42 +4,54 @@ import { actOnRegistration } from '@/api/registrations';
 import { ActionRow } from '@/components/ui/ActionRow';
 import type { IconName } from '@/components/ui/Icon';
 import { showNotice } from '@/stores/notice';
-import type { RegistrationAction } from '@/types/registrations';
+import type { Topic } from '@/types/events';
+import type { Registration, RegistrationAction } from '@/types/registrations';
+import { HoldRow } from './HoldRow';
 
-const ICONS: Record<RegistrationAction, IconName> = {
+const ICONS: Record<Exclude<RegistrationAction, 'hold'>, IconName> = {
   'undo-checkin': 'arrow-undo-outline',
-  hold: 'pause-outline',
+  'not-duplicate': 'people-outline',
   release: 'play-outline',
   reissue: 'refresh-outline',
   cancel: 'close-circle-outline',
-  'not-duplicate': 'people-outline',
 };
 
+const CHANGED: Topic[] = ['tickets', 'camps', 'gate'];
+
 interface Props {
-  person: { id: string; personName: string };
+  person: Pick<Registration, 'id' | 'personName' | 'status'>;
   actions: RegistrationAction[];
   onDone(): void;
 }
 
-export function RegistrationActions({ person: { id, personName: name }, actions, onDone }: Props): ReactNode {
+export function RegistrationActions({
+  person: { id, personName: name, status },
+  actions,
+  onDone,
+}: Props): ReactNode {
   const { t } = useTranslation();
-  return actions.map((action) => (
-    <ActionRow
-      key={action}
-      icon={ICONS[action]}
-      label={t(`registration.actions.${action}`)}
-      destructive={action === 'cancel'}
-      question={
-        action === 'cancel' || action === 'reissue'
-          ? t(`registration.questions.${action}`, { name })
-          : undefined
-      }
-      perform={() => actOnRegistration(id, action)}
-      refresh={['tickets', 'camps', 'gate']}
-      onDone={() => {
-        if (action === 'reissue') showNotice(t('tickets.reissued'));
-        onDone();
-      }}
-    />
-  ));
+  const questions: Partial<Record<RegistrationAction, string>> = {
+    cancel: t(`registration.questions.${status === 'checkedIn' ? 'cancelArrived' : 'cancel'}`, { name }),
+    reissue: t('registration.questions.reissue', { name }),
+  };
+  return actions.map((action) =>
+    action === 'hold' ? (
+      <HoldRow key={action} id={id} refresh={CHANGED} onDone={onDone} />
+    ) : (
+      <ActionRow
+        key={action}
+        icon={ICONS[action]}
+        label={t(`registration.actions.${action}`)}
+        destructive={action === 'cancel'}
+        question={questions[action]}
+        perform={(attemptId) => actOnRegistration(id, action, { attemptId })}
+        refresh={CHANGED}
+        onDone={() => {
+          if (action === 'cancel') showNotice(t('registration.cancelled', { name }));
+          if (action === 'reissue') showNotice(t('tickets.reissued'));
+          onDone();
+        }}
+      />
+    ),
+  );
 }

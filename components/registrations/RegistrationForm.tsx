@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { isUnanswered } from '@/api/failure';
 import { register } from '@/api/registrations';
 import { FamilyMemberEditor } from '@/components/account/FamilyMemberEditor';
 import { CheckRow } from '@/components/ui/CheckRow';
@@ -12,12 +13,13 @@ import { Scroller } from '@/components/ui/Scroller';
 import { SectionTitle } from '@/components/ui/Text';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useEditor } from '@/hooks/useEditor';
-import { useForm } from '@/hooks/useForm';
+import { type Save, useForm } from '@/hooks/useForm';
 import { useSession } from '@/stores/session';
 import type { FamilyMember } from '@/types/accounts';
 import type { Camp } from '@/types/camps';
 import type { PersonToRegister } from '@/types/registrations';
 import type { CampTicket } from '@/types/tickets';
+import { isChild } from '@/utils/children';
 import { joinDetails } from '@/utils/joinDetails';
 
 interface Props {
@@ -26,6 +28,10 @@ interface Props {
   places: CampTicket[];
 }
 
+/** The phone, and a note under each person's id. */
+type Typed = Record<string, string> & { phone: string };
+
+const BLANK: Typed = { phone: '' };
 const SELF = 'self';
 
 const toPerson = (id: string, notes?: string): PersonToRegister =>
@@ -34,29 +40,43 @@ const toPerson = (id: string, notes?: string): PersonToRegister =>
 export function RegistrationForm({ camp, family, places }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const myName = useSession(({ user }) => user?.name ?? '');
+  const user = useSession((session) => session.user);
   const editor = useEditor<FamilyMember>();
   const [ticked, setTicked] = useState<Record<string, boolean>>({});
   const tick = (id: string, isTicked: boolean): void =>
     setTicked((before) => ({ ...before, [id]: isTicked }));
 
   const people = [
-    { id: SELF, name: myName, detail: t('registration.me') },
+    { id: SELF, name: user?.name ?? '', detail: t('registration.me') },
     ...family.map(({ id, name, relation }) => ({ id, name, detail: t(`family.relations.${relation}`) })),
   ];
-  const registered = new Set(places.map(({ familyMemberId }) => familyMemberId ?? SELF));
-  const chosen = people.map(({ id }) => id).filter((id) => ticked[id] && !registered.has(id));
-
-  const notes = useForm(
-    {} as Record<string, string>,
-    (typed) => register(camp.id, { people: chosen.map((id) => toPerson(id, typed[id])) }, ''),
-    {
-      refresh: ['tickets', 'camps'],
-      onDone: () =>
-        navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Tickets', params: { camp: camp.id } })),
-    },
+  // Those whose reply was lost stay chosen, so that submitting again leads on to the tickets.
+  const [unanswered, setUnanswered] = useState<string[]>([]);
+  const registered = new Set(
+    places.map(({ familyMemberId }) => familyMemberId ?? SELF).filter((id) => !unanswered.includes(id)),
   );
-  const guard = useDiscardGuard(notes.isDirty);
+  const chosen = people.map(({ id }) => id).filter((id) => ticked[id] && !registered.has(id));
+  const [hadPhone] = useState(Boolean(user?.phone));
+  const asksPhone =
+    !hadPhone && family.some((member) => chosen.includes(member.id) && isChild(member, camp.startDate));
+
+  const save: Save<Typed, void> = async (typed, { attemptId }) => {
+    setUnanswered(chosen);
+    const signUp = {
+      people: chosen.map((id) => toPerson(id, typed[id])),
+      phone: asksPhone ? typed.phone : undefined,
+    };
+    await register(camp.id, signUp, attemptId).catch((error: unknown) => {
+      if (!isUnanswered(error)) setUnanswered([]);
+      throw error;
+    });
+  };
+  const form = useForm(BLANK, save, {
+    refresh: ['tickets', 'camps', 'me'],
+    onDone: () =>
+      navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Tickets', params: { camp: camp.id } })),
+  });
+  const guard = useDiscardGuard(form.isDirty);
 
   return (
     <>
@@ -77,20 +97,27 @@ export function RegistrationForm({ camp, family, places }: Props): ReactNode {
               <TextField
                 label={t('registration.note', { name })}
                 placeholder={t('registration.noteHint')}
-                {...notes.field(id, `people.${chosen.indexOf(id)}`)}
-                value={notes.values[id] ?? ''}
+                {...form.field(id, `people.${chosen.indexOf(id)}`)}
+                value={form.values[id] ?? ''}
               />
             )}
           </View>
         ))}
         <MenuRow icon="person-add-outline" label={t('family.add')} onPress={editor.create} />
+        {asksPhone && (
+          <View className="border-t border-line bg-surface p-4">
+            <TextField
+              label={t('registration.phone')}
+              hint={t('registration.phoneHint')}
+              icon="call-outline"
+              inputMode="tel"
+              autoComplete="tel"
+              {...form.field('phone')}
+            />
+          </View>
+        )}
       </Scroller>
-      <FormFooter
-        form={notes}
-        guard={guard}
-        label={t('registration.submit')}
-        disabled={chosen.length === 0}
-      />
+      <FormFooter form={form} guard={guard} label={t('registration.submit')} disabled={chosen.length === 0} />
       {editor.props && <FamilyMemberEditor {...editor.props} onSaved={({ id }) => tick(id, true)} />}
     </>
   );
