@@ -3,7 +3,7 @@ import expo from 'eslint-config-expo/flat.js';
 
 // A layer may import only from its own row and the rows below it.
 const LAYERS = [
-  ['app'],
+  ['app', 'web'],
   ['components'],
   ['hooks'],
   ['contexts', 'api', 'stores', 'device'],
