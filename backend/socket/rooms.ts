@@ -11,6 +11,7 @@ export const rooms = {
   user: (id: string): string => `user:${id}`,
   camp: (id: string): string => `camp:${id}`,
   organizers: (campId: string): string => `organizers:${campId}`,
+  passes: (campId: string): string => `passes:${campId}`,
 };
 
 /** Puts a socket in the camp's rooms that its user has a right to, and in no others. */
