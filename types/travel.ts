@@ -139,7 +139,6 @@ export type TravelRefusal =
   | 'passengers_aboard'
   | 'departure_in_past'
   | 'vehicle_busy'
-  | 'driver_busy'
   | 'driver_seated'
   | 'passenger_drives'
   | 'too_many_rides'

@@ -11,3 +11,7 @@ export const hasTicket = ({ status }: HasStatus): boolean => status === 'confirm
 
 /** A request takes no room until the driver accepts it. */
 export const takesRoom = (seat: HasStatus): boolean => hasTicket(seat) || seat.status === 'invited';
+
+/** A vehicle's seats include the driver's. */
+export const seatsLeft = (vehicleSeats: number | null, seats: HasStatus[]): number =>
+  (vehicleSeats ?? 1) - 1 - seats.filter(takesRoom).length;

@@ -3,8 +3,9 @@ import type { List } from '@/types/lists';
 import { DIRECTIONS, type Ride, type RideInput } from '@/types/travel';
 import { LIMITS } from '@/utils/limits';
 import type { Work } from '../context';
-import { cancelRide } from '../services/travel/rideChanges';
-import { changeRide, createRide, markDeparted } from '../services/travel/rides';
+import { type Actor, byUser } from '../services/moves/actor';
+import { cancelRide, markDeparted, undoDeparture } from '../services/travel/departures';
+import { changeRide, createRide } from '../services/travel/rides';
 import { getRide, getRides } from '../services/travel/rideViews';
 import { wholeList } from '../services/shared/lists';
 import type { CampCall } from './call';
@@ -23,7 +24,7 @@ const readRide = inputReader(schema);
 const readChanges = patchReader(schema);
 
 export const list = async (call: CampCall): Promise<List<Ride>> =>
-  wholeList(call.backend, await getRides(call.backend, call, { 'rides.campId': call.campId }));
+  wholeList(call.backend, await getRides(call.backend, call, call.campId));
 
 export async function create(call: CampCall): Promise<Ride> {
   const input = readRide(call.request.body);
@@ -44,6 +45,11 @@ export function update(call: CampCall): Promise<Ride> {
   return rideAfter(call, (work) => changeRide(work, call.userId, call.id, changes));
 }
 
-export const cancel = (call: CampCall): Promise<Ride> => rideAfter(call, (work) => cancelRide(work, call.id));
-export const depart = (call: CampCall): Promise<Ride> =>
-  rideAfter(call, (work) => markDeparted(work, call.id));
+const answerRideAfter =
+  (change: (work: Work, id: string, actor: Actor) => Promise<void>) =>
+  (call: CampCall): Promise<Ride> =>
+    rideAfter(call, (work) => change(work, call.id, byUser(call.userId)));
+
+export const cancel = answerRideAfter(cancelRide);
+export const depart = answerRideAfter(markDeparted);
+export const stay = answerRideAfter(undoDeparture);

@@ -1,9 +1,9 @@
 import Joi from 'joi';
-import { type Passenger, PASSENGER_TYPES, type Seat } from '@/types/travel';
+import { type Passenger, PASSENGER_TYPES, type Seat, type Seating } from '@/types/travel';
 import type { Work } from '../context';
 import { undoBoarding } from '../services/gate/boarding';
 import { getSeat } from '../services/travel/rideViews';
-import { acceptSeat, addSeat, declineSeat, reissueSeat } from '../services/travel/seats';
+import { acceptSeat, addSeat, declineSeat, reissueSeat, seatPassenger } from '../services/travel/seats';
 import type { CampCall } from './call';
 import * as field from './fields';
 import { inputReader } from './input';
@@ -27,6 +27,17 @@ const readPassenger = inputReader(
 export async function create({ backend, request, userId, id }: CampCall): Promise<Seat> {
   const passenger = readPassenger(request.body);
   return getSeat(backend, userId, await backend.write((work) => addSeat(work, userId, id, passenger)));
+}
+
+const readSeating = inputReader(Joi.object<Seating>({ registrationId: field.id.required() }));
+
+export async function assign({ backend, request, userId, id }: CampCall): Promise<Seat> {
+  const { registrationId } = readSeating(request.body);
+  return getSeat(
+    backend,
+    userId,
+    await backend.write((work) => seatPassenger(work, userId, id, registrationId)),
+  );
 }
 
 const answerSeatAfter =

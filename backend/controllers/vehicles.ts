@@ -2,10 +2,8 @@ import Joi from 'joi';
 import type { List } from '@/types/lists';
 import type { Vehicle, VehicleInput } from '@/types/travel';
 import { LIMITS } from '@/utils/limits';
-import { newId } from '../models/ids';
-import { listVehicles, vehicles } from '../models/vehicles';
 import { wholeList } from '../services/shared/lists';
-import { changeVehicle, removeVehicle } from '../services/travel/vehicles';
+import { addVehicle, changeVehicle, getVehicles, removeVehicle } from '../services/travel/vehicles';
 import type { UserCall } from './call';
 import * as field from './fields';
 import { inputReader, patchReader } from './input';
@@ -19,11 +17,11 @@ const readVehicle = inputReader(schema);
 const readChanges = patchReader(schema);
 
 export const list = async ({ backend, userId }: UserCall): Promise<List<Vehicle>> =>
-  wholeList(backend, await listVehicles(backend.db, userId));
+  wholeList(backend, await getVehicles(backend, userId));
 
 export function create({ backend, request, userId }: UserCall): Promise<Vehicle> {
   const input = readVehicle(request.body);
-  return backend.write(({ db }) => vehicles.insert(db, { ...input, id: newId(), ownerId: userId }));
+  return backend.write((work) => addVehicle(work, userId, input));
 }
 
 export function update({ backend, request, userId, id }: UserCall): Promise<Vehicle> {

@@ -16,6 +16,12 @@ export const passengerOrOrganizer: Guard<CampCall> = recordGuard(
   'organizer',
 );
 
+export const passengerOrStaff: Guard<CampCall> = recordGuard(
+  findSeatView,
+  ({ ownerId, driverId }) => [ownerId, driverId],
+  'organizer',
+);
+
 export const driverOrOrganizer: Guard<CampCall> = recordGuard(
   findSeatView,
   ({ driverId }) => [driverId],

@@ -21,6 +21,8 @@ const driversOfRides = query
       .on('driver.personType', '=', 'self'),
   );
 
+const driverRegistration = sql<string>`coalesce(driver."mergedIntoId", driver.id)`.as('registrationId');
+
 const departures = (campId: string) =>
   seatsOnRides
     .select(['seats.registrationId', 'rides.id', 'seats.boardedAt', sql.lit<number>(0).as('isDriver')])
@@ -30,7 +32,7 @@ const departures = (campId: string) =>
     .unionAll(
       driversOfRides
         .select([
-          'driver.id as registrationId',
+          driverRegistration,
           'rides.id',
           'rides.departedAt as boardedAt',
           sql.lit<number>(1).as('isDriver'),
@@ -60,7 +62,7 @@ export const hasRide = (campId: string, direction: Direction): Expression<SqlBoo
       .where('seats.status', 'in', ['confirmed', 'boarded'])
       .unionAll(
         driversOfRides
-          .select('driver.id as registrationId')
+          .select(driverRegistration)
           .where('rides.campId', '=', campId)
           .where('rides.direction', '=', direction)
           .where('rides.state', '!=', 'cancelled'),

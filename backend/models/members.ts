@@ -1,7 +1,27 @@
-import { sql } from 'kysely';
+import { type Expression, expressionBuilder, type SqlBool, sql } from 'kysely';
+import type { RegistrationStatus } from '@/types/registrations';
 import type { Member } from '@/types/travel';
 import { matchesSearch } from './roster';
-import type { Db } from './tables';
+import type { Db, Tables } from './tables';
+import type { RegistrationRow } from './tables/registrations';
+
+const row = expressionBuilder<Tables, 'registrations'>();
+
+/** A merged registration has the status of the one that was kept. */
+const standsWith = (statuses: RegistrationStatus[]): Expression<SqlBool> =>
+  row(
+    row.fn.coalesce(
+      row
+        .selectFrom('registrations as kept')
+        .select('kept.status')
+        .whereRef('kept.id', '=', 'registrations.mergedIntoId'),
+      'registrations.status',
+    ),
+    'in',
+    statuses,
+  );
+
+const church = row.selectFrom('users').select('church').whereRef('users.id', '=', 'userId').as('church');
 
 /** Account holders who are registered themselves. Children are never listed to other members. */
 export function listMembers(
@@ -21,8 +41,8 @@ export function listMembers(
     .orderBy('sequence', 'desc')
     .limit(1);
   return members
-    .select(({ ref }) => [ref('userId').$notNull().as('id'), 'personName as name'])
-    .where('status', 'in', ['confirmed', 'checkedIn'])
+    .select(({ ref }) => [ref('userId').$notNull().as('id'), 'personName as name', church])
+    .where(standsWith(['confirmed', 'checkedIn']))
     .where('userId', 'is not', null)
     .$call((query) => (q ? query.where(matchesSearch(q)) : query))
     .$call((query) =>
@@ -32,4 +52,34 @@ export function listMembers(
     .orderBy('registrations.id')
     .limit(limit)
     .execute();
+}
+
+/** The registration that an account holds for one of its people. It may have been merged into another. */
+export const findBooking = (
+  db: Db,
+  person: { campId: string; userId: string; personId: string },
+): Promise<RegistrationRow | undefined> =>
+  db
+    .selectFrom('registrations')
+    .selectAll()
+    .where((where) => where.and(person))
+    .where(standsWith(['pending', 'confirmed', 'checkedIn']))
+    .orderBy('sequence', 'desc')
+    .executeTakeFirst();
+
+/** The account organizes the camp or has a place in it, held or not. */
+export async function takesPart(db: Db, campId: string, userId: string): Promise<boolean> {
+  const parts = await db
+    .selectFrom('registrations')
+    .select('campId')
+    .where((where) => where.and({ campId, userId }))
+    .where(standsWith(['pending', 'confirmed', 'checkedIn']))
+    .union(
+      db
+        .selectFrom('campOrganizers')
+        .select('campId')
+        .where((where) => where.and({ campId, userId })),
+    )
+    .execute();
+  return parts.length > 0;
 }

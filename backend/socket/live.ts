@@ -2,6 +2,7 @@ import { Server } from 'socket.io';
 import type { LiveEventName, LiveEvents, Topic } from '@/types/events';
 import { logger } from '../config/logger';
 import { camps } from '../models/camps';
+import { countPlacesTaken } from '../models/registrations';
 import { countArrivals } from '../models/roster';
 import type { Db } from '../models/tables';
 import { inTurn } from '../rightOfWay';
@@ -16,10 +17,11 @@ export interface Live {
   toUser: Send;
   toCamp: Send;
   toOrganizers: Send;
+  toPasses: Send;
   /** Runs `task` after the delay. Calls with the same key while it waits are folded into that run. */
   soon(key: string, delayMs: number, task: () => Promise<unknown>): void;
   /** Tells a camp, or with no camp everyone, to fetch a list again. A burst of changes makes one event. */
-  refreshSoon(topic: Topic, campId: string | null, audience?: 'toCamp' | 'toOrganizers'): void;
+  refreshSoon(topic: Topic, campId: string | null, audience?: 'toCamp' | 'toOrganizers' | 'toPasses'): void;
   recountArrivals(campId: string): void;
   /** Call when a place is taken or freed, or the capacity changes. */
   recountPlaces(campId: string): void;
@@ -51,6 +53,7 @@ export function createLive(io: LiveServer, db: Db): Live {
     toUser: sender(rooms.user),
     toCamp: sender(rooms.camp),
     toOrganizers: sender(rooms.organizers),
+    toPasses: sender(rooms.passes),
 
     soon(key, delayMs, task) {
       if (stopped || timers.has(key)) return;
@@ -71,16 +74,18 @@ export function createLive(io: LiveServer, db: Db): Live {
       ),
 
     recountArrivals: (campId) =>
-      live.soon(`arrivals ${campId}`, RECOUNT_DELAY_MS, async () =>
-        live.toOrganizers(campId, 'gate.count', { campId, ...(await countArrivals(db, campId)) }),
-      ),
+      live.soon(`arrivals ${campId}`, RECOUNT_DELAY_MS, async () => {
+        const count = { campId, ...(await countArrivals(db, campId)) };
+        live.toOrganizers(campId, 'gate.count', count);
+        live.toPasses(campId, 'gate.count', count);
+      }),
 
     recountPlaces: (campId) =>
       live.soon(`places ${campId}`, REFRESH_DELAY_MS, async () => {
         if (!io.sockets.adapter.rooms.has(watchersOf(campId))) return;
         const camp = await camps.find(db, campId);
         if (!camp || camp.status === 'draft') return;
-        const placesLeft = camp.capacity - (await countArrivals(db, campId)).expected;
+        const placesLeft = camp.capacity - (await countPlacesTaken(db, campId));
         sender(watchersOf)(campId, 'camp.places', { campId, placesLeft });
       }),
 

@@ -6,11 +6,15 @@ export const rideNotices: Migration = async (db) => {
   await schema.alterTable('rides').addColumn('departedAt', 'text').execute();
   await sql`update rides set "departedAt" = "departAt" where state = 'departed'`.execute(db);
 
-  // Until now only a family could take a seat.
+  await schema.alterTable('seats').addColumn('bookingId', 'text').execute();
   await schema
     .alterTable('seats')
-    .addColumn('familyAgreed', 'integer', (column) => column.notNull().defaultTo(1))
+    .addColumn('familyAgreed', 'integer', (column) => column.notNull().defaultTo(0))
     .execute();
+  // Until now, nobody held a seat that their family had not asked for or accepted.
+  await sql`update seats set "bookingId" = "registrationId",
+    "familyAgreed" = case when status in ('invited', 'declined') then 0 else 1 end`.execute(db);
+  await schema.createIndex('seatsByBooking').on('seats').column('bookingId').execute();
 
   await schema
     .createTable('rideNotices')

@@ -21,6 +21,8 @@ export interface SeatRow {
   id: string;
   rideId: string;
   registrationId: string;
+  /** The registration through which a family holds the seat. It differs once that one is merged into another. */
+  bookingId: string;
   /** The ride's, repeated so that the database itself allows one active seat per person each way. */
   direction: Direction;
   status: SeatStatus;

@@ -1,5 +1,15 @@
+import { isActiveSeat } from '@/utils/seats';
 import type { Work } from '../../context';
-import type { SeatView } from '../../models/seats';
+import { listRideViews } from '../../models/rides';
+import { listSeatViews, type SeatView } from '../../models/seats';
+import type { RideRow } from '../../models/tables/travel';
+import { outdateBoard } from './rideBoard';
+
+/** For a change that every member can see. The event carries no details, so each fetches only what they may. */
+export async function announceRides(work: Work, campId: string): Promise<void> {
+  await outdateBoard(work, campId);
+  work.afterCommit((live) => live.refreshSoon('rides', campId));
+}
 
 /** Tells the passenger's family, the driver and the organizers, and nobody else. */
 export function announceSeat(
@@ -13,4 +23,20 @@ export function announceSeat(
       if (userId) live.toUser(userId, 'changed', { topic: 'rides', campId });
     live.recountArrivals(campId);
   });
+}
+
+/** Rides and boarding tickets show their driver's name and phone. */
+export async function announceDriver(work: Work, driverId: string): Promise<void> {
+  const filter = { 'rides.driverId': driverId };
+  const driven = await listRideViews(work.db, filter);
+  if (driven.length === 0) return;
+  for (const campId of new Set(driven.map((ride) => ride.campId))) await announceRides(work, campId);
+  for (const seat of await listSeatViews(work.db, filter)) announceSeat(work, seat);
+}
+
+/** For a change to one ride. Its driver and passengers are told by name, since a held household is in no camp's room. */
+export async function announceRide(work: Work, ride: RideRow, seats: SeatView[]): Promise<void> {
+  await announceRides(work, ride.campId);
+  const owners = seats.filter(isActiveSeat).map(({ ownerId }) => ownerId);
+  for (const ownerId of new Set([ride.driverId, ...owners])) announceSeat(work, { ...ride, ownerId });
 }

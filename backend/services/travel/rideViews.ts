@@ -1,57 +1,64 @@
 import type { CampRole } from '@/types/camps';
 import type { Ride, Seat } from '@/types/travel';
 import { groupBy } from '@/utils/groupBy';
-import { isActiveSeat, isOffer, takesRoom } from '@/utils/seats';
-import type { Reader } from '../../context';
-import { listRideViews, type RideFilter, type RideView } from '../../models/rides';
-import { endedSeat, findSeatView, listSeatViews, type SeatView } from '../../models/seats';
-import type { RideRow } from '../../models/tables/travel';
-import { found } from '../../refusal';
+import { isActiveSeat, takesRoom } from '@/utils/seats';
+import type { Backend, Reader } from '../../context';
+import { findSeatView, listAccountSeats, listSeatsOfRides, type SeatView } from '../../models/seats';
+import { forbidden, found } from '../../refusal';
+import { giveWay } from '../../rightOfWay';
+import { listPostedRides, type PostedRide, readBoard } from './rideBoard';
+import { hasLapsed, isLate, isUpcoming } from './rideStages';
 
 export interface Viewer {
   userId: string;
   role: CampRole;
 }
 
-export const isUpcoming = ({ state, departAt }: RideRow, now: string): boolean =>
-  state === 'planned' && departAt > now;
+const RIDES_PER_STEP = 40;
 
-export const seatsLeft = ({ vehicleSeats }: RideView, seats: SeatView[]): number =>
-  (vehicleSeats ?? 1) - 1 - seats.filter(takesRoom).length;
+/** Staff keep seeing whom the car left behind, so that they can phone. */
+const isListed = (seat: SeatView): boolean => isActiveSeat(seat) || seat.endedBy === 'departure';
 
-function toSeat(seat: SeatView, viewerId: string): Seat {
-  const { id, rideId, personName, personId, status, endedBy, boardedAt } = seat;
+function toSeat(seat: SeatView, viewerId: string | null): Seat {
+  const { id, rideId, registrationId, personName, personId, householdName, status, endedBy, boardedAt } =
+    seat;
   const isFamily = seat.personType === 'family';
+  // Otherwise anyone could learn a number by inviting its owner.
+  const showsPhone = viewerId !== null && isListed(seat) && status !== 'invited';
   return {
     id,
     rideId,
+    registrationId,
     personName,
+    householdName,
     status,
     endedBy,
     boardedAt,
     passengerType: isFamily ? 'family' : 'member',
     familyMemberId: isFamily ? personId : null,
     userId: isFamily ? null : personId,
-    householdName: seat.householdName ?? '',
-    // Otherwise anyone could learn a number by inviting its owner.
-    phone: status === 'invited' || status === 'declined' ? null : seat.phone,
-    mine: seat.ownerId === viewerId,
+    phone: showsPhone ? seat.phone : null,
+    mine: viewerId !== null && seat.ownerId === viewerId,
+    familyAgreed: seat.familyAgreed === 1,
   };
 }
 
-/** The one place that decides who sees what of a ride. */
-function toRide(ride: RideView, stored: SeatView[], { userId, role }: Viewer, now: string): Ride {
+const isStaff = ({ driverId }: PostedRide, { userId, role }: Viewer): boolean =>
+  role === 'organizer' || driverId === userId;
+
+/** The one place that decides who sees what of a ride. `stored` holds at least the seats that the viewer may see. */
+function toRide(ride: PostedRide, stored: SeatView[], viewer: Viewer, now: string): Ride {
   const { id, campId, vehicleId, driverId, departAt, town, direction, state } = ride;
-  const { pickupLabel, pickupLat, pickupLng, vehicleModel, plate, driverPhone } = ride;
   const upcoming = isUpcoming(ride, now);
-  const seats = stored.map((seat) =>
-    !upcoming && isOffer(seat) ? { ...seat, ...endedSeat('expiry') } : seat,
-  );
-  const isStaff = role === 'organizer' || ride.driverId === userId;
-  const isInside = isStaff || seats.some((seat) => seat.ownerId === userId && takesRoom(seat));
-  const seatsFree = state === 'cancelled' ? 0 : Math.max(0, seatsLeft(ride, seats));
+  const seats = stored
+    .map((seat): SeatView =>
+      hasLapsed(seat, now) ? { ...seat, status: 'declined', endedBy: 'expiry' } : seat,
+    )
+    .filter((seat) => seat.ownerId === viewer.userId || (isStaff(ride, viewer) && isListed(seat)));
+  const taken = 1 + ride.ticketed + (upcoming ? ride.invited : 0);
+  const seatsFree = state === 'cancelled' ? 0 : Math.max(0, (ride.vehicleSeats ?? 0) - taken);
   const upcomingStatus = seatsFree > 0 ? 'open' : 'full';
-  return {
+  const seen: Ride = {
     id,
     campId,
     vehicleId,
@@ -59,27 +66,51 @@ function toRide(ride: RideView, stored: SeatView[], { userId, role }: Viewer, no
     departAt,
     town,
     direction,
-    ...(isInside && { pickupLabel, pickupLat, pickupLng, vehicleModel, plate, driverPhone }),
     driverName: ride.driverName ?? '',
     status: upcoming ? upcomingStatus : state === 'cancelled' ? state : 'departed',
     markedDeparted: state === 'departed',
+    isLate: isLate(ride, seats, now),
     seatsFree,
-    seats: seats
-      .filter((seat) => seat.ownerId === userId || (isStaff && isActiveSeat(seat)))
-      .map((seat) => toSeat(seat, userId)),
+    seats: seats.map((seat) => toSeat(seat, viewer.userId)),
   };
+  if (!isStaff(ride, viewer) && !seats.some(takesRoom)) return seen;
+  const { pickupLabel, pickupLat, pickupLng, vehicleModel, plate, driverPhone } = ride;
+  return Object.assign(seen, { pickupLabel, pickupLat, pickupLng, vehicleModel, plate, driverPhone });
 }
 
-export async function getRides({ db, now }: Reader, viewer: Viewer, filter: RideFilter): Promise<Ride[]> {
-  const seats = groupBy(await listSeatViews(db, filter), ({ rideId }) => rideId);
-  const time = now();
-  return (await listRideViews(db, filter)).map((ride) =>
-    toRide(ride, seats.get(ride.id) ?? [], viewer, time),
+/** A household on hold is no member, but keeps the rides that it drives or has a seat in. */
+function keepOwn(board: PostedRide[], ownSeats: Map<string, SeatView[]>, userId: string): PostedRide[] {
+  const own = board.filter(
+    ({ id, driverId, state }) =>
+      (driverId === userId && state !== 'cancelled') ||
+      ownSeats.get(id)?.some(({ registrationStatus }) => registrationStatus !== 'cancelled'),
   );
+  if (own.length === 0) throw forbidden();
+  return own;
 }
 
-export const getRide = async (reader: Reader, viewer: Viewer, id: string): Promise<Ride> =>
-  found((await getRides(reader, viewer, { 'rides.id': id }))[0]);
+export async function getRides(backend: Backend, viewer: Viewer, campId: string): Promise<Ride[]> {
+  const { db } = backend;
+  const byRide = (seats: SeatView[]): Map<string, SeatView[]> => groupBy(seats, ({ rideId }) => rideId);
+  const board = await readBoard(backend, campId);
+  const seats = byRide(await listAccountSeats(db, viewer));
+  const rides = viewer.role === 'visitor' ? keepOwn(board, seats, viewer.userId) : board;
 
-export const getSeat = async ({ db }: Reader, viewerId: string, id: string): Promise<Seat> =>
+  const staffed = rides.filter((ride) => isStaff(ride, viewer)).map(({ id }) => id);
+  while (staffed.length > 0) {
+    const step = await listSeatsOfRides(db, staffed.splice(0, RIDES_PER_STEP));
+    byRide(step).forEach((ofRide, id) => seats.set(id, ofRide));
+    if (staffed.length > 0) await giveWay();
+  }
+  const now = backend.now();
+  return rides.map((ride) => toRide(ride, seats.get(ride.id) ?? [], viewer, now));
+}
+
+export async function getRide(reader: Reader, viewer: Viewer, id: string): Promise<Ride> {
+  const [ride] = await listPostedRides(reader, { 'rides.id': id });
+  return toRide(found(ride), await listSeatsOfRides(reader.db, [id]), viewer, reader.now());
+}
+
+/** `viewerId` is null for a gate pass. */
+export const getSeat = async ({ db }: Reader, viewerId: string | null, id: string): Promise<Seat> =>
   toSeat(found(await findSeatView(db, id)), viewerId);
