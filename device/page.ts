@@ -4,7 +4,7 @@ import type { Language } from '@/types/accounts';
 
 export const keepAppOffline = async (): Promise<boolean> => true;
 
-export function keepStorage(): void {}
+export const keepStorage = async (): Promise<boolean> => true;
 
 export function declareLanguage(_language: Language): void {}
 

@@ -10,9 +10,8 @@ export async function keepOffline(folder: string): Promise<boolean> {
 export const keepAppOffline = (): Promise<boolean> => keepOffline(`/${LINK_BASE}/`);
 
 /** Asks the browser not to clear the site's storage by itself. Safari agrees only for an installed app. */
-export function keepStorage(): void {
-  navigator.storage?.persist?.().catch(() => undefined);
-}
+export const keepStorage = async (): Promise<boolean> =>
+  Boolean(await navigator.storage?.persist?.().catch(() => false));
 
 export function declareLanguage(language: Language): void {
   document.documentElement.lang = language;

@@ -1,18 +1,17 @@
 import escapeHtml from 'escape-html';
+import type { TFunction } from 'i18next';
 import { toString as drawQr } from 'qrcode';
 import type { Language } from '@/types/accounts';
+import type { Ticket } from '@/types/tickets';
+import { printedPage } from './printedPage';
+import { type TicketFace, ticketWords } from './ticketWords';
 
 /** How every ticket's code is drawn. Without the margin, a dark background defeats a scanner. */
 export const QR_STYLE = { errorCorrectionLevel: 'Q', margin: 4 } as const;
 
-export interface TicketWords {
-  kind: string;
-  name: string;
-  number: string;
-  lines: string[];
-}
+export const qrSvg = (code: string): Promise<string> => drawQr(code, { type: 'svg', ...QR_STYLE });
 
-// A sheet per ticket: a camera held over one sheet with several codes would admit someone who is not there.
+// A sheet per ticket, so that nobody has to cut them apart before the gate.
 const STYLE = `
   body { margin: 0; font-family: sans-serif; color: #000; background: #fff; text-align: center }
   section { max-width: 110mm; margin: 10mm auto; padding: 8mm; border: 1px solid #000; border-radius: 4mm }
@@ -20,19 +19,15 @@ const STYLE = `
   h1, p { margin: 2mm 0; overflow-wrap: anywhere }
   svg { width: 70mm; height: 70mm }`;
 
-async function section({ code, kind, name, number, lines }: TicketWords & { code: string }): Promise<string> {
+async function section(code: string, { kind, name, number, lines }: TicketFace): Promise<string> {
   const paragraph = (text: string): string => `<p dir="auto">${escapeHtml(text)}</p>`;
-  const picture = await drawQr(code, { type: 'svg', ...QR_STYLE });
-  return `<section>${paragraph(kind)}<h1 dir="auto">${escapeHtml(name)}</h1>${lines.map(paragraph).join('')}${picture}${paragraph(number)}</section>`;
+  return `<section>${paragraph(kind)}<h1 dir="auto">${escapeHtml(name)}</h1>${lines.map(paragraph).join('')}${await qrSvg(code)}${paragraph(number)}</section>`;
 }
 
-/** A printable page of tickets. */
-export async function ticketSheet(
-  title: string,
-  language: Language,
-  tickets: (TicketWords & { code: string })[],
-): Promise<string> {
-  const sections = await Promise.all(tickets.map(section));
-  const head = `<meta charset="utf-8"><title>${escapeHtml(title)}</title><style>${STYLE}</style>`;
-  return `<!doctype html><html lang="${language}"><head>${head}</head><body>${sections.join('')}</body></html>`;
+/** A printable page of the tickets that have a code. */
+export async function ticketSheet(t: TFunction, language: Language, tickets: Ticket[]): Promise<string> {
+  const sections = await Promise.all(
+    tickets.map((ticket) => ticket.code && section(ticket.code, ticketWords(t, language, ticket))),
+  );
+  return printedPage({ title: t('tickets.title'), language, style: STYLE, body: sections.join('') });
 }

@@ -41,8 +41,8 @@ export function serveWebApp({ signIn, lan }: Settings): Router {
   });
 
   return Router().use(headers, (request, response, next) => {
-    // Every screen's address serves the same page, so that reload works.
-    if (!path.extname(request.path)) request.url = '/index.html';
+    // Every screen's address serves the same page, so that reload works. Ticket links have their own.
+    if (!path.extname(request.path)) request.url = request.path === '/t/' ? '/t/index.html' : '/index.html';
     files(request, response, next);
   });
 }

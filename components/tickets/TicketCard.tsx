@@ -1,76 +1,109 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type LayoutRectangle, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
-import { Pill, type TintTone } from '@/components/ui/Pill';
+import { FailureNote } from '@/components/ui/Note';
+import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
+import { saveTicketPicture } from '@/device/ticketPicture';
+import { useAction } from '@/hooks/useAction';
 import { useTicketWords } from '@/hooks/useTicketWords';
 import { colors } from '@/theme/tokens';
 import type { Ticket } from '@/types/tickets';
+import { BAND_TONES, STATUS_TONES } from '@/utils/ticketWords';
 import { TicketQr } from './TicketQr';
 
-export const STATUS_TONES: Record<Ticket['status'], TintTone> = {
-  pending: 'warning',
-  confirmed: 'action',
-  checkedIn: 'success',
-  boarded: 'success',
-  cancelled: 'danger',
-};
+export { STATUS_TONES };
 
-const BANDS = {
-  checkin: { icon: 'bonfire', ground: 'bg-action' },
-  boarding: { icon: 'car', ground: 'bg-warning' },
-} as const;
+const BAND_ICONS = { checkin: 'bonfire', boarding: 'car' } as const;
 
 const SIDE_MARGINS = 32;
-const FRAME_HEIGHT = 180;
-const LINE_HEIGHT = 20;
-const SMALLEST_QR = 205;
+/** The band, a name, the number and the status. */
+const WORDS_HEIGHT = 150;
+const [SMALLEST_QR, LARGEST_QR] = [205, 330];
 
-export function TicketCard({ ticket, size }: { ticket: Ticket; size: LayoutRectangle }): ReactNode {
+interface Props {
+  ticket: Ticket;
+  size: LayoutRectangle;
+  /** Shown with a ticket that can be saved. */
+  advice: ReactNode;
+}
+
+/** The code comes first, so that no name or title, however long, pushes it off a small screen. */
+export function TicketCard({ ticket, size, advice }: Props): ReactNode {
   const { t } = useTranslation();
-  const { kind, name, number, status, lines } = useTicketWords()(ticket);
-  const { icon, ground } = BANDS[ticket.kind];
+  const words = useTicketWords()(ticket);
+  const face = useRef<View>(null);
+  const { code } = ticket;
+  const bandColor = colors[BAND_TONES[ticket.kind]];
+  const save = useAction(async () => code && saveTicketPicture({ ...words, code, bandColor }, face));
   const room = Math.max(
     SMALLEST_QR,
-    Math.min(size.width - SIDE_MARGINS, size.height - FRAME_HEIGHT - lines.length * LINE_HEIGHT),
+    Math.min(LARGEST_QR, size.width - SIDE_MARGINS, size.height - WORDS_HEIGHT),
   );
   return (
-    <View className="grow justify-center px-4 pt-3">
-      <View className="items-center overflow-hidden rounded-3xl bg-surface pb-4">
-        <View className={`flex-row items-center justify-center gap-2 self-stretch px-4 py-2.5 ${ground}`}>
-          <Icon name={icon} color={colors.surface} />
-          <Text variant="strong" tone="surface">
-            {kind}
-          </Text>
-        </View>
-        <Text variant="hero" className="px-4 pt-3 text-center">
-          {name}
-        </Text>
-        <Text variant="small" tone="secondary" className="px-4 text-center">
-          {lines.join('\n')}
-        </Text>
-        {ticket.code ? (
-          <TicketQr code={ticket.code} room={room} label={t('tickets.qrOf', { name })} />
-        ) : (
-          <View className="items-center justify-center gap-3 px-8" style={{ minHeight: room }}>
-            <Icon
-              name={ticket.status === 'pending' ? 'pause-circle-outline' : 'close-circle-outline'}
-              size={60}
-              color={colors.faint}
-            />
-            <Text tone="secondary" className="text-center">
-              {t(ticket.status === 'pending' ? 'tickets.heldHint' : 'tickets.cancelledHint')}
+    <View className="w-full max-w-md gap-3 self-center px-4 py-3">
+      <View className="overflow-hidden rounded-3xl bg-surface">
+        <View ref={face} collapsable={false} className="items-center bg-surface pb-4">
+          <View
+            className="flex-row items-center justify-center gap-2 self-stretch px-4 py-2.5"
+            style={{ backgroundColor: bandColor }}
+          >
+            <Icon name={BAND_ICONS[ticket.kind]} color={colors.surface} />
+            <Text variant="strong" tone="surface">
+              {words.kind}
             </Text>
           </View>
-        )}
-        <Text variant="strong" selectable className="mb-1.5">
-          {number}
-        </Text>
-        <View aria-live="polite">
-          <Pill tone={STATUS_TONES[ticket.status]} label={status} />
+          {code ? (
+            <TicketQr code={code} room={room} label={t('tickets.qrOf', { name: words.name })} />
+          ) : (
+            <View className="items-center justify-center gap-3 px-6 py-4" style={{ minHeight: room }}>
+              <Icon
+                name={ticket.status === 'pending' ? 'pause-circle-outline' : 'close-circle-outline'}
+                size={60}
+                color={colors.faint}
+              />
+              <Text tone="secondary" className="text-center">
+                {words.whyNoCode}
+              </Text>
+            </View>
+          )}
+          <Text variant="hero" className="px-4 text-center">
+            {words.name}
+          </Text>
+          <View
+            aria-live="polite"
+            className="flex-row flex-wrap items-center justify-center gap-x-2 px-4 py-1.5"
+          >
+            <Text variant="strong" selectable>
+              {words.number}
+            </Text>
+            <Pill tone={STATUS_TONES[ticket.status]} label={words.status} />
+          </View>
+          <Text variant="small" tone="secondary" className="px-4 text-center">
+            {words.lines.join('\n')}
+          </Text>
         </View>
+        {words.remarks.map((remark) => (
+          <View key={remark} className="border-t border-line px-4 py-3">
+            <Text variant="small">{remark}</Text>
+          </View>
+        ))}
       </View>
+      {code !== null && (
+        <>
+          <Button
+            kind="soft"
+            icon="download-outline"
+            label={t('tickets.savePicture')}
+            isBusy={save.isBusy}
+            onPress={save.run}
+          />
+          <FailureNote error={save.error} />
+          {advice}
+        </>
+      )}
     </View>
   );
 }

@@ -24,7 +24,11 @@ async function precompress(file: string): Promise<void> {
 /** What `web/` holds runs outside the Expo app, and so is bundled without it. */
 export async function bundleWebParts(folder: string): Promise<void> {
   await build({
-    entryPoints: { 'qr-worker': 'web/qrWorker.ts' },
+    entryPoints: {
+      'qr-worker': 'web/qrWorker.ts',
+      't/page': 'web/ticketLink/page.ts',
+      't/index': 'web/ticketLink/index.html',
+    },
     outdir: folder,
     bundle: true,
     minify: true,
@@ -59,6 +63,7 @@ export async function buildInto(folder: string): Promise<void> {
   for (const size of ICON_SIZES)
     await sharp('assets/icon.png').resize(size).toFile(`${folder}/icon-${size}.png`);
 
+  await addServiceWorker(path.join(folder, 't'));
   await addServiceWorker(folder, {
     // The QR decoder is left out: scanning needs the server anyway.
     globPatterns: ['**/*.{html,js,css,ttf,ico,wav}'],

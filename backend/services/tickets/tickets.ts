@@ -1,20 +1,11 @@
 import type { BoardingTicket, CampTicket, Ticket } from '@/types/tickets';
 import { formatCode } from '@/utils/ticketCode';
 import type { Reader } from '../../context';
-import { listRegistrationsWithCamp, type RegistrationWithCamp } from '../../models/registrations';
-import { listRideViews, type RideView } from '../../models/rides';
-import { listSeatViews, type SeatView } from '../../models/seats';
+import { listAccountTicketRows, type TicketRow } from '../../models/tickets';
 
 type Holder = Omit<Ticket, 'id' | 'kind' | 'status' | 'code'>;
 
-const holderOf = ({
-  campId,
-  campTitle,
-  startDate,
-  endDate,
-  timeZone,
-  personName,
-}: RegistrationWithCamp): Holder => ({
+const holderOf = ({ campId, campTitle, startDate, endDate, timeZone, personName }: TicketRow): Holder => ({
   campId,
   campTitle,
   startDate,
@@ -23,54 +14,63 @@ const holderOf = ({
   personName,
 });
 
-function toCampTicket(row: RegistrationWithCamp): CampTicket {
-  const { id, campId, familyMemberId, status, checkedInAt } = row;
-  const usable = status === 'confirmed' || status === 'checkedIn';
-  const code = usable ? formatCode({ scopeId: campId, ticketId: id, token: row.qrToken }) : null;
-  return { id, kind: 'checkin', ...holderOf(row), familyMemberId, status, checkedInAt, code };
+function toCampTicket(row: TicketRow): CampTicket {
+  const { id, campId, familyMemberId, status, checkedInAt, notes, presence, leftAt, leftWith } = row;
+  const isUsable = status === 'confirmed' || status === 'checkedIn';
+  return {
+    id,
+    kind: 'checkin',
+    ...holderOf(row),
+    familyMemberId,
+    status,
+    checkedInAt,
+    notes,
+    holdReason: status === 'pending' ? row.holdReason : null,
+    presence,
+    leftAt,
+    leftWith,
+    isMerged: row.mergedIntoId !== null,
+    code: isUsable ? formatCode({ scopeId: campId, ticketId: id, token: row.qrToken }) : null,
+  };
 }
 
-function toBoardingTicket(
-  holder: Holder,
-  { id, status, boardedAt }: SeatView,
-  token: string,
-  ride: RideView,
-): BoardingTicket {
-  const { id: rideId, direction, departAt, vehicleModel, plate, pickupLabel } = ride;
+function toBoardingTicket(row: TicketRow): BoardingTicket | undefined {
+  const { seatId: id, seatStatus, ticketToken: token, rideId, direction, departAt, boardedAt, endedBy } = row;
+  if (!(id && token && rideId && direction && departAt)) return undefined;
+  const { vehicleModel, plate, pickupLabel } = row;
   const ticket = {
     id,
     kind: 'boarding',
-    ...holder,
+    ...holderOf(row),
     rideId,
     direction,
     departAt,
     boardedAt,
-    driverName: ride.driverName ?? '',
+    endedBy,
+    driverName: row.driverName ?? '',
   } as const;
-  return status === 'confirmed' || status === 'boarded'
-    ? {
-        ...ticket,
-        status,
-        vehicleModel,
-        plate,
-        pickupLabel,
-        code: formatCode({ scopeId: rideId, ticketId: id, token }),
-      }
+  const code = formatCode({ scopeId: rideId, ticketId: id, token });
+  return seatStatus === 'confirmed' || seatStatus === 'boarded'
+    ? { ...ticket, status: seatStatus, vehicleModel, plate, pickupLabel, code }
     : { ...ticket, status: 'cancelled', vehicleModel: null, plate: null, pickupLabel: null, code: null };
 }
 
-export async function getTickets({ db }: Reader, userId: string): Promise<Ticket[]> {
-  const rows = (await listRegistrationsWithCamp(db, userId)).filter((row) => row.personId !== null);
-  // One ticket per person for a camp, and one each way: a new one takes a cancelled one's place.
-  const tickets = new Map<string, Ticket>(
-    rows.map((row) => [`${row.campId} ${row.personId}`, toCampTicket(row)]),
-  );
-  for (const seat of await listSeatViews(db, { userId })) {
-    const slot = `${seat.campId} ${seat.personId} ${seat.direction}`;
-    const registration = rows.find(({ id }) => id === seat.registrationId);
-    if (!seat.ticketToken || !registration || tickets.get(slot)?.code) continue;
-    const [ride] = await listRideViews(db, { 'rides.id': seat.rideId });
-    if (ride) tickets.set(slot, toBoardingTicket(holderOf(registration), seat, seat.ticketToken, ride));
+const departureOf = (ticket: Ticket): number =>
+  ticket.kind === 'boarding' ? Date.parse(ticket.departAt) : 0;
+
+/** One ticket per person for a camp, and one each way: a cancelled one shows only if it has no successor. */
+export function toTickets(rows: TicketRow[]): Ticket[] {
+  const ownIds = new Set<string | null>(rows.map(({ id }) => id));
+  const slots = new Map<string, Ticket>();
+  for (const row of rows.filter(({ mergedIntoId }) => !ownIds.has(mergedIntoId))) {
+    for (const ticket of [toCampTicket(row), toBoardingTicket(row)]) {
+      if (!ticket) continue;
+      const slot = `${row.campId} ${row.personId ?? row.id} ${ticket.kind === 'boarding' && ticket.direction}`;
+      if ((slots.get(slot)?.status ?? 'cancelled') === 'cancelled') slots.set(slot, ticket);
+    }
   }
-  return [...tickets.values()];
+  return [...slots.values()].sort((a, b) => departureOf(a) - departureOf(b));
 }
+
+export const getTickets = async ({ db }: Reader, userId: string): Promise<Ticket[]> =>
+  toTickets(await listAccountTicketRows(db, { holderId: userId }));
