@@ -10,7 +10,8 @@ import type {
   SongInput,
 } from '@/types/programme';
 import type { AsTyped } from '@/types/refusals';
-import { get, patch, post, remove } from './http';
+import { get, remove } from './http';
+import { saveRecord, type Submission } from './saveRecord';
 
 /** The lists that organizers keep for a camp. They all have the same four calls. */
 interface Contents {
@@ -37,7 +38,8 @@ export const saveContent = <Name extends ContentName>(
   campId: string,
   id: string | undefined,
   input: ContentInput<Name>,
-): Promise<Content<Name>> => (id ? patch(`/${name}/${id}`, input) : post(`/camps/${campId}/${name}`, input));
+  submission: Submission<ContentInput<Name>>,
+): Promise<Content<Name>> => saveRecord([`/camps/${campId}/${name}`, `/${name}`], id, input, submission);
 
 export const deleteContent = (name: ContentName | 'photos' | 'messages', id: string): Promise<unknown> =>
   remove(`/${name}/${id}`);

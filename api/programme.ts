@@ -1,33 +1,20 @@
 import type { List } from '@/types/lists';
 import type { Album, Photo, Song, SongInput } from '@/types/programme';
 import type { AsTyped } from '@/types/refusals';
-import { LIMITS, MEGABYTE } from '@/utils/limits';
+import { LIMITS } from '@/utils/limits';
 import type { PickedFile } from '@/device/pickers';
 import { SERVER_URL } from '@/device/serverUrl';
-import { CallFailure } from './failure';
-import { get, http, post } from './http';
+import { get, post } from './http';
+import { saveRecord, type Submission } from './saveRecord';
+import { type Sending, upload } from './upload';
 
-const UPLOAD_TIMEOUT_MS = 600_000;
+export const shiftSchedule = (campId: string, days: number, attemptId: string): Promise<unknown> =>
+  post(`/camps/${campId}/schedule/shift`, { days, attemptId });
 
-async function upload<Answer>(
-  path: string,
-  megabytes: number,
-  picked: PickedFile,
-  onProgress?: (share: number) => void,
-): Promise<Answer> {
-  if (picked.size > megabytes * MEGABYTE)
-    throw new CallFailure({ reason: 'file_too_large', limit: megabytes });
-  const form = new FormData();
-  form.append('file', picked.part);
-  const { data } = await http.post<Answer>(path, form, {
-    headers: { 'Content-Type': 'multipart/form-data' },
-    timeout: UPLOAD_TIMEOUT_MS,
-    onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),
-  });
-  return data;
-}
-
-export const createSharedSong = (input: AsTyped<SongInput>): Promise<Song> => post('/songs', input);
+export const createSharedSong = (
+  input: AsTyped<SongInput>,
+  submission: Submission<AsTyped<SongInput>>,
+): Promise<Song> => saveRecord(['/songs'], undefined, input, submission);
 export const uploadAudio = (songId: string, file: PickedFile): Promise<Song> =>
   upload(`/songs/${songId}/audio`, LIMITS.audioMegabytes, file);
 export const fetchAudioLink = async (songId: string): Promise<string> =>
@@ -35,8 +22,5 @@ export const fetchAudioLink = async (songId: string): Promise<string> =>
 
 export const fetchMemories = (): Promise<List<Album>> => get('/memories');
 export const fetchPhotos = (albumId: string): Promise<List<Photo>> => get(`/albums/${albumId}/photos`);
-export const uploadPhoto = (
-  albumId: string,
-  file: PickedFile,
-  onProgress: (share: number) => void,
-): Promise<Photo> => upload(`/albums/${albumId}/photos`, LIMITS.photoMegabytes, file, onProgress);
+export const uploadPhoto = (albumId: string, file: PickedFile, sending: Sending): Promise<Photo> =>
+  upload(`/albums/${albumId}/photos`, LIMITS.photoMegabytes, file, sending);

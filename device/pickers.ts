@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { launchImageLibraryAsync, UIImagePickerPreferredAssetRepresentationMode } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 export interface PickedFile {
   name: string;
@@ -22,12 +23,17 @@ const toPicked = (
   part: file ?? ({ uri, name: 'upload', type: mimeType ?? 'application/octet-stream' } as unknown as Blob),
 });
 
-export async function pickFile(type: string): Promise<PickedFile | undefined> {
-  const [asset] = (await getDocumentAsync({ type, base64: false })).assets ?? [];
-  return asset && toPicked(asset.name, asset.size, asset);
+async function pickDocuments(type: string | string[], multiple: boolean): Promise<PickedFile[]> {
+  const { assets } = await getDocumentAsync({ type, multiple, base64: false });
+  return assets?.map((asset) => toPicked(asset.name, asset.size, asset)) ?? [];
 }
 
+export const pickFile = async (type: string | string[]): Promise<PickedFile | undefined> =>
+  (await pickDocuments(type, false))[0];
+
 export async function pickPhotos(): Promise<PickedFile[]> {
+  // In a browser the photo picker rejects the whole choice if one file is no picture.
+  if (Platform.OS === 'web') return pickDocuments('image/*', true);
   const { assets } = await launchImageLibraryAsync({
     allowsMultipleSelection: true,
     preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,

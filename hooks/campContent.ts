@@ -13,7 +13,7 @@ import { keepOnDevice, keepOnShelf } from '@/stores/cache';
 import type { Topic } from '@/types/events';
 import type { Album, Photo } from '@/types/programme';
 import { type ListQuery, listQuery, type Loadable } from './lists';
-import { type Form, useForm } from './useForm';
+import { type Form, type FormOptions, type Save, useForm } from './useForm';
 
 export const contentQuery = <Name extends ContentName>(
   name: Name,
@@ -55,13 +55,16 @@ export function useContentSheet<Name extends ContentName, Values extends Content
   name: Name,
   { campId, item, onClose }: ContentEditorProps<Name>,
   initial: Values,
-  save: (values: Values) => Promise<unknown> = (values) => saveContent(name, campId, item?.id, values),
+  {
+    ask,
+    save = (values, submission) => saveContent(name, campId, item?.id, values, submission),
+  }: Pick<FormOptions<Values, unknown>, 'ask'> & { save?: Save<Values, unknown> } = {},
 ): ContentSheet<Values> {
   const { t } = useTranslation();
   const list: ContentName = name;
   return {
     title: t(`${list}.${item ? 'edit' : 'add'}`),
-    form: useForm(initial, save, { refresh: [name], onDone: onClose }),
+    form: useForm(initial, save, { ask, refresh: [name], onDone: onClose }),
     removal: item && {
       question: t(`${list}.deleteQuestion`),
       perform: () => deleteContent(name, item.id),

@@ -25,13 +25,8 @@ export async function downloadAudio({ id, audioUrl }: AudioRef): Promise<void> {
 }
 
 /** The local copy wins. */
-export async function audioSource({
-  id,
-  audioUrl,
-}: AudioRef): Promise<{ uri: string; isDownloaded: boolean }> {
-  const local = await shelf.locate(audioUrl);
-  return { uri: local ?? (await fetchAudioLink(id)), isDownloaded: local !== undefined };
-}
+export const audioSource = async ({ id, audioUrl }: AudioRef): Promise<string> =>
+  (await shelf.locate(audioUrl)) ?? fetchAudioLink(id);
 
 export async function clearDownloads(): Promise<void> {
   await shelf.clear();

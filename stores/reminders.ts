@@ -6,6 +6,8 @@ import { inSingleFile } from '@/utils/singleFile';
 import { persistedStore } from './persisted';
 
 export const LEAD_CHOICES = [5, 15, 30];
+// Time enough to hand an alarm to the system before it is due.
+const AT_ONCE_MS = 3000;
 
 export interface Reminder extends Omit<Alarm, 'id'> {
   itemId: string;
@@ -49,14 +51,22 @@ export function changeReminders(change: (reminders: Reminder[]) => Reminder[]): 
   return syncAlarms();
 }
 
+/** If the item now starts within the lead, the reminder's time has passed, so it rings at once. */
+function follow(reminder: Reminder, item: ScheduleItem, timeZone: string): Reminder {
+  const moved = reminderFor(item, timeZone, reminder.leadMinutes);
+  if (moved.notificationId === reminder.notificationId) return reminder;
+  const soonest = Date.now() + AT_ONCE_MS;
+  return moved.at < soonest && soonest < reminderFor(item, timeZone, 0).at
+    ? { ...moved, at: soonest }
+    : moved;
+}
+
 /** A reminder moves with its item, and goes when the item does. */
 export const followSchedule = (campId: string, timeZone: string, items: ScheduleItem[]): Promise<void> =>
   changeReminders((reminders) =>
     reminders.flatMap((reminder) =>
       reminder.campId === campId
-        ? items
-            .filter(({ id }) => id === reminder.itemId)
-            .map((item) => reminderFor(item, timeZone, reminder.leadMinutes))
+        ? items.filter(({ id }) => id === reminder.itemId).map((item) => follow(reminder, item, timeZone))
         : reminder,
     ),
   );

@@ -67,4 +67,5 @@ export interface ErrorReport {
   platform: string;
 }
 
-export type MediaRefusal = 'file_too_large' | 'unreadable_photo' | 'unreadable_audio' | 'unreadable_text';
+export type MediaRefusal =
+  'file_too_large' | 'too_many_pixels' | 'unreadable_photo' | 'unreadable_audio' | 'unreadable_text';

@@ -9,8 +9,10 @@ export const pastCamps = (camps: Camp[]): Camp[] => camps.filter(({ status }) =>
 export const ownCamps = (camps: Camp[]): Camp[] =>
   [...camps.filter(({ status }) => status !== 'past'), ...pastCamps(camps)].filter(({ mine }) => mine);
 
-/** The featured camp, or else the next one. A camp under way counts. */
+/** A featured camp, or else the next one; of several, the user's own. A camp under way counts. */
 export function campForHome(camps: Camp[]): Camp | null {
   const current = camps.filter(isCurrent);
-  return current.find(({ featured }) => featured) ?? current[0] ?? null;
+  const featured = current.filter((camp) => camp.featured);
+  const candidates = featured.length > 0 ? featured : current;
+  return candidates.find(({ mine }) => mine) ?? candidates[0] ?? null;
 }

@@ -71,6 +71,11 @@ export function formatDays(
 export const formatMoment = (instant: Instant, timeZone: string, language: Language): string =>
   `${formatDay(dayInZone(instant, timeZone), language, 'weekday')}, ${clockInZone(instant, timeZone)}`;
 
+export const isDuring = (
+  { startDate, endDate }: { startDate: string; endDate: string },
+  day: string,
+): boolean => startDate <= day && day <= endDate;
+
 export const hasEnded = (camp: { endDate: string; timeZone: string }, now: Instant): boolean =>
   dayInZone(now, camp.timeZone) > camp.endDate;
 

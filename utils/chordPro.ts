@@ -1,4 +1,5 @@
-import { readChord } from './chords';
+import { inlineChordLines } from './chordLines';
+import { readChord, splitChords } from './chords';
 
 export interface Syllables {
   chord: string;
@@ -30,6 +31,9 @@ const FACT =
   /^(title|subtitle|st|artist|composer|lyricist|album|year|key|capo|time|tempo|duration|flow|ccli|meta|define|columns?|col|\w*(font|size|colour))$/;
 const LAYOUT =
   /^(start_of_\w+|end_of_\w+|[se]o[vbg]|new_\w+|n[ps]|column_break|colb|c[ib]?|comment\w*|highlight)$/;
+// Any other `{name: value}` is some program's own fact about the song.
+const PART =
+  /^(chorus|verse|verso|couplet|estrofe|intro|outro|bridge|ponte?|refrain|refrão|coro|final|fin|solo|tag)$/;
 
 function toWords(line: string): Syllables[][] {
   const words: Syllables[][] = [];
@@ -41,36 +45,47 @@ function toWords(line: string): Syllables[][] {
     chord = '';
   }
   // Odd parts are in brackets. Those that hold no chord, such as [Chorus], stay as they are.
-  line.split(/(\[[^[\]]{1,20}\])/).forEach((part, index) => {
-    if (index % 2 === 0 || !(readChord(part.slice(1, -1)) || part === '[N.C.]'))
-      return part.match(/\S+\s*|\s+/g)?.forEach(add);
-    if (chord) add('');
-    chord = part.slice(1, -1).trim();
-  });
+  line
+    .replace(/\[\s+\]/g, ' ')
+    .split(/(\[[^[\]]{1,40}\])/)
+    .forEach((part, index) => {
+      const names = index % 2 === 0 ? [] : part === '[N.C.]' ? ['N.C.'] : splitChords(part.slice(1, -1));
+      if (names.length === 0) part.match(/\S+\s*|\s+/g)?.forEach(add);
+      for (const name of names) {
+        if (chord) add('');
+        chord = name;
+      }
+    });
   if (chord) add('');
   return words;
 }
 
-/** Reads ChordPro or plain lyrics. Whatever it does not understand is shown as it was written. */
+/** Reads ChordPro, chords above their lyrics, or plain lyrics. Text that it does not understand is shown as written. */
 export function readSong(source: string): SongSheet {
   const sheet: SongSheet = { lines: [], facts: new Map() };
   const { lines, facts } = sheet;
   let section = '';
 
   function follow(directive: string): void {
-    const [, written = '', value = ''] = /^([^:\s]*)[:\s]*([^]*)$/.exec(directive) ?? [];
+    const [, written = '', colon, rest = ''] = /^([^:\s]*)\s*(:)?\s*([^]*)$/.exec(directive) ?? [];
     const name = SHORT_NAMES.get(written.toLowerCase()) ?? written.toLowerCase();
+    const value = /^label\s*=\s*(["'])(.*)\1$/.exec(rest)?.[2] ?? rest;
     if (/^(start|end)_of_/.test(name)) section = name;
-    if (FACT.test(name)) facts.set(name, value);
-    else if (name === 'chorus' && !value) lines.push({ kind: 'chorusRepeat' });
-    else if (!LAYOUT.test(name)) lines.push({ kind: 'label', text: directive });
-    else if (value) lines.push({ kind: 'label', text: value });
+    if ((LAYOUT.test(name) && !FACT.test(name)) || (name === 'chorus' && value)) {
+      if (value) lines.push({ kind: 'label', text: value });
+    } else if (FACT.test(name) || (colon && !PART.test(name))) facts.set(name, value);
+    else lines.push(name === 'chorus' ? { kind: 'chorusRepeat' } : { kind: 'label', text: directive });
   }
 
-  for (const raw of source
+  const text = source
     .normalize('NFC')
     .replace(/\u00a0/g, ' ')
-    .split(/\r\n?|\n/)) {
+    .replace(/\r\n?/g, '\n');
+  // Odd parts are tab blocks, whose columns are left as they are.
+  const parts = text.split(/^( *\{(?:sot|start_of_tab)\b[^]*?^ *\{(?:eot|end_of_tab)\} *)$/im);
+  for (const raw of parts.flatMap((part, index) =>
+    index % 2 ? part.split('\n') : inlineChordLines(part.split('\n')),
+  )) {
     const line = raw.trim();
     if (/^\{[^{}]+\}$/.test(line)) follow(line.slice(1, -1).trim());
     else if (section === 'start_of_tab') lines.push({ kind: 'tab', text: raw.trimEnd() });

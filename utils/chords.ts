@@ -1,16 +1,26 @@
-import { chroma, distance, simplify, transpose } from '@tonaljs/note';
+import { chroma, get, simplify, transposeFifths } from '@tonaljs/note';
+import { withoutAccents } from './searchText';
 
-const QUALITY = '(?:maj|min|dim|aug|sus|add|alt|[mM\\d#b+\\-°ºøΔ(),]|/(?=[#b]?\\d))*';
+const QUALITY = '(?:[Mm]aj|MAJ|[Mm]in|[Dd]im|[Aa]ug|[Ss]us|[Aa]dd|alt|[mM\\d#b+\\-°ºøΔ(),]|/(?=[#b]?\\d))*';
+// "Ré m" is one chord, so a space may stand before the quality.
 const chordShape = (name: string): RegExp =>
-  new RegExp(`^(\\(?)(${name})([#b]?)(${QUALITY})(?:/(${name})([#b]?)(\\)?))?$`);
+  new RegExp(`^(\\(?)(${name})([#b]?)( ?${QUALITY})(?:/(${name})([#b]?)(\\)?))?$`);
 
 const LETTERS = [...'CDEFGAB'];
 const SYLLABLES = ['Do', 'Ré', 'Mi', 'Fa', 'Sol', 'La', 'Si'];
 
-// French songbooks name chords by syllable.
+// French and Portuguese songbooks name chords by syllable, each with its own accents.
 const NOTATIONS = [
   { names: LETTERS, shape: chordShape('[A-G]') },
   { names: SYLLABLES, shape: chordShape('Do|R[eé]|Mi|Fa|Sol|La|Si') },
+  {
+    names: ['Dó', 'Ré', 'Mi', 'Fá', 'Sol', 'Lá', 'Si'],
+    shape: chordShape('D[oó]|R[eé]|Mi|F[aá]|Sol|L[aá]|Si'),
+  },
+  {
+    names: SYLLABLES.map((name) => name.toUpperCase()),
+    shape: chordShape('D[OÓ]|R[EÉ]|MI|F[AÁ]|SOL|L[AÁ]|SI'),
+  },
 ];
 
 // How musicians usually spell each of the twelve keys.
@@ -30,11 +40,11 @@ export function readChord(text: string): Chord | undefined {
     const [, open, root, rootSign = '', quality = '', bass, bassSign = '', close] = shape.exec(plain) ?? [];
     if (!root) continue;
     const toNote = (name: string, sign: string): string =>
-      `${LETTERS[names.indexOf(name.replace('Re', 'Ré'))]}${sign}`;
+      `${LETTERS[names.map(withoutAccents).indexOf(withoutAccents(name))]}${sign}`;
     const toName = (note: string): string => `${names[LETTERS.indexOf(note.charAt(0))]}${note.slice(1)}`;
     return {
       root: toNote(root, rootSign),
-      isMinor: /^m(?!aj)/.test(quality),
+      isMinor: /^ ?(m(?!aj)|Min)/.test(quality),
       respell: (change) =>
         `${open}${toName(change(toNote(root, rootSign)))}${quality}${bass ? `/${toName(change(toNote(bass, bassSign)))}${close}` : ''}`,
     };
@@ -42,14 +52,39 @@ export function readChord(text: string): Chord | undefined {
   return undefined;
 }
 
-/** Moves a chord of a song in `key` by the interval to the new key, so that it is spelled as that key spells it. */
+/** The chords of "G", "Ré m" or "G D". There are none if anything else is among them. */
+export function splitChords(text: string): string[] {
+  const parts = readChord(text) ? [text.trim()] : text.trim().split(/[\s,-]+(?=[A-Z(])/);
+  return parts.every(readChord) ? parts : [];
+}
+
+/** A note's place on the line of fifths, where C is 0, G is 1 and F is -1. */
+const fifthsOf = (note: string): number => get(note).coord[0];
+
+/** Whether two chords are usually heard in one key. */
+export function areRelated(first: string, second: string): boolean {
+  const [a = NaN, b = NaN] = [first, second]
+    .map(readChord)
+    .map((chord) => chord && fifthsOf(chord.root) - (chord.isMinor ? 3 : 0));
+  return [0, 1, 11].includes(Math.abs(a - b) % 12);
+}
+
+/** The note that is to `to` as this one is to `from`. */
+function moveNote(note: string, from: string, to: string): string {
+  let fifths = fifthsOf(note) - fifthsOf(from);
+  // People write Fm in G#, for what that key calls E#m. Twelve fifths away is the same sound.
+  while (fifths < -6) fifths += 12;
+  while (fifths > 8) fifths -= 12;
+  const moved = transposeFifths(to, fifths);
+  return /##|bb|^[CF]b/.test(moved) ? simplify(moved) : moved;
+}
+
+/** Moves a chord of a song in `key` to the same degree of the new key, so that it is spelled as that key spells it. */
 export function transposeChord(text: string, key: string, semitones: number): string {
   const [chord, tonic] = [readChord(text), readChord(key)];
   if (!chord || !tonic || semitones % 12 === 0) return text;
   const newTonic =
     (tonic.isMinor ? MINOR_KEYS : MAJOR_KEYS).at((chroma(tonic.root) + semitones) % 12) ?? tonic.root;
-  return chord.respell((note) => {
-    const moved = transpose(note, distance(tonic.root, newTonic));
-    return /##|bb/.test(moved) ? simplify(moved) : moved;
-  });
+  const root = moveNote(chord.root, tonic.root, newTonic).replace(/^[EB]#/, simplify);
+  return chord.respell((note) => moveNote(note, chord.root, root));
 }

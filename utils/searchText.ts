@@ -10,8 +10,8 @@ const PLAIN_SPELLINGS: Record<string, string> = {
   ʼ: "'",
 };
 
-// The lookaheads spare plain letters the slow Unicode classes, which counts over a whole songbook.
-const withoutAccents = (text: string): string =>
+// The lookaheads spare plain letters the slow Unicode classes, which counts over a long list.
+export const withoutAccents = (text: string): string =>
   text
     .normalize('NFKD')
     .toLowerCase()

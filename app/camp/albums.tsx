@@ -12,13 +12,12 @@ import { useContent } from '@/hooks/campContent';
 import { useCamp } from '@/hooks/camps';
 import { useEditor } from '@/hooks/useEditor';
 import type { ScreenProps } from '@/types/navigation';
-import type { Album } from '@/types/programme';
 
 export function AlbumsScreen({ route }: ScreenProps<'Albums'>): ReactNode {
   const { t } = useTranslation();
   const { campId } = route.params;
   const albums = useContent('albums', campId);
-  const editor = useEditor<Album>();
+  const editor = useEditor(albums.data);
   const isPast = useCamp(campId).data?.status === 'past';
   const add: Command = { icon: 'add', label: t('albums.add'), onPress: editor.create };
   return (

@@ -24,11 +24,12 @@ export function ScheduleScreen({ route }: ScreenProps<'Schedule'>): ReactNode {
   const language = useLanguage();
   const now = useNow();
   const schedule = useContent('schedule', campId);
-  const editor = useEditor<ScheduleItem>();
+  const editor = useEditor(schedule.data);
   const [chosenDay, setChosenDay] = useState<string>();
   const add: Command = { icon: 'add', label: t('schedule.add'), onPress: editor.create };
 
-  function renderDays({ timeZone, role, startDate }: Camp, items: ScheduleItem[]): ReactNode {
+  function renderDays(camp: Camp, items: ScheduleItem[]): ReactNode {
+    const { timeZone, role, startDate } = camp;
     const byDay = groupBy([...items].sort(byStart), (item) => item.day);
     const days = [...byDay.keys()];
     const day = [chosenDay, dayInZone(now, timeZone), days[0]].find((wanted) => wanted && byDay.has(wanted));
@@ -56,7 +57,9 @@ export function ScheduleScreen({ route }: ScreenProps<'Schedule'>): ReactNode {
             command={role === 'organizer' && add}
           />
         )}
-        {editor.props && <ScheduleItemEditor {...editor.props} campId={campId} day={day ?? startDate} />}
+        {editor.props && (
+          <ScheduleItemEditor {...editor.props} campId={campId} camp={camp} day={day ?? startDate} />
+        )}
       </>
     );
   }

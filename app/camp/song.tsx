@@ -15,7 +15,6 @@ import { useEditor } from '@/hooks/useEditor';
 import { useListItem } from '@/hooks/useListItem';
 import { useSession } from '@/stores/session';
 import type { ScreenProps } from '@/types/navigation';
-import type { Song } from '@/types/programme';
 
 async function chooseAudio(songId: string): Promise<void> {
   const file = await pickFile('audio/*');
@@ -27,7 +26,7 @@ export function SongScreen({ route }: ScreenProps<'Song'>): ReactNode {
   const { campId, id } = route.params;
   const navigation = useNavigation();
   const song = useListItem(contentQuery('songs', campId), id);
-  const editor = useEditor<Song>();
+  const editor = useEditor(song.data && [song.data]);
   const isOrganizer = useCamp(campId).data?.role === 'organizer';
   const canEdit = useSession(({ user }) => (song.data?.campId === null ? user?.canCreateCamps : isOrganizer));
   return (

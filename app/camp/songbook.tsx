@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { languageName } from '@/components/account/LanguagePicker';
@@ -51,8 +51,8 @@ export function SongbookScreen({ route }: ScreenProps<'Songbook'>): ReactNode {
   const editor = useEditor<Song>();
   const [search, setSearch] = useState('');
   const query = useDeferredValue(search);
+  const matches = useMemo(() => searchSongs(songs.data ?? [], query), [songs.data, query]);
   const add: Command = { icon: 'add', label: t('songs.add'), onPress: editor.create };
-  const highest = songs.data?.reduce((most, { number }) => Math.max(most, number), 0) ?? 0;
   return (
     <CampScreen campId={campId} title={t('songs.title')} organizerCommand={add}>
       {({ role }) => (
@@ -61,9 +61,9 @@ export function SongbookScreen({ route }: ScreenProps<'Songbook'>): ReactNode {
             <SearchBox label={t('songs.search')} value={search} onChange={setSearch} />
           </View>
           <Loaded from={songs}>
-            {(all) => (
+            {() => (
               <RowList
-                data={searchSongs(all, query)}
+                data={matches}
                 renderItem={({ item }) => <SongRow song={item} campId={campId} />}
                 ListEmptyComponent={
                   <EmptyState
@@ -75,7 +75,7 @@ export function SongbookScreen({ route }: ScreenProps<'Songbook'>): ReactNode {
               />
             )}
           </Loaded>
-          {editor.props && <SongEditor {...editor.props} campId={campId} nextNumber={highest + 1} />}
+          {editor.props && <SongEditor {...editor.props} campId={campId} />}
         </>
       )}
     </CampScreen>

@@ -57,7 +57,11 @@ export function CampsScreen(): ReactNode {
             <PastCamps camps={matching(pastCamps(camps))} empty={empty} />
           ) : (
             <RowList
-              data={matching(view === 'mine' ? ownCamps(camps) : camps.filter(isCurrent))}
+              data={matching(
+                view === 'mine'
+                  ? ownCamps(camps)
+                  : [...camps.filter(isCurrent), ...(search.trim() ? pastCamps(camps) : [])],
+              )}
               ListEmptyComponent={empty}
               renderItem={({ item }) => <CampRow camp={item} />}
             />

@@ -9,6 +9,8 @@ export interface Database {
   db: Db;
   /** Runs all of `job` or none of it, and resolves once the result is on disk. */
   transact<Result>(job: (db: Db) => Promise<Result>): Promise<Result>;
+  /** For a job that writes with one statement at most, which needs no transaction on PostgreSQL. */
+  runUnwrapped<Result>(job: (db: Db) => Promise<Result>): Promise<Result>;
   /** Rids the data folder of what was deleted. Call it outside a transaction. */
   scrub(): Promise<void>;
 }

@@ -60,5 +60,5 @@ export function openPostgres(connectionString: string, options?: PoolConfig): Da
   }
 
   // PostgreSQL keeps nothing in the data folder.
-  return { db, transact, scrub: async () => undefined };
+  return { db, transact, runUnwrapped: (job) => job(db), scrub: async () => undefined };
 }

@@ -82,17 +82,20 @@ export function openSqlite(file: string): Database {
       .catch((error: unknown) => jobs.forEach((job) => job.reject(error)));
   }
 
+  const transact: Database['transact'] = (job) =>
+    new Promise((resolve, reject) => {
+      const run: Waiting['run'] = async (held) => {
+        const result = await job(held);
+        return () => resolve(result);
+      };
+      if (waiting.push({ run, reject }) === 1) setImmediate(flush);
+    });
+
   return {
     db,
     // The log keeps earlier versions of each page until it is emptied.
     scrub: () => db.connection().execute(async () => void connection.pragma('wal_checkpoint(TRUNCATE)')),
-    transact: (job) =>
-      new Promise((resolve, reject) => {
-        const run: Waiting['run'] = async (held) => {
-          const result = await job(held);
-          return () => resolve(result);
-        };
-        if (waiting.push({ run, reject }) === 1) setImmediate(flush);
-      }),
+    transact,
+    runUnwrapped: transact,
   };
 }

@@ -2,9 +2,7 @@ import Joi from 'joi';
 import type { List } from '@/types/lists';
 import type { Album } from '@/types/programme';
 import { LIMITS } from '@/utils/limits';
-import { albums, listAlbumViews } from '../models/albums';
-import { found } from '../refusal';
-import { announceAlbum, createAlbum, getMemories, removeAlbum, toAlbum } from '../services/albums/albums';
+import { changeAlbum, createAlbum, getAlbums, getMemories, removeAlbum } from '../services/albums/albums';
 import { wholeList } from '../services/shared/lists';
 import type { Call, CampCall } from './call';
 import * as field from './fields';
@@ -18,7 +16,7 @@ export const memories = async ({ backend }: Call): Promise<List<Album>> =>
   wholeList(backend, await getMemories(backend));
 
 export const list = async ({ backend, campId }: CampCall): Promise<List<Album>> =>
-  wholeList(backend, (await listAlbumViews(backend.db, { campId })).map(toAlbum));
+  wholeList(backend, await getAlbums(backend, campId));
 
 export function create({ backend, request, campId }: CampCall): Promise<Album> {
   const { title } = readAlbum(request.body);
@@ -27,7 +25,7 @@ export function create({ backend, request, campId }: CampCall): Promise<Album> {
 
 export function update({ backend, request, id }: CampCall): Promise<Album> {
   const changes = readChanges(request.body);
-  return backend.write(async (work) => announceAlbum(work, found(await albums.update(work.db, id, changes))));
+  return backend.write((work) => changeAlbum(work, id, changes));
 }
 
 export const remove = ({ backend, id }: CampCall): Promise<void> => removeAlbum(backend, id);

@@ -2,7 +2,7 @@ import Joi from 'joi';
 import type { List } from '@/types/lists';
 import type { Announcement, AnnouncementInput } from '@/types/programme';
 import { LIMITS } from '@/utils/limits';
-import type { Tables } from '../models/tables';
+import { addAnnouncement, changeAnnouncement, getAnnouncements } from '../services/community/announcements';
 import { announcementList } from '../services/shared/sync';
 import type { CampCall } from './call';
 import * as field from './fields';
@@ -17,32 +17,17 @@ const schema = Joi.object<AnnouncementInput>({
 const readAnnouncement = inputReader(schema);
 const readChanges = patchReader(schema);
 
-const toAnnouncement = (row: Tables['announcements']): Announcement => ({ ...row, pinned: row.pinned === 1 });
+export const list = ({ backend, request, campId }: CampCall): Promise<List<Announcement>> =>
+  getAnnouncements(backend, campId, readUpdatedSince(request.query).updatedSince);
 
-export async function list({ backend, request, campId }: CampCall): Promise<List<Announcement>> {
-  const changes = await announcementList.changesSince(
-    backend,
-    campId,
-    readUpdatedSince(request.query).updatedSince,
-  );
-  return { ...changes, items: changes.items.map(toAnnouncement) };
+export function create({ backend, request, campId }: CampCall): Promise<Announcement> {
+  const input = readAnnouncement(request.body);
+  return backend.write((work) => addAnnouncement(work, campId, input));
 }
 
-export async function create({ backend, request, campId }: CampCall): Promise<Announcement> {
-  const { pinned, ...input } = readAnnouncement(request.body);
-  return toAnnouncement(
-    await backend.write((work) =>
-      announcementList.add(work, { ...input, pinned: Number(pinned), campId, createdAt: work.now() }),
-    ),
-  );
-}
-
-export async function update({ backend, request, id }: CampCall): Promise<Announcement> {
-  const { pinned, ...changes } = readChanges(request.body);
-  const pinning = pinned !== undefined && { pinned: Number(pinned) };
-  return toAnnouncement(
-    await backend.write((work) => announcementList.change(work, id, { ...changes, ...pinning })),
-  );
+export function update({ backend, request, id }: CampCall): Promise<Announcement> {
+  const changes = readChanges(request.body);
+  return backend.write((work) => changeAnnouncement(work, id, changes));
 }
 
 export const remove = ({ backend, id }: CampCall): Promise<unknown> =>

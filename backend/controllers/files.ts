@@ -1,11 +1,20 @@
+import { createHash } from 'node:crypto';
+import { createReadStream } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import path from 'node:path';
+import { pipeline } from 'node:stream/promises';
 import multer, { MulterError } from 'multer';
 import { MEGABYTE } from '@/utils/limits';
 import { mediaFolder, uploadsFolder } from '../config/paths';
 import { isStorageFault } from '../config/storageFaults';
 import { badInput, Refusal } from '../refusal';
 import type { Call } from './call';
+
+async function digestOf(file: string): Promise<string> {
+  const hash = createHash('sha256');
+  await pipeline(createReadStream(file), hash);
+  return hash.digest('hex');
+}
 
 /** Receives the request's one file into a folder of its own, which is gone afterwards whatever happens. */
 export async function withUpload<Result>(
@@ -19,12 +28,14 @@ export async function withUpload<Result>(
   try {
     const receive = multer({
       dest,
-      limits: { fileSize: megabytes * MEGABYTE + 1, files: 1, fields: 5, fieldSize: 1000 },
+      limits: { fileSize: megabytes * MEGABYTE + 1, files: 1, fields: 8, fieldSize: 100_000 },
     }).single('file');
     const error = await new Promise<unknown>((done) => receive(request, response, done));
     if (error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE') throw tooLarge;
     if (isStorageFault(error)) throw error;
     if (error || !request.file) throw badInput('required', 'file');
+    // As part of the body, it tells a repeated upload from another file under the same attempt id.
+    request.body.file = await digestOf(request.file.path);
     return await keep(request.file.path);
   } finally {
     await rm(dest, { recursive: true, force: true });

@@ -2,9 +2,7 @@ import Joi from 'joi';
 import type { ChatMessage } from '@/types/community';
 import type { Page } from '@/types/lists';
 import { LIMITS } from '@/utils/limits';
-import { listMessages } from '../models/messages';
-import { pageOf } from '../services/shared/lists';
-import { correctMessage, eraseMessages, postMessage, toMessage } from '../services/community/messages';
+import { correctMessage, eraseMessage, getMessages, postMessage } from '../services/community/messages';
 import type { CampCall } from './call';
 import * as field from './fields';
 import { inputReader } from './input';
@@ -19,12 +17,8 @@ const readMessage = inputReader(
 );
 const readChanges = inputReader(Joi.object<{ text?: string }>({ text }));
 
-export function list({ backend, request, campId }: CampCall): Promise<Page<ChatMessage>> {
-  const { cursor } = readCursor(request.query);
-  return pageOf(backend, cursor, async (limit) =>
-    (await listMessages(backend.db, campId, cursor, limit)).map(toMessage),
-  );
-}
+export const list = ({ backend, request, campId }: CampCall): Promise<Page<ChatMessage>> =>
+  getMessages(backend, campId, readCursor(request.query).cursor);
 
 export function create({ backend, request, userId, campId }: CampCall): Promise<ChatMessage> {
   const input = readMessage(request.body);
@@ -37,4 +31,4 @@ export function update({ backend, request, userId, id }: CampCall): Promise<Chat
 }
 
 export const remove = ({ backend, id }: CampCall): Promise<void> =>
-  backend.write((work) => eraseMessages(work, { id }));
+  backend.write((work) => eraseMessage(work, id));

@@ -1,14 +1,13 @@
 import type { List } from '@/types/lists';
 import type { Photo } from '@/types/programme';
 import { LIMITS } from '@/utils/limits';
-import { listPhotos } from '../models/albums';
-import { addPhoto, photoFile, removePhoto, toPhoto } from '../services/albums/albums';
+import { addPhoto, getPhotos, photoFile, removePhoto } from '../services/albums/albums';
 import { wholeList } from '../services/shared/lists';
 import type { Call } from './call';
 import { sendMedia, withUpload } from './files';
 
 export const list = async ({ backend, id }: Call): Promise<List<Photo>> =>
-  wholeList(backend, (await listPhotos(backend.db, id)).map(toPhoto));
+  wholeList(backend, await getPhotos(backend, id));
 
 export const upload = (call: Call): Promise<Photo> =>
   withUpload(call, LIMITS.photoMegabytes, (file) => addPhoto(call.backend, call.id, file));

@@ -2,9 +2,8 @@ import Joi from 'joi';
 import { type Poll, POLL_STATES, type PollInput } from '@/types/community';
 import type { List } from '@/types/lists';
 import { LIMITS } from '@/utils/limits';
-import { polls } from '../models/polls';
 import { wholeList } from '../services/shared/lists';
-import { castVote, changePoll, createPoll, getPolls } from '../services/community/polls';
+import { castVote, changePoll, createPoll, getPolls, removePoll } from '../services/community/polls';
 import type { CampCall } from './call';
 import * as field from './fields';
 import { inputReader, patchReader, refuseAs } from './input';
@@ -42,10 +41,8 @@ export function update({ backend, request, userId, id }: CampCall): Promise<Poll
   return backend.write((work) => changePoll(work, userId, id, changes));
 }
 
-export async function remove({ backend, id, campId }: CampCall): Promise<void> {
-  await backend.write(({ db }) => polls.remove(db, id));
-  backend.live.refreshSoon('polls', campId);
-}
+export const remove = ({ backend, id }: CampCall): Promise<void> =>
+  backend.write((work) => removePoll(work, id));
 
 export const vote = ({ backend, request, userId, id }: CampCall): Promise<Poll> =>
   castVote(backend, userId, id, readVote(request.body).optionIndex);

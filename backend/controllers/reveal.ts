@@ -1,7 +1,6 @@
 import Joi from 'joi';
 import type { Reveal } from '@/types/community';
-import { reveals } from '../models/teams';
-import { announceReveal, getReveal, startReveal } from '../services/teams/reveal';
+import { announceReveal, getReveal, resetReveal, startReveal } from '../services/teams/reveal';
 import type { CampCall } from './call';
 import * as field from './fields';
 import { inputReader } from './input';
@@ -17,6 +16,6 @@ export async function start({ backend, request, campId }: CampCall): Promise<Rev
 }
 
 export async function reset({ backend, campId }: CampCall): Promise<Reveal> {
-  await backend.write(({ db }) => reveals.remove(db, campId));
+  await backend.write((work) => resetReveal(work, campId));
   return announceReveal(backend, campId);
 }

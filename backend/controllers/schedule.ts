@@ -2,7 +2,7 @@ import Joi from 'joi';
 import type { List } from '@/types/lists';
 import type { ScheduleItem, ScheduleItemInput } from '@/types/programme';
 import { LIMITS } from '@/utils/limits';
-import { checkHours } from '../services/programme/schedule';
+import { checkHours, shiftSchedule } from '../services/programme/schedule';
 import { scheduleList } from '../services/shared/sync';
 import type { CampCall } from './call';
 import * as field from './fields';
@@ -18,6 +18,9 @@ const schema = Joi.object<ScheduleItemInput>({
 });
 const readItem = inputReader(schema);
 const readChanges = patchReader(schema);
+const readShift = inputReader(
+  Joi.object<{ days: number }>({ days: field.wholeNumber(-LIMITS.shiftDays, LIMITS.shiftDays).required() }),
+);
 
 export const list = ({ backend, request, campId }: CampCall): Promise<List<ScheduleItem>> =>
   scheduleList.changesSince(backend, campId, readUpdatedSince(request.query).updatedSince);
@@ -34,3 +37,8 @@ export function update({ backend, request, id }: CampCall): Promise<ScheduleItem
 
 export const remove = ({ backend, id }: CampCall): Promise<unknown> =>
   backend.write((work) => scheduleList.remove(work, id));
+
+export function shift({ backend, request, campId }: CampCall): Promise<void> {
+  const { days } = readShift(request.body);
+  return backend.write((work) => shiftSchedule(work, campId, days));
+}

@@ -2,11 +2,16 @@ import Joi from 'joi';
 import type { PointEntry, PointsInput, Team, TeamInput } from '@/types/community';
 import type { List, Page } from '@/types/lists';
 import { LIMITS } from '@/utils/limits';
-import { listPointEntries, teams } from '../models/teams';
-import { found } from '../refusal';
-import { pageOf, wholeList } from '../services/shared/lists';
+import { wholeList } from '../services/shared/lists';
 import { announceReveal } from '../services/teams/reveal';
-import { addPoints, announceTeam, createTeam, getRanking } from '../services/teams/teams';
+import {
+  addPoints,
+  changeTeam,
+  createTeam,
+  getPointHistory,
+  getRanking,
+  removeTeam,
+} from '../services/teams/teams';
 import type { CampCall } from './call';
 import * as field from './fields';
 import { inputReader, patchReader } from './input';
@@ -36,12 +41,11 @@ export function create({ backend, request, campId }: CampCall): Promise<Team> {
 
 export function update({ backend, request, id }: CampCall): Promise<Team> {
   const changes = readChanges(request.body);
-  return backend.write(async (work) => announceTeam(work, found(await teams.update(work.db, id, changes))));
+  return backend.write((work) => changeTeam(work, id, changes));
 }
 
 export async function remove({ backend, id, campId }: CampCall): Promise<void> {
-  await backend.write(({ db }) => teams.remove(db, id));
-  backend.live.refreshSoon('teams', campId);
+  await backend.write((work) => removeTeam(work, id));
   // A reveal goes with its winner.
   await announceReveal(backend, campId);
 }
@@ -51,7 +55,5 @@ export function score({ backend, request, userId, id }: CampCall): Promise<Point
   return backend.write((work) => addPoints(work, userId, id, input));
 }
 
-export function history({ backend, request, campId }: CampCall): Promise<Page<PointEntry>> {
-  const { cursor } = readCursor(request.query);
-  return pageOf(backend, cursor, (limit) => listPointEntries(backend.db, campId, cursor, limit));
-}
+export const history = ({ backend, request, campId }: CampCall): Promise<Page<PointEntry>> =>
+  getPointHistory(backend, campId, readCursor(request.query).cursor);

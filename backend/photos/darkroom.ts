@@ -3,7 +3,7 @@ import { constants, setPriority } from 'node:os';
 import decodeHeic from 'heic-decode';
 import sharp, { type Sharp } from 'sharp';
 import { LIMITS } from '@/utils/limits';
-import type { DarkroomAnswer } from './develop';
+import type { DarkroomAnswer, TooLarge } from './develop';
 
 const FULL_SIZE = 2048;
 const THUMB_SIZE = 400;
@@ -13,10 +13,12 @@ setPriority(constants.priority.PRIORITY_LOW);
 sharp.cache(false);
 sharp.concurrency(1);
 
-async function openImage(upload: string): Promise<Sharp> {
-  const image = sharp(upload, { limitInputPixels: LIMITS.photoMegapixels * 1e6, failOn: 'truncated' });
-  const { format, compression } = await image.metadata();
+async function openImage(upload: string): Promise<Sharp | TooLarge> {
+  const image = sharp(upload, { limitInputPixels: false, failOn: 'truncated' });
+  const { format, compression, ...size } = await image.metadata();
   if (!FORMATS.includes(format)) throw new Error('Not a photo');
+  const megapixels = compression === 'hevc' ? LIMITS.heicMegapixels : LIMITS.photoMegapixels;
+  if (size.width * size.height > megapixels * 1e6) return { megapixels };
   if (compression !== 'hevc') return image.autoOrient();
   // An iPhone's own format, which sharp can measure but not decode.
   const { data, width, height } = await decodeHeic({ buffer: await readFile(upload) });
@@ -25,9 +27,9 @@ async function openImage(upload: string): Promise<Sharp> {
 
 /** sharp writes no metadata unless it is asked to, so place and time are left behind. */
 async function develop(upload: string): Promise<DarkroomAnswer> {
-  const { data, info } = await (
-    await openImage(upload)
-  )
+  const image = await openImage(upload);
+  if ('megapixels' in image) return image;
+  const { data, info } = await image
     .resize(FULL_SIZE, FULL_SIZE, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
     .jpeg({ quality: 85 })
@@ -45,6 +47,8 @@ async function develop(upload: string): Promise<DarkroomAnswer> {
   );
 }
 
+// A service manager signals every process. This one finishes its photo, and ends when the server does.
+process.on('SIGTERM', () => undefined);
 process.on('message', async (upload: string) =>
   process.send?.(await develop(upload).catch(() => 'unreadable')),
 );

@@ -11,7 +11,12 @@ export interface Developed {
   height: number;
 }
 
-export type DarkroomAnswer = Developed | 'unreadable' | 'unwritable';
+/** The limit that the photo is past. */
+export interface TooLarge {
+  megapixels: number;
+}
+
+export type DarkroomAnswer = Developed | TooLarge | 'unreadable' | 'unwritable';
 
 const TIME_LIMIT_MS = 60_000;
 const IDLE_MS = 5000;
@@ -30,7 +35,8 @@ function closeIn(delayMs: number): void {
 }
 
 async function ask(upload: string): Promise<Developed> {
-  if (!darkroom?.connected) darkroom = fork(DARKROOM_PROGRAM, { execArgv: [] });
+  // Detached, so that the terminal's Ctrl+C does not end it in the middle of a photo.
+  if (!darkroom?.connected) darkroom = fork(DARKROOM_PROGRAM, { execArgv: [], detached: true });
   const worker = darkroom;
   closeIn(TIME_LIMIT_MS);
   const answer = await new Promise<DarkroomAnswer>((resolve, reject) => {
@@ -47,6 +53,8 @@ async function ask(upload: string): Promise<Developed> {
   });
   if (answer === 'unreadable') throw badInput('unreadable_photo', 'file');
   if (answer === 'unwritable') throw new Refusal(503, { reason: 'storage_unavailable' });
+  if ('megapixels' in answer)
+    throw new Refusal(413, { reason: 'too_many_pixels', field: 'file', limit: answer.megapixels });
   return answer;
 }
 

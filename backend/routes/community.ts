@@ -22,6 +22,6 @@ export const communityRoutes: Route[] = [
 
   route('get', '/camps/:id/messages', campMember(), messages.list),
   route('post', '/camps/:id/messages', perMinute(LIMITS.messagesPerMinute, campMember()), messages.create),
-  route('patch', '/messages/:id', author, messages.update),
+  route('patch', '/messages/:id', perMinute(LIMITS.messagesPerMinute, author), messages.update),
   route('delete', '/messages/:id', authorOrOrganizer, messages.remove),
 ];

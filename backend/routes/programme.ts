@@ -10,6 +10,7 @@ import { type Route, route } from './route';
 
 export const programmeRoutes: Route[] = [
   ...campContentRoutes('schedule', campViewer(), schedule),
+  route('post', '/camps/:id/schedule/shift', campOrganizer(), schedule.shift),
   ...campContentRoutes('announcements', campMember(), announcements),
 
   route('get', '/camps/:id/songs', campViewer(), songs.list),

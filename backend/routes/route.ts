@@ -5,6 +5,7 @@ import type { Call } from '../controllers/call';
 import type { Guard } from '../middlewares/guards';
 import { repeatable } from '../middlewares/repeats';
 import { notFound } from '../refusal';
+import { goFirst, inTurn } from '../rightOfWay';
 
 type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
 
@@ -22,16 +23,19 @@ type Declare = <Passed extends Call>(
   controller: (call: Passed) => Promise<unknown>,
 ) => Route;
 
-/** For a call that answers a verdict: whether an earlier one still stands is the gate's to judge. */
+/** For a call that answers a verdict. It goes first, and whether an earlier verdict stands is the gate's to judge. */
 export const scanRoute: Declare = (method, path, guard, controller) => ({
   method,
   path,
-  answer: async (call) => controller(await guard(call)),
+  answer: (call) => goFirst(async () => controller(await guard(call))),
 });
 
-/** Every POST is safe to repeat with an `attemptId`. */
-export const route: Declare = (method, path, guard, controller) =>
-  scanRoute(method, path, guard, method === 'post' ? repeatable(controller) : controller);
+/** A GET waits its turn behind scans, and a POST is safe to repeat with an `attemptId`. */
+export const route: Declare = (method, path, guard, controller) => {
+  const control = method === 'post' ? repeatable(controller) : controller;
+  const answer: Route['answer'] = async (call) => control(await guard(call));
+  return { method, path, answer: method === 'get' ? (call) => inTurn(() => answer(call)) : answer };
+};
 
 export function mountRoutes(app: Express, routes: Route[], backend: Backend): void {
   const readJson = json({ limit: '256kb' });

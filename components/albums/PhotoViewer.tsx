@@ -6,6 +6,7 @@ import { deleteContent } from '@/api/campContent';
 import { IconButton } from '@/components/ui/Button';
 import { FailureNote } from '@/components/ui/Note';
 import { Pager } from '@/components/ui/Pager';
+import { TapShield } from '@/components/ui/PressGuards';
 import { Question } from '@/components/ui/Question';
 import { useAction } from '@/hooks/useAction';
 import { colors } from '@/theme/tokens';
@@ -66,6 +67,7 @@ export function PhotoViewer({ photos, startAt, canDelete, onClose }: Props): Rea
           />
         )}
       </View>
+      <TapShield />
     </Modal>
   );
 }

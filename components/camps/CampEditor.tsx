@@ -1,26 +1,12 @@
-import { getCalendars } from 'expo-localization';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { saveCamp } from '@/api/camps';
 import { CheckRow } from '@/components/ui/CheckRow';
 import { ChoiceField, TextField } from '@/components/ui/Fields';
 import { type EditorProps, FormSheet } from '@/components/ui/FormSheet';
 import { DayField } from '@/components/ui/PickerFields';
-import { useForm } from '@/hooks/useForm';
-import { useSession } from '@/stores/session';
-import { type Camp, CAMP_STATUSES, type CampStatus } from '@/types/camps';
+import { useCampForm } from '@/hooks/useCampForm';
+import { type Camp, CAMP_STATUSES } from '@/types/camps';
 import { TimeZoneField } from './TimeZoneField';
-
-const BLANK = {
-  title: '',
-  place: '',
-  startDate: '',
-  endDate: '',
-  priceNote: '',
-  description: '',
-  featured: false,
-  status: 'open' as CampStatus,
-};
 
 export function CampEditor({
   item,
@@ -28,19 +14,10 @@ export function CampEditor({
   onSaved,
 }: EditorProps<Camp> & { onSaved?(camp: Camp): void }): ReactNode {
   const { t } = useTranslation();
-  const organizerName = useSession(({ user }) => user?.church ?? '');
-  const timeZone = getCalendars()[0].timeZone ?? 'UTC';
-  const form = useForm(
-    { ...BLANK, organizerName, timeZone, ...item, capacity: String(item?.capacity ?? '') },
-    (values) => saveCamp(item?.id, values),
-    {
-      refresh: ['camps'],
-      onDone(camp) {
-        onClose();
-        onSaved?.(camp);
-      },
-    },
-  );
+  const { form, scheduleShift } = useCampForm(item, (camp) => {
+    onClose();
+    onSaved?.(camp);
+  });
   return (
     <FormSheet title={t(item ? 'campForm.edit' : 'campForm.create')} form={form} onClose={onClose}>
       <TextField label={t('common.title')} icon="bonfire-outline" {...form.field('title')} />
@@ -52,6 +29,12 @@ export function CampEditor({
         onChange={(startDate) => form.change({ startDate, endDate: form.values.endDate || startDate })}
       />
       <DayField label={t('campForm.endDate')} {...form.field('endDate')} />
+      {scheduleShift !== 0 && (
+        <CheckRow
+          label={t('campForm.moveSchedule', { count: Math.abs(scheduleShift) })}
+          {...form.field('movesSchedule')}
+        />
+      )}
       <TimeZoneField {...form.field('timeZone')} />
       <TextField
         label={t('campForm.capacity')}

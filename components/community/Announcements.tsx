@@ -67,12 +67,13 @@ function AnnouncementEditor(props: ContentEditorProps<'announcements'>): ReactNo
 
 export function Announcements({ camp }: { camp: Camp }): ReactNode {
   const { t } = useTranslation();
-  const editor = useEditor<Announcement>();
+  const announcements = useContent('announcements', camp.id);
+  const editor = useEditor(announcements.data);
   const canEdit = camp.role === 'organizer';
   return (
     <>
       {canEdit && <MenuRow icon="add" label={t('announcements.add')} onPress={editor.create} />}
-      <Loaded from={useContent('announcements', camp.id)}>
+      <Loaded from={announcements}>
         {(items) => (
           <RowList
             data={[...items].sort(pinnedFirst)}

@@ -1,6 +1,6 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { type FlatList, View } from 'react-native';
 import { ActionRow } from '@/components/ui/ActionRow';
 import { IconButton } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -22,6 +22,13 @@ export function Conversation({ camp, chat }: { camp: Camp; chat: Chat }): ReactN
   const [chosen, setChosen] = useState<ChatMessage>();
   const close = (): void => setChosen(undefined);
   const cannotSend = useIsOffline() || chat.isSending || chat.draft.trim() === '';
+  const list = useRef<FlatList<ChatMessage>>(null);
+
+  function send(): void {
+    chat.send();
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
   return (
     <>
       <View className={`flex-1 ${chat.messages.data?.length ? 'bg-chatGround' : ''}`}>
@@ -32,6 +39,7 @@ export function Conversation({ camp, chat }: { camp: Camp; chat: Chat }): ReactN
             ) : (
               <RowList
                 inverted
+                ref={list}
                 data={messages}
                 contentContainerClassName="py-2"
                 onEndReached={chat.messages.loadMore}
@@ -67,7 +75,7 @@ export function Conversation({ camp, chat }: { camp: Camp; chat: Chat }): ReactN
             color={colors.surface}
             ground={colors.success}
             disabled={cannotSend}
-            onPress={chat.send}
+            onPress={send}
           />
         </View>
       </View>

@@ -6,6 +6,7 @@ import { ChoiceField, TextField } from '@/components/ui/Fields';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { DayField, TimeField } from '@/components/ui/PickerFields';
 import { type ContentEditorProps, useContentSheet } from '@/hooks/campContent';
+import { refuseRepeats } from '@/hooks/refuseRepeats';
 import { POLL_STATES, type PollInput } from '@/types/community';
 import { clockInZone, dayInZone, instantInZone } from '@/utils/campTime';
 
@@ -24,11 +25,23 @@ export function PollEditor({
     day: closesAt && dayInZone(closesAt, timeZone),
     time: closesAt && clockInZone(closesAt, timeZone),
   };
-  const sheet = useContentSheet('polls', props, { ...poll, ...closing }, ({ isTimed, day, time, ...input }) =>
-    saveContent('polls', props.campId, props.item?.id, {
-      ...input,
-      closesAt: isTimed ? day && time && instantInZone(day, time, timeZone) : null,
-    }),
+  const closingTime = ({ isTimed, day, time }: typeof closing): string | null =>
+    isTimed ? day && time && instantInZone(day, time, timeZone) : null;
+  const retimes = (changes: object): boolean => Object.keys(closing).some((name) => name in changes);
+  const sheet = useContentSheet(
+    'polls',
+    props,
+    { ...poll, ...closing },
+    {
+      ask: (values, changes) =>
+        retimes(changes) && Date.parse(closingTime(values) ?? '') <= Date.now() && t('polls.closesInPast'),
+      save(values, { attemptId, changes }) {
+        refuseRepeats('options', values.options);
+        const timing = { closesAt: closingTime(values) };
+        const submission = { attemptId, changes: { ...changes, ...(retimes(changes) && timing) } };
+        return saveContent('polls', props.campId, props.item?.id, { ...values, ...timing }, submission);
+      },
+    },
   );
   const { field, values, change } = sheet.form;
   return (

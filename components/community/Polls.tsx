@@ -17,7 +17,7 @@ import { PollEditor } from './PollEditor';
 export function Polls({ camp: { id, role, timeZone } }: { camp: Camp }): ReactNode {
   const { t } = useTranslation();
   const polls = useContent('polls', id);
-  const editor = useEditor<Poll>();
+  const editor = useEditor(polls.data);
   useLiveEvent('poll.tally', ({ campId, pollId, tally }) =>
     patchListItem<Poll>(['polls', campId], { id: pollId, tally }),
   );

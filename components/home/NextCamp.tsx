@@ -18,7 +18,8 @@ import { useLanguage } from '@/stores/preferences';
 import { colors } from '@/theme/tokens';
 import type { Camp } from '@/types/camps';
 import { clockInZone, dayInZone, daysBetween, formatDays } from '@/utils/campTime';
-import { byStart, newestFirst } from '@/utils/listOrder';
+import { newestFirst } from '@/utils/listOrder';
+import { isUnderWay, nowAndNext } from '@/utils/scheduleNow';
 
 export function NextCamp({ camp }: { camp: Camp }): ReactNode {
   const { t } = useTranslation();
@@ -32,12 +33,7 @@ export function NextCamp({ camp }: { camp: Camp }): ReactNode {
     daysToGo > 0
       ? t('home.startsIn', { count: daysToGo })
       : t('home.underWay', { day: 1 - daysToGo, days: 1 + daysBetween(startDate, endDate) });
-  const upcoming = mapLoaded(useContent('schedule', campId), (items) =>
-    items
-      .filter(({ day, start }) => day === today && start >= clock)
-      .sort(byStart)
-      .slice(0, 3),
-  );
+  const upcoming = mapLoaded(useContent('schedule', campId), (items) => nowAndNext(items, today, clock));
   const isMember = camp.role !== 'visitor';
   const [latest] = [...(useContent('announcements', campId, isMember).data ?? [])].sort(newestFirst);
   const openSchedule = (): void => navigation.navigate('Schedule', { campId });
@@ -61,7 +57,14 @@ export function NextCamp({ camp }: { camp: Camp }): ReactNode {
       <Loaded from={upcoming}>
         {(items) =>
           items.length > 0 ? (
-            items.map((item) => <ScheduleRow key={item.id} item={item} onPress={openSchedule} />)
+            items.map((item) => (
+              <ScheduleRow
+                key={item.id}
+                item={item}
+                trailing={isUnderWay(item, today, clock) && <Pill tone="success" label={t('home.now')} />}
+                onPress={openSchedule}
+              />
+            ))
           ) : (
             <MenuRow
               icon="calendar-outline"

@@ -4,20 +4,28 @@ import { TextField } from '@/components/ui/Fields';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { DayField, TimeField } from '@/components/ui/PickerFields';
 import { type ContentEditorProps, useContentSheet } from '@/hooks/campContent';
+import { useLanguage } from '@/stores/preferences';
+import type { Camp } from '@/types/camps';
+import { formatDay, formatDays, isDuring } from '@/utils/campTime';
 
 export function ScheduleItemEditor({
   day,
+  camp,
   ...props
-}: ContentEditorProps<'schedule'> & { day: string }): ReactNode {
+}: ContentEditorProps<'schedule'> & { day: string; camp: Camp }): ReactNode {
   const { t } = useTranslation();
-  const sheet = useContentSheet('schedule', props, {
-    title: '',
-    place: '',
-    day,
-    start: '',
-    end: '',
-    ...props.item,
-  });
+  const language = useLanguage();
+  const sheet = useContentSheet(
+    'schedule',
+    props,
+    { title: '', place: '', day, start: '', end: '', ...props.item },
+    {
+      ask: (_values, { day: typed }) =>
+        typed &&
+        !isDuring(camp, typed) &&
+        t('schedule.outsideCamp', { day: formatDay(typed, language), dates: formatDays(camp, language) }),
+    },
+  );
   const { field } = sheet.form;
   return (
     <FormSheet {...sheet}>

@@ -11,8 +11,9 @@ type ChordName = ((chord: string) => string) | undefined;
 
 function SungLine({ words, chordName }: { words: Syllables[][]; chordName: ChordName }): ReactNode {
   const parts = words.flat();
+  const sung = parts.map(({ text }) => text).join('');
   if (!chordName || parts.every(({ chord }) => !chord))
-    return <Text>{parts.map(({ text }) => text).join('')}</Text>;
+    return /[\p{L}\p{N}]/u.test(sung) && <Text>{sung}</Text>;
   return (
     <View className="flex-row flex-wrap pt-1">
       {words.map((word, wordIndex) => (

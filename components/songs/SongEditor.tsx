@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { saveContent } from '@/api/campContent';
 import { CallFailure } from '@/api/failure';
@@ -11,7 +11,7 @@ import { FormSheet } from '@/components/ui/FormSheet';
 import { FailureNote } from '@/components/ui/Note';
 import { pickFile } from '@/device/pickers';
 import { readPickedText } from '@/device/shelves';
-import { type ContentEditorProps, useContentSheet } from '@/hooks/campContent';
+import { type ContentEditorProps, useContent, useContentSheet } from '@/hooks/campContent';
 import { useAction } from '@/hooks/useAction';
 import { useLanguage } from '@/stores/preferences';
 import { useSession } from '@/stores/session';
@@ -29,30 +29,40 @@ async function pickLyrics(): Promise<string | undefined> {
 }
 
 interface Props extends ContentEditorProps<'songs'> {
-  nextNumber?: number;
   onDeleted?(): void;
 }
 
-export function SongEditor({ nextNumber, onDeleted, ...props }: Props): ReactNode {
+export function SongEditor({ onDeleted, ...props }: Props): ReactNode {
   const { t } = useTranslation();
   const { campId, item } = props;
   const canShare = useSession(({ user }) => user?.canCreateCamps) && !item;
   const blank = { title: '', key: '', lyricsChordPro: '', language: useLanguage(), isShared: false };
+  // Taken once, since after a lost reply the songbook holds this form's own song.
+  const [others] = useState(useContent('songs', campId).data?.filter(({ id }) => id !== item?.id) ?? []);
+  const nextNumber = others.reduce((highest, { number }) => Math.max(highest, number), 0) + 1;
   const sheet = useContentSheet(
     'songs',
     props,
     { ...blank, ...item, number: String(item?.number ?? nextNumber) },
-    (song) => (song.isShared ? createSharedSong(song) : saveContent('songs', campId, item?.id, song)),
+    {
+      ask(_song, changes) {
+        const twin = others.find(({ number }) => changes.number?.trim() && number === Number(changes.number));
+        return twin && t('songs.numberTaken', { number: twin.number, title: twin.title });
+      },
+      save: (song, submission) =>
+        song.isShared
+          ? createSharedSong(song, submission)
+          : saveContent('songs', campId, item?.id, song, submission),
+    },
   );
   const { field, values, change } = sheet.form;
 
+  /** Title and key follow the lyrics, unless the user typed others. */
   function takeLyrics(lyricsChordPro: string = values.lyricsChordPro): void {
-    const { facts } = readSong(lyricsChordPro);
-    change({
-      lyricsChordPro,
-      title: values.title || (facts.get('title') ?? ''),
-      key: values.key || (facts.get('key') ?? ''),
-    });
+    const [before, after] = [readSong(values.lyricsChordPro).facts, readSong(lyricsChordPro).facts];
+    const follow = (fact: 'title' | 'key'): string =>
+      ['', before.get(fact)].includes(values[fact]) ? (after.get(fact) ?? item?.[fact] ?? '') : values[fact];
+    change({ lyricsChordPro, title: follow('title'), key: follow('key') });
   }
   const picking = useAction(pickLyrics, { onDone: takeLyrics });
 

@@ -20,7 +20,7 @@ export function SongView({ song }: { song: Song }): ReactNode {
   const key = writtenKey(sheet, song.key);
   const chordName = key && showsChords ? (chord: string) => transposeChord(chord, key, shift) : undefined;
   const capo = sheet.facts.get('capo');
-  const stepper = { color: colors.action, ground: colors.tint, disabled: !showsChords };
+  const stepper = { isStepper: true, color: colors.action, ground: colors.tint, disabled: !showsChords };
 
   return (
     <>

@@ -7,9 +7,11 @@ import { Text } from '@/components/ui/Text';
 import { colors } from '@/theme/tokens';
 import type { Team } from '@/types/community';
 
+export type TeamActions = Record<'edit' | 'score', (team: Team) => void>;
+
 interface Props {
   team: Team;
-  organizerActions?: { edit(team: Team): void; score(team: Team): void };
+  organizerActions?: TeamActions;
 }
 
 export function RankingRow({ team, organizerActions: actions }: Props): ReactNode {

@@ -1,18 +1,34 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { saveContent } from '@/api/campContent';
 import { Field, TextField } from '@/components/ui/Fields';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { type ContentEditorProps, useContentSheet } from '@/hooks/campContent';
+import { type ContentEditorProps, useContent, useContentSheet } from '@/hooks/campContent';
+import { refuseRepeats } from '@/hooks/refuseRepeats';
 import { colors, teamColors } from '@/theme/tokens';
 
 const COLOR_NAMES = Object.keys(teamColors) as (keyof typeof teamColors)[];
 
 export function TeamEditor(props: ContentEditorProps<'teams'>): ReactNode {
   const { t } = useTranslation();
-  const sheet = useContentSheet('teams', props, { name: '', color: teamColors.blue, ...props.item });
+  const { campId, item } = props;
+  const others = useContent('teams', campId).data?.filter(({ id }) => id !== item?.id) ?? [];
+  // Taken once, since after a lost reply the list holds this form's own team.
+  const [takenNames] = useState(others.map(({ name }) => name));
+  const sheet = useContentSheet(
+    'teams',
+    props,
+    { name: '', color: teamColors.blue, ...item },
+    {
+      save(values, submission) {
+        for (const taken of takenNames) refuseRepeats('name', [taken, submission.changes.name ?? '']);
+        return saveContent('teams', campId, item?.id, values, submission);
+      },
+    },
+  );
   const color = sheet.form.field('color');
   return (
     <FormSheet {...sheet}>

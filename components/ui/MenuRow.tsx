@@ -4,16 +4,27 @@ import { ActivityIndicator } from 'react-native-paper';
 import { colors } from '@/theme/tokens';
 import type { Command } from './Button';
 import { Icon } from './Icon';
+import { Pill } from './Pill';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 export interface MenuRowProps extends Command {
   detail?: string;
+  /** How many things wait behind this row. */
+  badge?: number;
   destructive?: boolean;
   isBusy?: boolean;
 }
 
-export function MenuRow({ label, icon, detail, destructive, isBusy, onPress }: MenuRowProps): ReactNode {
+export function MenuRow({
+  label,
+  icon,
+  detail,
+  badge,
+  destructive,
+  isBusy,
+  onPress,
+}: MenuRowProps): ReactNode {
   return (
     <Touchable
       aria-busy={isBusy}
@@ -33,6 +44,7 @@ export function MenuRow({ label, icon, detail, destructive, isBusy, onPress }: M
           </Text>
         ) : null}
       </View>
+      {badge ? <Pill tone="danger" label={String(badge)} /> : null}
       {isBusy ? (
         <ActivityIndicator size={20} aria-hidden />
       ) : (

@@ -67,6 +67,7 @@ export function Pager<Item extends { id: string }>({
       </View>
       <View className="flex-row items-center justify-center gap-2 bg-page px-2 py-1">
         <IconButton
+          isStepper
           icon="chevron-back"
           label={t('common.previous')}
           disabled={page === 0}
@@ -76,6 +77,7 @@ export function Pager<Item extends { id: string }>({
           {t('common.position', { position: page + 1, total: items.length })}
         </Text>
         <IconButton
+          isStepper
           icon="chevron-forward"
           label={t('common.next')}
           disabled={page === items.length - 1}

@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, useCallback, useContext, useEffect, useRef } from 'react';
+import { createContext, type ReactNode, type Ref, useCallback, useContext, useEffect, useRef } from 'react';
 import {
   FlatList,
   type FlatListProps,
@@ -66,7 +66,9 @@ export function InSight({ reason, ...props }: ViewProps & { reason: unknown }): 
   return <View ref={view} collapsable={false} {...props} />;
 }
 
-export function RowList<Item extends { id: string }>(props: FlatListProps<Item>): ReactNode {
+export function RowList<Item extends { id: string }>(
+  props: FlatListProps<Item> & { ref?: Ref<FlatList<Item>> },
+): ReactNode {
   return (
     <FlatList {...SHARED} keyExtractor={({ id }) => id} windowSize={7} initialNumToRender={14} {...props} />
   );

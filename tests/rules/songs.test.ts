@@ -24,6 +24,11 @@ test.each([
   ['[G6/9] [(D/F♯)] [N.C.] [Cmaj7(#11)]', 2, 'A6/9 (E/G#) N.C. Dmaj7(#11)'],
   ['[Do] [Rem7] [Sol/Si]', 2, 'Ré Mim7 La/Do#'],
   ['{key: Bb}\n{capo: 3}\n[G] [Em/B]', 3, 'Bb Gm/D'],
+  ['{key: G#}\n[G#] [Fm] [Cm] [Eb/G]', -1, 'G Em Bm D/F#'],
+  ['[Ré m] [Dó] [CMaj7] [G D] [Sol7-DO]', 2, 'Mi m Ré DMaj7 A E La7 RÉ'],
+  ['[Dó] [Sol/Si] [Fá]', 4, 'Mi Si/Ré# Lá'],
+  ['[Intro] D G\n[D]Vem', 2, 'E A E'],
+  ['Intro: | Am / F | (2x)', 2, 'Bm G'],
 ])('%s moved by %i gives %s', (source, semitones, chords) => {
   expect(view(source, semitones).chords).toBe(chords);
 });
@@ -120,4 +125,55 @@ test('search finds by number, then title, then words, across chords and accents'
       .map(({ id }) => id)
       .join('');
   expect(['012', 'CORACAO', "l'etoile", ''].map(found)).toEqual(['ba', 'ca', 'b', 'bac']);
+});
+
+const asChordPro = (source) =>
+  readSong(source)
+    .lines.map(
+      ({ words, text = '' }) =>
+        words
+          ?.flat()
+          .map(({ chord, text }) => (chord && `[${chord}]`) + text)
+          .join('') ?? text,
+    )
+    .join('\n');
+
+test.each([
+  ['C7M      G\nSobre o lago', '[C7M]Sobre o l[G]ago'],
+  ['   D\tA7       G\n   Cai a tarde', '[D]Cai a[A7] tarde[G]'],
+  ['C    G\nVem a luz\nE a\nnoite vai\nA\nseu lugar', '[C]Vem a[G] luz\nE a\nnoite vai\nA\nseu lugar'],
+  ['D    G\nA\nA\nPaz chegou', '[D]A[G]\n[A]Paz chegou'],
+  ['A\nnoite vem\nLa La La\nEm\npaz', 'A\nnoite vem\nLa La La\nEm\npaz'],
+  ['G  D\nEm  C\nFim', '[G]  [D]\n[Em]Fim[C]'],
+  ['[G]A\n[C]E', '[G]A\n[C]E'],
+  ['{sot}\nG   C\ne|--3--0\n{eot}', 'G   C\ne|--3--0'],
+  ['{language: fr}\n{themes: paix}\n{start_of_verse: label="Verse 1"}\n[G]Au[ ]bord', 'Verse 1\n[G]Au bord'],
+  ['{Refrão: 2x}\n{chorus: Last time}', 'Refrão: 2x\nLast time'],
+])('%j reads as %j', (source, chordPro) => {
+  expect(asChordPro(source)).toBe(chordPro);
+});
+
+test('chords above the lyrics land on the letters under them', () => {
+  const word = string({ unit: constantFrom(...'luzãé'), minLength: 7, maxLength: 9 });
+  assert(
+    property(array(tuple(constantFrom('C7M', 'F#m', 'G/B', 'D4'), word), { minLength: 1 }), (pairs) => {
+      const above = pairs.map(([chord, sung]) => chord.padEnd(sung.length)).join(' ');
+      const below = pairs.map(([, sung]) => sung).join(' ');
+      expect(asChordPro(`${above}\n${below}`)).toBe(
+        pairs.map(([chord, sung]) => `[${chord}]${sung}`).join(' '),
+      );
+    }),
+  );
+});
+
+test('the song with that number, or that very line, comes first', () => {
+  const songs = [
+    { id: 'loose', number: 5, title: 'Lake of the light', lyricsChordPro: 'On and on, 530 miles' },
+    { id: 'line', number: 530, title: 'Cœur', lyricsChordPro: '{key: Am}\nThe [G]light, on the [Am]la[F]ke' },
+    { id: 'longer', number: 5301, title: 'Dawn', lyricsChordPro: '' },
+  ];
+  const found = (query) => searchSongs(songs, query).map(({ id }) => id);
+  for (const query of ['no. 530', 'N° 530', 'nº530', '#530', 'hino 0530'])
+    expect(found(query)).toEqual(['line', 'longer', 'loose']);
+  expect(['the light on the lake', 'coeur', 'am'].map(found)).toEqual([['line', 'loose'], ['line'], []]);
 });

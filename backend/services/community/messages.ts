@@ -1,14 +1,31 @@
 import type { ChatMessage } from '@/types/community';
-import type { Work } from '../../context';
+import type { Page } from '@/types/lists';
+import type { Reader, Work } from '../../context';
 import { newOrderedId } from '../../models/ids';
-import { eraseMessageText, insertMessage, type MessageRow, messages } from '../../models/messages';
+import {
+  eraseMessageText,
+  insertMessage,
+  listMessages,
+  type MessageRow,
+  messages,
+} from '../../models/messages';
 import { users } from '../../models/users';
 import { found, notFound } from '../../refusal';
+import { pageOf } from '../shared/lists';
 
-export function toMessage({ name, ...message }: MessageRow & { name: string | null }): ChatMessage {
+function toMessage({ name, ...message }: MessageRow & { name: string | null }): ChatMessage {
   const deleted = message.text === '';
   return { ...message, deleted, userName: deleted ? '' : (name ?? '') };
 }
+
+export const getMessages = (
+  reader: Reader,
+  campId: string,
+  cursor: string | undefined,
+): Promise<Page<ChatMessage>> =>
+  pageOf(reader, cursor, async (limit) =>
+    (await listMessages(reader.db, campId, cursor, limit)).map(toMessage),
+  );
 
 export async function postMessage(
   work: Work,
@@ -47,9 +64,13 @@ export async function correctMessage(
   return toMessage({ ...found(await messages.update(work.db, id, changes)), name });
 }
 
-export async function eraseMessages(work: Work, filter: { id: string } | { userId: string }): Promise<void> {
-  const erased = await eraseMessageText(work.db, filter);
-  work.afterCommit((live) =>
-    erased.forEach((message) => live.toCamp(message.campId, 'chat.deleted', message)),
-  );
+export async function eraseMessage(work: Work, id: string): Promise<void> {
+  const [erased] = await eraseMessageText(work.db, { id });
+  if (erased) work.afterCommit((live) => live.toCamp(erased.campId, 'chat.deleted', erased));
+}
+
+/** One event for each camp, however much the author wrote there. */
+export async function eraseMessages(work: Work, author: { userId: string }): Promise<void> {
+  const campIds = new Set((await eraseMessageText(work.db, author)).map(({ campId }) => campId));
+  work.afterCommit((live) => campIds.forEach((campId) => live.refreshSoon('messages', campId)));
 }

@@ -3,6 +3,7 @@ import type { Backend, Reader, Work } from '../../context';
 import { newOrderedId } from '../../models/ids';
 import { countVotes, listPolls, type PollFilter, polls, upsertVote } from '../../models/polls';
 import type { Tables } from '../../models/tables';
+import { users } from '../../models/users';
 import { badInput, brokenRule, found } from '../../refusal';
 
 const TALLY_DELAY_MS = 300;
@@ -76,6 +77,11 @@ export async function changePoll(
   );
 }
 
+export async function removePoll(work: Work, id: string): Promise<void> {
+  const { campId } = found(await polls.remove(work.db, id));
+  work.afterCommit((live) => live.refreshSoon('polls', campId));
+}
+
 export async function castVote(
   backend: Backend,
   userId: string,
@@ -83,6 +89,8 @@ export async function castVote(
   optionIndex: number,
 ): Promise<Poll> {
   await backend.write(async ({ db, now }) => {
+    // The account may be going at this moment.
+    found(await users.lock(db, userId));
     const poll = found(await polls.lock(db, id));
     if (!isOpen(poll, now())) throw brokenRule('poll_closed');
     const lastIndex = optionsOf(poll).length - 1;

@@ -2,7 +2,7 @@ import { createHmac, timingSafeEqual } from 'node:crypto';
 import { open, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { mediaFolder } from '../../config/paths';
-import type { Backend, Reader } from '../../context';
+import type { Backend, Reader, Work } from '../../context';
 import { readMeta } from '../../models/meta';
 import { found } from '../../refusal';
 
@@ -17,22 +17,29 @@ export async function removeMedia({ settings }: Backend, names: (string | null)[
   for (const name of names) if (name) await rm(path.join(mediaFolder(settings), name), { force: true });
 }
 
-/** Moves finished files into the media folder, by new name, and takes them out again unless `record` succeeds. */
+/**
+ * Moves finished files into the media folder, by new name, and records them. Once `record` has run they stay, even
+ * if the write fails: a commit whose answer was lost may still have happened.
+ */
 export async function keepMedia<Result>(
   backend: Backend,
   files: Record<string, string>,
-  record: () => Promise<Result>,
+  record: (work: Work) => Promise<Result>,
 ): Promise<Result> {
+  let isRecorded = false;
   try {
     for (const [name, source] of Object.entries(files)) {
       // On disk before any record names it.
       await flushToDisk(source);
       await rename(source, path.join(mediaFolder(backend.settings), name));
     }
-    return await record();
-  } catch (error) {
-    await removeMedia(backend, Object.keys(files));
-    throw error;
+    return await backend.write(async (work) => {
+      const result = await record(work);
+      isRecorded = true;
+      return result;
+    });
+  } finally {
+    if (!isRecorded) await removeMedia(backend, Object.keys(files));
   }
 }
 

@@ -10,6 +10,7 @@ import { keepMedia, removeMedia } from '../shared/media';
 import { songList } from '../shared/sync';
 
 const AUDIO_KINDS = ['mp3', 'm4a', 'mp4', 'aac', 'wav', 'flac', 'ogg', 'oga', 'opus'];
+const SHORTEST_SECONDS = 0.05;
 
 export const songs = rowsOf('songs');
 
@@ -27,16 +28,25 @@ export async function getSongs(
   return { ...changes, items: changes.items.map(toSong) };
 }
 
-export async function setAudio(backend: Backend, id: string, upload: string): Promise<Song> {
-  // Judged by its content, since the name and the declared type are the sender's word.
+/** Judged by its content, since the name and the declared type are the sender's word. */
+async function audioKindOf(upload: string): Promise<string | undefined> {
   const kind = (await fileTypeFromFile(upload))?.ext ?? '';
-  if (!AUDIO_KINDS.includes(kind)) throw badInput('unreadable_audio', 'file');
+  if (!AUDIO_KINDS.includes(kind)) return undefined;
+  // The first bytes name a format, but only a duration shows that there is something to play.
+  const { parseFile } = await import('music-metadata');
+  const sound = await parseFile(upload, { duration: true, skipCovers: true }).catch(() => undefined);
+  return (sound?.format.duration ?? 0) >= SHORTEST_SECONDS ? kind : undefined;
+}
+
+export async function setAudio(backend: Backend, id: string, upload: string): Promise<Song> {
+  const kind = await audioKindOf(upload);
+  if (!kind) throw badInput('unreadable_audio', 'file');
   const audioFile = `${newOrderedId()}.${kind}`;
-  const [before, after] = await keepMedia(backend, { [audioFile]: upload }, () =>
-    backend.write(
-      async (work) =>
-        [found(await songs.lock(work.db, id)), await songList.change(work, id, { audioFile })] as const,
-    ),
+  const [before, after] = await keepMedia(
+    backend,
+    { [audioFile]: upload },
+    async (work) =>
+      [found(await songs.lock(work.db, id)), await songList.change(work, id, { audioFile })] as const,
   );
   await removeMedia(backend, [before.audioFile]);
   return toSong(after);

@@ -45,3 +45,7 @@ export async function startReveal(work: Work, campId: string, pickedId: string |
   if (!winner) throw brokenRule('not_a_leader');
   await reveals.insert(db, { id: campId, winnerTeamId: winner.id, startedAt: work.now() });
 }
+
+export async function resetReveal({ db }: Work, campId: string): Promise<void> {
+  await reveals.remove(db, campId);
+}
