@@ -1,35 +1,25 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { fetchRosterCsv } from '@/api/roster';
 import { CampScreen } from '@/components/camps/CampScreen';
-import { RosterList } from '@/components/roster/RosterList';
-import { FailureNote, Note } from '@/components/ui/Note';
-import { saveSpreadsheet } from '@/device/documents';
-import { useAction } from '@/hooks/useAction';
-import { useLanguage } from '@/stores/preferences';
+import { type DeskSheet, RosterDesk } from '@/components/roster/RosterDesk';
 import type { ScreenProps } from '@/types/navigation';
 
 export function RosterScreen({ route }: ScreenProps<'Roster'>): ReactNode {
   const { t } = useTranslation();
-  const { campId } = route.params;
-  const language = useLanguage();
-  const download = useAction(async () =>
-    saveSpreadsheet(`${t('roster.title')} ${campId}.csv`, await fetchRosterCsv(campId, language)),
-  );
+  const [sheet, open] = useState<DeskSheet>();
   return (
     <CampScreen
-      campId={campId}
+      isWide
+      campId={route.params.campId}
       onlyFor="organizers"
       title={t('roster.title')}
-      organizerCommand={{ icon: 'download-outline', label: t('roster.export'), onPress: download.run }}
+      organizerCommand={{
+        icon: 'ellipsis-horizontal',
+        label: t('roster.tools'),
+        onPress: () => open({ kind: 'tools' }),
+      }}
     >
-      {(camp) => (
-        <>
-          {download.isBusy && <Note text={t('roster.exporting')} />}
-          <FailureNote error={download.error} />
-          <RosterList key={camp.id} camp={camp} />
-        </>
-      )}
+      {(camp) => <RosterDesk key={camp.id} camp={camp} sheet={sheet} open={open} />}
     </CampScreen>
   );
 }

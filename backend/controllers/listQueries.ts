@@ -6,7 +6,12 @@ import type { UserCall } from './call';
 import * as field from './fields';
 import { inputReader } from './input';
 
-export const readCursor = inputReader(Joi.object<{ cursor?: string }>({ cursor: field.id.empty('') }));
+// A list by name has a name in its cursor.
+const LONGEST_CURSOR = 5000;
+
+export const readCursor = inputReader(
+  Joi.object<{ cursor?: string }>({ cursor: field.text(LONGEST_CURSOR).empty('') }),
+);
 
 export const readUpdatedSince = inputReader(
   Joi.object<{ updatedSince?: string }>({ updatedSince: field.instant.empty('') }),

@@ -1,96 +1,131 @@
 import { type Expression, expressionBuilder, type SqlBool, sql } from 'kysely';
-import type { Arrivals, RosterEntry, RosterFilter } from '@/types/roster';
+import { PRESENCES } from '@/types/registrations';
+import type { Arrivals, RosterFilter, Whereabouts } from '@/types/roster';
+import { toArrivals } from '@/utils/roster';
 import { searchTerms } from '@/utils/searchText';
-import { readCode } from '@/utils/ticketCode';
+import { likelyDuplicate } from './duplicates';
+import { didNotBoard } from './journeys';
+import { type NamePlace, sortsAfter } from './nameOrder';
+import { prepared } from './prepared';
+import {
+  hasNameOrPhone,
+  hasPlace,
+  isTravelling,
+  needsFollowUp,
+  passesFilter,
+  type RosterScope,
+} from './rosterFilters';
 import type { Db, Tables } from './tables';
+import type { RegistrationRow } from './tables/registrations';
 
-export interface RosterRow
-  extends
-    Omit<RosterEntry, 'age' | 'householdName' | 'likelyDuplicate' | 'ride'>,
-    Record<'rideId' | 'town' | 'boardedAt' | 'driverName' | 'driverPhone', string | null> {
-  householdName: string | null;
-  likelyDuplicate: SqlBool;
-}
+const query = expressionBuilder<Tables>();
 
-const row = expressionBuilder<Tables, 'registrations'>();
+/** For a query on `registrations`: the person's own name holds every word of the text. */
+export const matchesSearch = (text: string): Expression<SqlBool> =>
+  hasNameOrPhone('registrations', { terms: searchTerms(text) });
 
-export function matchesSearch(query: string): Expression<SqlBool> {
-  const terms = searchTerms(query);
-  if (terms.length === 0) return row.lit(false);
-  const byName = row.and(terms.map((term) => row('searchName', 'like', `%${term}%`)));
-  const reading = readCode(query);
-  if (reading.type === 'unreadable') return byName;
-  const { ticketId } = reading.type === 'code' ? reading.code : reading;
-  return row.or([byName, row('registrations.id', '=', ticketId)]);
-}
-
-const namesakes = row
-  .selectFrom('registrations as other')
-  .select(sql.lit(1).as('found'))
-  .whereRef('other.campId', '=', 'registrations.campId')
-  .whereRef('other.nameKey', '=', 'registrations.nameKey')
-  .whereRef('other.userId', '!=', 'registrations.userId')
-  .where('other.status', '!=', 'cancelled');
-
-/** One name and birth date under two accounts. Account holders have no birth date and match on name alone. */
-const likelyDuplicate = row.and([
-  row('registrations.status', '!=', 'cancelled'),
-  row('registrations.nameKey', '!=', ''),
-  row.or([
-    row.exists(namesakes.whereRef('other.birthDate', '=', 'registrations.birthDate')),
-    row.exists(namesakes.where('other.birthDate', 'is', null)),
-    row.and([row('registrations.birthDate', 'is', null), row.exists(namesakes)]),
-  ]),
-]);
-
-const sortsAfter = (id: string): Expression<SqlBool> =>
-  sql`(registrations."nameKey", registrations.id) > ((select "nameKey" from registrations where id = ${id}), ${id})`;
-
-export const listRoster = (
-  db: Db,
-  campId: string,
-  { q, status }: RosterFilter,
-  afterId: string | undefined,
-  limit: number,
-): Promise<RosterRow[]> =>
+const byName = (db: Db, scope: RosterScope, filter: RosterFilter) =>
   db
     .selectFrom('registrations')
-    .leftJoin('users', 'users.id', 'userId')
-    .leftJoin('seats', (join) =>
-      join
-        .onRef('registrationId', '=', 'registrations.id')
-        .on('seats.direction', '=', 'toCamp')
-        .on('seats.status', '=', 'boarded')
-        .on('registrations.status', '!=', 'checkedIn'),
-    )
-    .leftJoin('rides', 'rides.id', 'rideId')
-    .leftJoin('users as drivers', 'drivers.id', 'driverId')
-    .select(['registrations.id', 'personName', 'registrations.status', 'birthDate', 'notes', 'checkedInAt'])
-    .select(['users.name as householdName', 'users.phone', likelyDuplicate.as('likelyDuplicate')])
-    .select(['rideId', 'town', 'boardedAt', 'drivers.name as driverName', 'drivers.phone as driverPhone'])
-    .where('registrations.campId', '=', campId)
-    .$call((query) => (q ? query.where(matchesSearch(q)) : query))
-    .$call((query) => {
-      if (status === 'onTheWay') return query.where('rides.campId', '=', campId);
-      return status ? query.where('registrations.status', '=', status) : query;
-    })
-    .$call((query) => (afterId ? query.where(sortsAfter(afterId)) : query))
+    .select('id')
+    .where(passesFilter(scope, filter))
     .orderBy('nameKey')
-    .orderBy('registrations.id')
-    .limit(limit)
+    .orderBy('id');
+
+export const listRosterPlaces = (
+  db: Db,
+  scope: RosterScope,
+  filter: RosterFilter,
+  after: NamePlace | undefined,
+  limit: number,
+): Promise<NamePlace[]> =>
+  byName(db, scope, filter).select('nameKey').where(sortsAfter(after)).limit(limit).execute();
+
+/** Everyone at one moment, by name. They come as one text, which is read several times faster than a row each. */
+export async function listRosterIds(db: Db, scope: RosterScope, filter: RosterFilter): Promise<string[]> {
+  const { ids } = await db
+    .selectFrom(byName(db, scope, filter).as('sorted'))
+    .select(sql<string | null>`string_agg(id, ' ')`.as('ids'))
+    .executeTakeFirstOrThrow();
+  return ids?.split(' ') ?? [];
+}
+
+const withContacts = (db: Db) =>
+  db
+    .selectFrom('registrations')
+    .innerJoin('households', 'households.id', 'householdId')
+    .select(['personName', 'notes', 'registrations.phone'])
+    .select(['households.name as householdName', 'households.phone as householdPhone']);
+
+export interface ContactRow extends Pick<RegistrationRow, 'personName' | 'notes' | 'phone'> {
+  householdName: string;
+  householdPhone: string | null;
+}
+
+const OWN_COLUMNS = [
+  'birthDate',
+  'isChild',
+  'group',
+  'householdId',
+  'status',
+  'checkedInAt',
+  'presence',
+  'leftAt',
+  'leftWith',
+  'organizerOnly',
+] as const;
+
+export type RosterRow = ContactRow &
+  Pick<RegistrationRow, (typeof OWN_COLUMNS)[number] | 'id' | 'holdReason' | 'userId'> &
+  Record<'likelyDuplicate' | 'didNotBoard' | 'needsFollowUp', SqlBool>;
+
+export const listRosterRows = (db: Db, ids: string[]): Promise<RosterRow[]> =>
+  withContacts(db)
+    .select([...OWN_COLUMNS, 'registrations.id', 'registrations.holdReason', 'households.userId'])
+    .select([
+      likelyDuplicate.as('likelyDuplicate'),
+      didNotBoard.as('didNotBoard'),
+      needsFollowUp.as('needsFollowUp'),
+    ])
+    .where('registrations.id', 'in', ids)
     .execute();
 
+export const listMergedRows = (
+  db: Db,
+  keptIds: string[],
+): Promise<(ContactRow & { mergedIntoId: string | null })[]> =>
+  withContacts(db).select('mergedIntoId').where('mergedIntoId', 'in', keptIds).orderBy('sequence').execute();
+
+const readCounts = prepared((db, { campId }: { campId: string }) => {
+  const people = query.selectFrom('registrations').select(({ fn }) => fn.countAll().as('count'));
+  const inCamp = people.where('campId', '=', campId);
+  return db.selectNoFrom([
+    inCamp.where('status', '=', 'checkedIn').as('arrived'),
+    people.where(isTravelling(campId)).as('onTheWay'),
+    ...PRESENCES.map((presence) => inCamp.where(hasPlace).where('presence', '=', presence).as(presence)),
+  ]);
+});
+
+/** It runs every second of a rush, so it reads indexes alone. */
 export async function countArrivals(db: Db, campId: string): Promise<Arrivals> {
-  const inCamp = db
+  const [row] = await readCounts(db, { campId });
+  const at = (place: Whereabouts): number => Number(row?.[place]);
+  return toArrivals(Number(row?.arrived), (place) => at(place) - (place === 'expected' ? at('onTheWay') : 0));
+}
+
+export interface GroupTally extends Pick<RegistrationRow, 'group' | 'status'> {
+  /** `expected` takes in those on the way. */
+  where: Whereabouts;
+  count: number;
+}
+
+export async function tallyGroups(db: Db, campId: string): Promise<GroupTally[]> {
+  const groups = db
     .selectFrom('registrations')
-    .select(({ fn }) => fn.countAll().as('count'))
-    .where('campId', '=', campId);
-  const counts = await db
-    .selectNoFrom([
-      inCamp.where('status', 'in', ['pending', 'confirmed']).as('awaited'),
-      inCamp.where('status', '=', 'checkedIn').as('arrived'),
-    ])
-    .executeTakeFirstOrThrow();
-  const arrived = Number(counts.arrived);
-  return { expected: Number(counts.awaited) + arrived, arrived };
+    .select(({ fn }) => ['status', 'presence as where', 'group', fn.countAll().as('count')])
+    .groupBy(['status', 'presence', 'group']);
+  const everyone = await groups.where('campId', '=', campId).where(hasPlace).execute();
+  const travelling = await groups.where(isTravelling(campId)).execute();
+  const tallies = [...everyone, ...travelling.map((row) => ({ ...row, where: 'onTheWay' as const }))];
+  return tallies.map((row) => ({ ...row, count: Number(row.count) }));
 }

@@ -1,35 +1,31 @@
-import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { STATUS_TONES } from '@/components/tickets/TicketCard';
-import { Pill } from '@/components/ui/Pill';
-import type { Journey, RosterEntry } from '@/types/roster';
-import { clockInZone } from '@/utils/campTime';
-import { joinDetails } from '@/utils/joinDetails';
+import { Pill, type TintTone } from '@/components/ui/Pill';
+import { useRosterWords } from '@/hooks/rosterWords';
+import type { RosterEntry, Whereabouts } from '@/types/roster';
+import { whereaboutsOf } from '@/utils/roster';
 
-export const describeJourney = (
-  t: TFunction,
-  { town, driverName, driverPhone, boardedAt }: Journey,
-  timeZone: string,
-): string =>
-  joinDetails(
-    t('travel.routes.toCamp', { town }),
-    t('tickets.statuses.boarded', { time: clockInZone(boardedAt, timeZone) }),
-    t('travel.driver', { name: driverName || t('common.deletedPerson') }),
-    driverPhone,
-  );
+const TONES: Record<Whereabouts, TintTone> = {
+  expected: 'action',
+  onTheWay: 'warning',
+  onSite: 'success',
+  away: 'warning',
+  gone: 'secondary',
+};
+
+function toneOf(entry: RosterEntry): TintTone {
+  const whereabouts = whereaboutsOf(entry);
+  return !whereabouts || entry.didNotBoard ? 'danger' : TONES[whereabouts];
+}
 
 export function RosterTags({ entry, timeZone }: { entry: RosterEntry; timeZone: string }): ReactNode {
   const { t } = useTranslation();
-  const { status, checkedInAt, likelyDuplicate } = entry;
-  const label = checkedInAt
-    ? t('tickets.statuses.checkedIn', { time: clockInZone(checkedInAt, timeZone) })
-    : t(`roster.statuses.${status}`);
+  const place = useRosterWords(timeZone).place(entry);
   return (
     <>
-      {entry.ride && <Pill tone="warning" label={t('roster.filters.onTheWay')} />}
-      {!(entry.ride && status === 'confirmed') && <Pill tone={STATUS_TONES[status]} label={label} />}
-      {likelyDuplicate && <Pill tone="warning" label={t('roster.duplicate')} />}
+      {entry.status === 'pending' && <Pill tone="warning" label={t('roster.statuses.pending')} />}
+      {place !== '' && <Pill tone={toneOf(entry)} label={place} />}
+      {entry.likelyDuplicate && <Pill tone="warning" label={t('roster.duplicate')} />}
     </>
   );
 }

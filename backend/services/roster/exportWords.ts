@@ -18,7 +18,8 @@ export type ExportColumn =
   | 'whereabouts'
   | 'leftAt'
   | 'leftWith'
-  | 'holdReason';
+  | 'holdReason'
+  | 'otherContacts';
 
 export interface ExportWords {
   /** Follows the camp's title in a file's name, and names the workbook's sheet. */
@@ -55,6 +56,7 @@ export const EXPORT_WORDS: Record<Language, ExportWords> = {
       leftAt: 'Left at',
       leftWith: 'Left with',
       holdReason: 'Reason for the hold',
+      otherContacts: 'Also call',
     },
     statuses: {
       pending: 'On hold',
@@ -94,6 +96,7 @@ export const EXPORT_WORDS: Record<Language, ExportWords> = {
       leftAt: 'Saída',
       leftWith: 'Saiu com',
       holdReason: 'Motivo da espera',
+      otherContacts: 'Ligar também para',
     },
     statuses: {
       pending: 'Em espera',
@@ -133,6 +136,7 @@ export const EXPORT_WORDS: Record<Language, ExportWords> = {
       leftAt: 'Sortie',
       leftWith: 'Sortie avec',
       holdReason: 'Motif de l’attente',
+      otherContacts: 'Appeler aussi',
     },
     statuses: {
       pending: 'En attente',

@@ -1,7 +1,7 @@
 import type { List, Page } from '@/types/lists';
 import type { Reader } from '../../context';
 
-const PAGE_SIZE = 100;
+export const PAGE_SIZE = 100;
 
 export const wholeList = <Item>({ now }: Reader, items: Item[]): List<Item> => ({
   items,
@@ -10,7 +10,7 @@ export const wholeList = <Item>({ now }: Reader, items: Item[]): List<Item> => (
   whole: true,
 });
 
-/** One page of a long list. The cursor is the id of the last item on the page before. */
+/** One page of a list sorted by id. The cursor is the id of the last item on the page before. */
 export async function pageOf<Item extends { id: string }>(
   reader: Reader,
   cursor: string | undefined,
