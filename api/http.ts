@@ -1,25 +1,27 @@
-import { type AxiosError, type AxiosResponse, create, type InternalAxiosRequestConfig } from 'axios';
+import { type AxiosError, type AxiosRequestConfig, type AxiosResponse, create, type Method } from 'axios';
 import { SERVER_URL } from '@/device/serverUrl';
-import { dropToken, useSession } from '@/stores/session';
 import type { RefusalBody } from '@/types/refusals';
+import { gateToken, heedRefusal, isStillHeld, sessionToken } from './credentials';
 import { CallFailure } from './failure';
 
 export const http = create({ baseURL: SERVER_URL, timeout: 15_000 });
 
+const BEARER = 'Bearer ';
+
 export function sessionHeaders(): Record<string, string> {
-  const { token } = useSession.getState();
-  return token ? { Authorization: `Bearer ${token}` } : {};
+  const token = sessionToken();
+  return token ? { Authorization: BEARER + token } : {};
 }
 
-const isFromThisSession = (request: InternalAxiosRequestConfig): boolean =>
-  request.headers.Authorization === sessionHeaders().Authorization;
+const tokenSentFor = ({ config }: AxiosResponse): string | undefined =>
+  String(config.headers.Authorization || '').slice(BEARER.length) || undefined;
 
 /** Not a proxy's or a Wi-Fi portal's page, and not a late answer to someone who has signed out. */
 const isUsable = (response: AxiosResponse): boolean =>
-  !String(response.headers['content-type']).includes('html') && isFromThisSession(response.config);
+  !String(response.headers['content-type']).includes('html') && isStillHeld(tokenSentFor(response));
 
 http.interceptors.request.use((request) => {
-  request.headers.set(sessionHeaders());
+  request.headers.set(sessionHeaders(), false);
   return request;
 });
 
@@ -30,7 +32,7 @@ http.interceptors.response.use(
   },
   async ({ response }: AxiosError<RefusalBody | undefined>) => {
     if (!response?.data?.reason || !isUsable(response)) throw new CallFailure({ reason: 'no_answer' });
-    if (response.data.reason === 'no_session') await dropToken();
+    await heedRefusal(tokenSentFor(response), response.data.reason);
     throw new CallFailure(response.data);
   },
 );
@@ -47,3 +49,15 @@ export const post = sender('post');
 export const put = sender('put');
 export const patch = sender('patch');
 export const remove = sender('delete');
+
+/** A call that a gate pass may make as well as an account. */
+export async function callAtGate<Answer>(
+  method: Method,
+  url: string,
+  options?: AxiosRequestConfig,
+): Promise<Answer> {
+  const token = gateToken();
+  if (!token) throw new CallFailure({ reason: 'no_session' });
+  return (await http.request<Answer>({ ...options, method, url, headers: { Authorization: BEARER + token } }))
+    .data;
+}

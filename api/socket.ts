@@ -1,8 +1,8 @@
 import { io } from 'socket.io-client';
 import { SERVER_URL } from '@/device/serverUrl';
 import { useReachability } from '@/stores/reachability';
-import { dropToken } from '@/stores/session';
 import type { JoinAnswer, LiveEventName, LiveEvents } from '@/types/events';
+import { heedRefusal, isStillHeld } from './credentials';
 
 export interface LiveConnection {
   open(): void;
@@ -10,6 +10,8 @@ export interface LiveConnection {
   /** Drops a connection that may be dead, and tries again without waiting out the backoff. */
   reopen(): void;
   join(campId: string): Promise<JoinAnswer>;
+  /** Follows one camp's places, or none. */
+  watch(campId: string | null): void;
   on<Name extends LiveEventName>(event: Name, handler: (payload: LiveEvents[Name]) => void): () => void;
 }
 
@@ -33,7 +35,10 @@ export function createLiveConnection(token: string): LiveConnection {
   }
 
   socket.on('connect', () => useReachability.setState({ server: 'reachable' }));
-  socket.on('connect_error', ({ message }) => (message === 'no_session' ? void dropToken() : onLost()));
+  socket.on('connect_error', ({ message }) => {
+    void heedRefusal(token, message);
+    if (isStillHeld(token)) onLost();
+  });
   socket.on('disconnect', (reason) => {
     // The server drops a socket when its session ends, and a new handshake says so.
     if (reason === 'io server disconnect') socket.connect();
@@ -54,6 +59,7 @@ export function createLiveConnection(token: string): LiveConnection {
       socket.connect();
     },
     join: (campId) => socket.emitWithAck('join', `camp:${campId}`),
+    watch: (campId) => void socket.emit('watch', campId),
     on(event, handler) {
       socket.on<string>(event, handler);
       return () => void socket.off<string>(event, handler);

@@ -9,10 +9,12 @@ import { drawPaperIcon } from '@/components/ui/Icon';
 import { NoticeBar } from '@/components/ui/NoticeBar';
 import { keepAppOffline } from '@/device/page';
 import { cache } from '@/stores/cache';
+import { restoreGatePass, useGatePass } from '@/stores/gatePass';
 import { restoreStores } from '@/stores/persisted';
 import { restoreSession, useSession } from '@/stores/session';
 import { fontFiles } from '@/theme/fontFiles';
 import { paperTheme } from '@/theme/paper';
+import { PassApp } from './pass/pass-app';
 import { RootNavigator } from './root-navigator';
 
 const PAPER_SETTINGS = { icon: drawPaperIcon };
@@ -21,8 +23,9 @@ const PAPER_SETTINGS = { icon: drawPaperIcon };
 export function App(): ReactNode {
   const [hasFonts, fontFailure] = useFonts(fontFiles);
   const isRestored = useSession((session) => session.isRestored);
+  const isAtGate = useGatePass(({ isOpen }) => isOpen);
   useEffect(() => {
-    void restoreStores().then(restoreSession).then(keepAppOffline);
+    void restoreStores().then(restoreGatePass).then(restoreSession).then(keepAppOffline);
   }, []);
 
   if (!isRestored || !(hasFonts || fontFailure)) return null;
@@ -31,7 +34,7 @@ export function App(): ReactNode {
       <QueryClientProvider client={cache}>
         <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
           <StatusBar style="dark" />
-          <RootNavigator />
+          {isAtGate ? <PassApp /> : <RootNavigator />}
           <NoticeBar />
         </PaperProvider>
       </QueryClientProvider>

@@ -18,4 +18,4 @@ export const writeEntrance = (isOpen: boolean): Promise<void> =>
   isOpen ? AsyncStorage.setItem(KEY, 'yes') : AsyncStorage.removeItem(KEY);
 
 /** On a phone, nothing but the app itself changes it. */
-export function watchEntrance(_onChange: () => void): void {}
+export function watchEntrance(_onChange: (entrance: Entrance) => void): void {}

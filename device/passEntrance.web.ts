@@ -4,19 +4,19 @@ import type { Entrance } from './passEntrance';
 // The address decides, so that one tab can scan while another shows the volunteer's own tickets.
 const GATE_PATH = `/${LINK_BASE}/gate`;
 
-const isAtGate = (): boolean => location.pathname.replace(/\/$/, '') === GATE_PATH;
+function entranceNow(): Entrance {
+  const isOpen = `${location.pathname}/`.startsWith(`${GATE_PATH}/`);
+  return { isOpen, code: (isOpen && location.hash.slice(1)) || undefined };
+}
 
-export const readEntrance = async (): Promise<Entrance> => ({
-  isOpen: isAtGate(),
-  code: (isAtGate() && location.hash.slice(1)) || undefined,
-});
+export const readEntrance = async (): Promise<Entrance> => entranceNow();
 
 export async function writeEntrance(isOpen: boolean): Promise<void> {
-  const change = isOpen === isAtGate() ? 'replaceState' : 'pushState';
+  const change = isOpen === entranceNow().isOpen ? 'replaceState' : 'pushState';
   history[change](null, '', isOpen ? GATE_PATH : `/${LINK_BASE}/`);
 }
 
 /** Back, Forward, or another link opened in the same tab. */
-export function watchEntrance(onChange: () => void): void {
-  addEventListener('popstate', onChange);
+export function watchEntrance(onChange: (entrance: Entrance) => void): void {
+  addEventListener('popstate', () => onChange(entranceNow()));
 }

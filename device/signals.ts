@@ -17,7 +17,6 @@ const CUES = {
 };
 
 export type Cue = keyof typeof CUES;
-export type Signal = 'green' | 'red' | 'amber';
 
 export const readySignals = (): (() => void) | undefined =>
   readySpeaker(Object.values(CUES).map(({ sound }) => sound));

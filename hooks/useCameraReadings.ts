@@ -1,35 +1,52 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useId, useRef, useState } from 'react';
 import type { Attempt } from '@/stores/scanDesk';
 import { createSightings } from '@/utils/sightings';
 import type { Desk } from './useScanDesk';
 
 const GREEN_SHOWN_MS = 4000;
 
-/** A green with nothing to read and nobody waiting. */
-function isPlainGreen({ outcome }: Attempt): boolean {
-  if (outcome.result !== 'ok') return false;
-  return (
-    !('household' in outcome) ||
-    (!outcome.notes && outcome.household.every(({ status }) => status === 'checkedIn'))
-  );
+const covers = new Set<string>();
+
+/** For a sheet that opens over the camera: only what the volunteer can see is read. */
+export function useCameraCover(): void {
+  const id = useId();
+  useEffect(() => {
+    covers.add(id);
+    return () => void covers.delete(id);
+  }, [id]);
+}
+
+/** A green with nothing to read, nothing to ask and nobody waiting. */
+function isPlainGreen({ outcome, station, isUndone }: Attempt): boolean {
+  if (outcome.result !== 'ok' || isUndone || station.kind === 'checkout') return false;
+  if ('hasNote' in outcome && outcome.hasNote) return false;
+  return !('household' in outcome) || outcome.household.every(({ presence }) => presence === 'onSite');
 }
 
 /** Turns a camera's stream of readings into one scan per showing, and clears a plain green once its code is gone. */
-export function useCameraReadings({ present, show, shown }: Desk): (text: string) => void {
+export function useCameraReadings(desk: Desk): (text: string) => void {
+  const { show, shown, isReopened } = desk;
   const [sightings] = useState(createSightings);
+  // The camera keeps one callback, so that a verdict does not redraw it.
+  const latest = useRef(desk);
+  useEffect(() => void (latest.current = desk));
 
   useEffect(() => {
-    if (!shown || !isPlainGreen(shown)) return undefined;
+    if (!shown || isReopened || !isPlainGreen(shown)) return undefined;
+    const text = 'text' in shown.presented ? shown.presented.text : '';
     const timer = setInterval(() => {
-      if (!sightings.isInView(shown.text ?? '', performance.now())) show(undefined);
+      if (!sightings.isInView(text, performance.now())) show(undefined);
     }, GREEN_SHOWN_MS);
     return () => clearInterval(timer);
-  }, [shown, show, sightings]);
+  }, [shown, isReopened, show, sightings]);
 
   return useCallback(
     (text) => {
-      if (sightings.isNew(text, performance.now())) present(text, 'camera');
+      const now = performance.now();
+      // Behind a sheet no new code is read, but one that was just scanned still counts as held up.
+      if (covers.size > 0 && !sightings.isInView(text, now)) return;
+      if (sightings.isNew(text, now)) latest.current.present(text, 'camera');
     },
-    [present, sightings],
+    [sightings],
   );
 }

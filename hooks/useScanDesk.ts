@@ -1,35 +1,83 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { giveSignal } from '@/device/signals';
+import { type Cue, giveSignal } from '@/device/signals';
+import { refetchLists } from '@/stores/cache';
 import { usePreferences } from '@/stores/preferences';
-import { type Attempt, createScanDesk, type ScanDesk, type Station } from '@/stores/scanDesk';
-import { type AttemptWords, describeAttempt } from './describeAttempt';
+import { type Attempt, createScanDesk, type Request, type ScanDesk, unansweredAt } from '@/stores/scanDesk';
+import type { CodeMethod, GateKind, ScanChoices } from '@/types/gate';
+import type { Claim, Person, Station } from '@/types/scanner';
+import { isMistypedNumber, readCode } from '@/utils/ticketCode';
+import { type AttemptWords, describeAttempt, personOf } from './describeAttempt';
 
 export interface Desk extends ScanDesk {
+  station: Station;
   shown: Attempt | undefined;
   describe(attempt: Attempt): AttemptWords;
+  present(text: string, method: CodeMethod): void;
+  admit(person: Person, how?: Partial<Request>): void;
+  /** Goes on with an attempt that asked the volunteer something. */
+  answer(attempt: Attempt, choices?: ScanChoices): void;
 }
 
-/** One volunteer's scans at one station. */
-export function useScanDesk(station: Station): Desk {
+interface Options {
+  /** Sent with every scan. */
+  choices?: ScanChoices;
+  /** Starts with the scans that never got their verdict. */
+  resumes?: boolean;
+}
+
+export const GREEN_CUES: Record<GateKind, Cue> = {
+  checkin: 'green',
+  boarding: 'green',
+  checkout: 'leaving',
+  rollCall: 'counted',
+};
+
+const byName = ({ id, personName }: Person): Claim => ({ type: 'person', person: { id, personName } });
+
+/** One volunteer's scans. Each keeps the station at which it was made, so the mode may change between them. */
+export function useScanDesk(station: Station, { choices, resumes }: Options = {}): Desk {
   const { t } = useTranslation();
   const { language, scannerMuted } = usePreferences();
-  const [store] = useState(() => createScanDesk(station));
+  const [store] = useState(() => createScanDesk(resumes ? unansweredAt(station) : []));
   const desk = useStore(store);
-  const describe = (attempt: Attempt): AttemptWords => describeAttempt(t, language, station, attempt);
+  const describe = (attempt: Attempt): AttemptWords => describeAttempt(t, language, attempt);
 
   const announce = useEffectEvent((attempt: Attempt) => {
-    const { signal, headline, name, detail, advice } = describe(attempt);
+    if (attempt.parentId) void refetchLists(['gate', station.campId, 'household']);
+    const { signal, headline, name, detail, note, advice } = describe(attempt);
     // A late green must not sound for the person who stands there now.
     const isOvertaken = attempt.id !== desk.shownId && attempt.parentId !== desk.shownId;
-    if (!signal || (signal === 'green' && isOvertaken)) return;
-    const notes = 'notes' in attempt.outcome && attempt.outcome.notes;
-    giveSignal(signal, [headline, name, detail, notes, advice].filter(Boolean).join('. '), scannerMuted);
+    if (signal === 'none' || (signal === 'green' && isOvertaken)) return;
+    const words = [headline, name, detail, note, advice].filter(Boolean).join('. ');
+    giveSignal(signal === 'green' ? GREEN_CUES[attempt.station.kind] : signal, words, scannerMuted);
   });
   useEffect(() => {
     if (desk.lastSettled) announce(desk.lastSettled);
   }, [desk.lastSettled]);
 
-  return { ...desk, describe, shown: desk.attempts.find(({ id }) => id === desk.shownId) };
+  return {
+    ...desk,
+    station,
+    describe,
+    shown: desk.attempts.find(({ id }) => id === desk.shownId),
+    present(text, method) {
+      const isNumber = readCode(text).type === 'number' || (method === 'typed' && isMistypedNumber(text));
+      desk.begin({
+        station,
+        choices,
+        presented: isNumber ? { type: 'number', text } : { type: 'code', text, method },
+      });
+    },
+    admit: (person, how) => desk.begin({ station, presented: byName(person), ...how }),
+    answer(asked, answers) {
+      const person = personOf(asked);
+      const presented = person && asked.presented.type !== 'code' ? byName(person) : asked.presented;
+      desk.begin(
+        { station: asked.station, presented, choices: { ...choices, ...asked.choices, ...answers } },
+        asked,
+      );
+    },
+  };
 }

@@ -1,124 +1,180 @@
 import { createStore, type StoreApi } from 'zustand';
+import { CallFailure, isUnanswered } from '@/api/failure';
+import { askVerdict, lookUpPeople, pingServer } from '@/api/gate';
+import { fetchRides } from '@/api/travel';
 import { newAttemptId } from '@/device/attemptId';
-import type { CodeMethod, ScanRequest, Verdict } from '@/types/gate';
-import type { TicketKind } from '@/types/tickets';
+import type { ScanChoices, Verdict } from '@/types/gate';
+import type { Claim, Station } from '@/types/scanner';
+import { type Finding, findingOn, findingOnSeat } from '@/utils/findings';
+import { isSameMode } from '@/utils/gateModes';
 import { formatCode, readCode } from '@/utils/ticketCode';
 import { useReachability } from './reachability';
+import { scannerMemory } from './scannerMemory';
 
-export interface Person {
-  id: string;
-  personName: string;
-  age?: number | null;
-  householdName?: string;
-}
-
-/** Where a scanner stands: at a camp's gate or at a car. */
-export interface Station {
-  kind: TicketKind;
-  timeZone: string;
-  admitByCode(scan: ScanRequest): Promise<Verdict>;
-  admitByName(id: string, attemptId: string): Promise<Verdict>;
-  findByNumber(ticketId: string): Promise<Person | undefined>;
-}
-
-type Outcome =
+export type Outcome =
   | { result: 'waiting' }
-  | { result: 'found'; person: Person }
-  | { result: 'unknown_number' }
-  | { result: 'failed'; error: unknown; wasOffline: boolean }
+  | { result: 'unknown_number' | 'mistyped_number' }
+  | { result: 'failed'; error: unknown }
+  | Finding
   | Verdict;
 
-interface Request {
-  /** What was presented: a code, a ticket number or a person. */
-  subject: string;
-  /** As it was read or typed. */
-  text?: string;
-  method?: CodeMethod;
-  personName?: string;
+export interface Request {
+  station: Station;
+  /** A ticket number is no secret, so it only finds a person, as a search by name does. */
+  presented: Claim | { type: 'number'; text: string } | { type: 'finding'; finding: Finding };
+  choices?: ScanChoices;
   /** The scan whose household this person belongs to. */
   parentId?: string;
-  send(attemptId: string): Promise<Outcome>;
 }
 
-export interface Attempt extends Request {
+export interface Scan extends Request {
   id: string;
+  /** When it was last sent or answered, by this device's clock. */
+  at: number;
+  /** It left this device, so the server may have recorded it. */
+  wasSent: boolean;
+}
+
+export interface Attempt extends Scan {
   outcome: Outcome;
+  isUndone?: boolean;
 }
 
 export interface ScanDesk {
-  station: Station;
   /** Newest first. */
   attempts: Attempt[];
   shownId: string | undefined;
+  /** The attempt on show was picked from the earlier ones. */
+  isReopened: boolean;
   lastSettled: Attempt | undefined;
-  present(text: string, method: CodeMethod): void;
-  admit(person: Person, parentId?: string): void;
+  /** `answered` is the attempt that asked the volunteer a question, which this one replaces. */
+  begin(request: Request, answered?: Attempt): void;
   retry(attempt: Attempt): void;
+  amend(id: string, changes: Partial<Attempt>): void;
   show(id: string | undefined): void;
 }
 
 const ATTEMPTS_KEPT = 120;
+const UNANSWERED_KEPT_MS = 10 * 60_000;
+// Later than this, or after more people, the same code may be a copy in other hands.
+const RETRY_WITHIN_MS = 30_000;
+const RETRY_WITHIN_SCANS = 3;
 
-export const personSubject = (id: string): string => `person ${id}`;
+function subjectOf({ station, presented }: Request): string {
+  const reading = 'text' in presented ? readCode(presented.text) : undefined;
+  const subject = reading?.type === 'code' ? formatCode(reading.code) : presented;
+  return JSON.stringify([station.kind, station.id, subject]);
+}
+
+/** The unanswered attempt that a request repeats. Under its id, a green that was lost does not come back red. */
+function repeatedBy(request: Request, attempts: Attempt[]): Attempt | undefined {
+  const isRecent = ({ at, parentId }: Attempt, position: number): boolean =>
+    parentId
+      ? parentId === request.parentId
+      : position < RETRY_WITHIN_SCANS && Date.now() - at < RETRY_WITHIN_MS;
+  return attempts.find(
+    (attempt, position) =>
+      (attempt.outcome.result === 'waiting' ||
+        (attempt.outcome.result === 'failed' && isRecent(attempt, position))) &&
+      subjectOf(attempt) === subjectOf(request),
+  );
+}
+
+async function findByNumber(station: Station, text: string): Promise<Outcome> {
+  const reading = readCode(text);
+  if (reading.type !== 'number') return { result: 'mistyped_number' };
+  if (station.staff === 'driver') {
+    const ride = (await fetchRides(station.campId)).items.find(({ id }) => id === station.id);
+    const seat = ride?.seats.find(({ id }) => id === reading.ticketId);
+    return seat ? findingOnSeat(seat, seat) : { result: 'unknown_number' };
+  }
+  const person = (await lookUpPeople(station, reading.ticketId)).items.find(({ byNumber }) => byNumber);
+  return person ? findingOn(station, person) : { result: 'unknown_number' };
+}
+
+const isFresh = ({ at }: Scan): boolean => Date.now() - at < UNANSWERED_KEPT_MS;
+
+function noteUnanswered(scan: Scan, isOpen: boolean): void {
+  scannerMemory(scan.station.staff).setState(({ unanswered }) => ({
+    unanswered: [
+      ...(isOpen ? [scan] : []),
+      ...unanswered.filter((other) => other.id !== scan.id && isFresh(other)),
+    ],
+  }));
+}
+
+/** The scans at this station that a reload, or leaving the screen, cut off from their verdicts. */
+export const unansweredAt = (station: Station): Attempt[] =>
+  scannerMemory(station.staff)
+    .getState()
+    .unanswered.filter(
+      (scan) => isFresh(scan) && scan.station.campId === station.campId && isSameMode(scan.station, station),
+    )
+    .map((scan) => ({
+      ...scan,
+      outcome: { result: 'failed', error: new CallFailure({ reason: 'no_answer' }) },
+    }));
 
 /** Each answer lands on the attempt that asked for it, so a slow one can never cover a later one. */
-export const createScanDesk = (station: Station): StoreApi<ScanDesk> =>
+export const createScanDesk = (resumed: Attempt[]): StoreApi<ScanDesk> =>
   createStore<ScanDesk>((set, get) => {
-    async function begin(request: Request): Promise<void> {
-      const { attempts, shownId } = get();
-      // A subject with no verdict yet keeps its attempt id, so that a lost green does not come back red.
-      const open = attempts.find(
-        ({ subject, outcome }) =>
-          subject === request.subject && ['waiting', 'failed'].includes(outcome.result),
-      );
-      const attempt: Attempt = { ...request, id: open?.id ?? newAttemptId(), outcome: { result: 'waiting' } };
-      set({
-        attempts: [attempt, ...attempts.filter((other) => other !== open)].slice(0, ATTEMPTS_KEPT),
-        shownId: request.parentId ? shownId : attempt.id,
-      });
-      if (open?.outcome.result === 'waiting') return;
-
-      const outcome = await request.send(attempt.id).catch((error: unknown): Outcome => ({
-        result: 'failed',
-        error,
-        wasOffline: useReachability.getState().server === 'unreachable',
-      }));
-      set((desk) => ({
-        attempts: desk.attempts.map((other) => (other.id === attempt.id ? { ...other, outcome } : other)),
-        lastSettled: { ...attempt, outcome },
-      }));
+    async function send(scan: Scan): Promise<Pick<Attempt, 'outcome' | 'wasSent'>> {
+      const { id, station, presented, choices } = scan;
+      let { wasSent } = scan;
+      try {
+        if (presented.type === 'finding') return { wasSent, outcome: presented.finding };
+        if (presented.type === 'number')
+          return { wasSent, outcome: await findByNumber(station, presented.text) };
+        // "Not checked" must be true, so a scan stays here until a server that seemed lost has answered something.
+        if (useReachability.getState().server === 'unreachable') await pingServer();
+        wasSent = true;
+        noteUnanswered({ ...scan, wasSent }, true);
+        const outcome = await askVerdict(station, presented, { ...choices, attemptId: id });
+        noteUnanswered(scan, false);
+        return { wasSent, outcome };
+      } catch (error) {
+        if (!scan.wasSent && !isUnanswered(error)) noteUnanswered(scan, false);
+        return { wasSent, outcome: { result: 'failed', error } };
+      }
     }
 
-    async function lookUp(ticketId: string): Promise<Outcome> {
-      const person = await station.findByNumber(ticketId);
-      return person ? { result: 'found', person } : { result: 'unknown_number' };
+    async function start(request: Request, repeated?: Attempt, answered?: Attempt): Promise<void> {
+      const { station, presented, choices, parentId } = request;
+      const id = repeated?.id ?? newAttemptId();
+      const scan = {
+        id,
+        station,
+        presented,
+        choices,
+        parentId,
+        at: Date.now(),
+        wasSent: repeated?.wasSent ?? false,
+      };
+      const others = get().attempts.filter((other) => other.id !== id && other.id !== answered?.id);
+      set({
+        attempts: [{ ...scan, outcome: { result: 'waiting' } }, ...others.slice(0, ATTEMPTS_KEPT)],
+        ...(!parentId && { shownId: id, isReopened: false }),
+      });
+      if (repeated?.outcome.result === 'waiting') return;
+
+      const settled = { ...scan, ...(await send(scan)), at: Date.now() };
+      set(({ attempts }) => ({
+        attempts: attempts.map((other) => (other.id === id ? settled : other)),
+        lastSettled: settled,
+      }));
     }
 
     return {
-      station,
-      attempts: [],
-      shownId: undefined,
+      attempts: resumed,
+      shownId: resumed[0]?.id,
+      isReopened: false,
       lastSettled: undefined,
-      present(text, method) {
-        const reading = readCode(text);
-        void begin({
-          subject: reading.type === 'code' ? formatCode(reading.code) : `text ${text}`,
-          text,
-          method,
-          send: (attemptId) =>
-            reading.type === 'number'
-              ? lookUp(reading.ticketId)
-              : station.admitByCode({ code: text, attemptId, method }),
-        });
-      },
-      admit: ({ id, personName }, parentId) =>
-        void begin({
-          subject: personSubject(id),
-          personName,
-          parentId,
-          send: (attemptId) => station.admitByName(id, attemptId),
-        }),
-      retry: (attempt) => void begin(attempt),
-      show: (shownId) => set({ shownId }),
+      begin: (request, answered) => void start(request, repeatedBy(request, get().attempts), answered),
+      retry: (attempt) => void start(attempt, attempt),
+      amend: (id, changes) =>
+        set(({ attempts }) => ({
+          attempts: attempts.map((other) => (other.id === id ? { ...other, ...changes } : other)),
+        })),
+      show: (shownId) => set({ shownId, isReopened: true }),
     };
   });

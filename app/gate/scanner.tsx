@@ -2,9 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CampScreen } from '@/components/camps/CampScreen';
-import { ScannerView } from '@/components/gate/ScannerView';
+import { GateScanner } from '@/components/gate/GateScanner';
+import { WithinDates } from '@/components/gate/WithinDates';
 import { useCamp } from '@/hooks/camps';
-import { campStation } from '@/hooks/gate';
+import { useRollCalls } from '@/hooks/rollCalls';
 import { useArrivals } from '@/hooks/roster';
 import { useLanguage } from '@/stores/preferences';
 import type { ScreenProps } from '@/types/navigation';
@@ -17,6 +18,7 @@ export function ScannerScreen({ route: { params } }: ScreenProps<'Scanner'>): Re
   const language = useLanguage();
   const known = useCamp(params.campId).data;
   const arrivals = useArrivals(params.campId);
+  const rollCalls = useRollCalls(params.campId).data?.filter(({ endedAt }) => !endedAt);
   return (
     <CampScreen
       campId={params.campId}
@@ -30,11 +32,9 @@ export function ScannerScreen({ route: { params } }: ScreenProps<'Scanner'>): Re
       }}
     >
       {(camp) => (
-        <ScannerView
-          key={camp.id}
-          station={campStation(camp)}
-          count={arrivals && t('scanner.checkin.count', { ...arrivals })}
-        />
+        <WithinDates key={camp.id} camp={camp} staff="organizer" onLeave={navigation.goBack}>
+          <GateScanner camp={camp} staff="organizer" counts={arrivals} rollCalls={rollCalls} seesNames />
+        </WithinDates>
       )}
     </CampScreen>
   );

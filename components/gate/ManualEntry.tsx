@@ -9,16 +9,25 @@ import type { Desk } from '@/hooks/useScanDesk';
 import type { Attempt } from '@/stores/scanDesk';
 import { colors } from '@/theme/tokens';
 
-const mayBeMistyped = ({ method, outcome }: Attempt): boolean =>
-  method === 'typed' &&
-  (outcome.result === 'unknown_number' ||
-    (outcome.result === 'invalid' && ['not_a_ticket', 'unknown_ticket'].includes(outcome.reason)));
+interface Props {
+  desk: Desk;
+  autoFocus?: boolean;
+  onSearch?(): void;
+}
+
+function mistypedText({ presented, outcome }: Attempt): string | undefined {
+  if (presented.type === 'number')
+    return ['unknown_number', 'mistyped_number'].includes(outcome.result) ? presented.text : undefined;
+  const isUnknown =
+    outcome.result === 'invalid' && ['not_a_ticket', 'unknown_ticket'].includes(outcome.reason);
+  return presented.type === 'code' && presented.method === 'typed' && isUnknown ? presented.text : undefined;
+}
 
 /** For a person and for a USB or Bluetooth reader alike: Enter sends, clears and keeps the focus. */
-export function ManualEntry({ desk, autoFocus }: { desk: Desk; autoFocus?: boolean }): ReactNode {
+export function ManualEntry({ desk, autoFocus, onSearch }: Props): ReactNode {
   const { t } = useTranslation();
   const [text, setText] = useState('');
-  const mistyped = desk.shown && mayBeMistyped(desk.shown) ? desk.shown.text : undefined;
+  const mistyped = desk.shown && mistypedText(desk.shown);
 
   const field = useRef<TextInput>(null);
   useFocusEffect(useCallback(() => onStrayTyping(() => field.current?.focus()), []));
@@ -48,13 +57,23 @@ export function ManualEntry({ desk, autoFocus }: { desk: Desk; autoFocus?: boole
             onSubmitEditing={({ nativeEvent }) => submit(nativeEvent.text)}
           />
         </View>
-        <IconButton
-          icon="arrow-forward"
-          label={t('scanner.submit')}
-          color={colors.surface}
-          ground={colors.action}
-          onPress={() => submit(text)}
-        />
+        {onSearch && text === '' ? (
+          <IconButton
+            icon="search"
+            label={t('scanner.lookUp.title')}
+            color={colors.action}
+            ground={colors.tint}
+            onPress={onSearch}
+          />
+        ) : (
+          <IconButton
+            icon="arrow-forward"
+            label={t('scanner.submit')}
+            color={colors.surface}
+            ground={colors.action}
+            onPress={() => submit(text)}
+          />
+        )}
       </View>
       {mistyped !== undefined && text === '' && (
         <Button

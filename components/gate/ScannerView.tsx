@@ -1,36 +1,51 @@
-import { type ReactNode, useCallback, useState } from 'react';
+import { type ReactNode, useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, IconButton } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { Button } from '@/components/ui/Button';
 import { Note } from '@/components/ui/Note';
+import { BriefCover } from '@/components/ui/PressGuards';
 import { Scroller } from '@/components/ui/Scroller';
 import { SettingsPrompt } from '@/components/ui/SettingsPrompt';
 import { Text } from '@/components/ui/Text';
+import { readySignals } from '@/device/signals';
 import { useAwakeScreen } from '@/hooks/display';
 import { useCameraAccess } from '@/hooks/useCameraAccess';
 import { useCameraReadings } from '@/hooks/useCameraReadings';
-import { useScanDesk } from '@/hooks/useScanDesk';
-import { usePreferences } from '@/stores/preferences';
-import type { Station } from '@/stores/scanDesk';
+import type { Desk } from '@/hooks/useScanDesk';
 import { CameraFrame } from './CameraFrame';
 import { EarlierScans } from './EarlierScans';
+import { LookUpSheet } from './LookUpSheet';
 import { ManualEntry } from './ManualEntry';
+import { ModeBand } from './ModeBand';
+import { MODE_STYLES } from './signalStyles';
 import { VerdictPanel } from './VerdictPanel';
 
-/** The scanner of both the gate and the car. `count` is its live "312 of 600 arrived". */
-export function ScannerView({ station, count }: { station: Station; count: string | undefined }): ReactNode {
+interface Props {
+  desk: Desk;
+  count: string | undefined;
+  onChangeMode?(): void;
+  /** Shown while no verdict is. */
+  children?: ReactNode;
+}
+
+/** The one scanner, at the gate, at a car and at a roll call. */
+export function ScannerView({ desk, count, onChangeMode, children }: Props): ReactNode {
   const { t } = useTranslation();
-  const { scannerMuted } = usePreferences();
-  const desk = useScanDesk(station);
+  const { shown, show, station } = desk;
   const onRead = useCameraReadings(desk);
   const access = useCameraAccess();
   const [hasCameraFailed, setCameraFailed] = useState(false);
   const onFailure = useCallback(() => setCameraFailed(true), []);
+  const [isSearching, setSearching] = useState(false);
   useAwakeScreen({ bright: false });
+  useEffect(() => readySignals(), []);
+  // One mode's verdict is not left standing under another's band.
+  useEffect(() => () => show(undefined), [show, station.kind, station.id]);
 
   const camera = hasCameraFailed ? 'failed' : access.state;
   const isManualFirst = camera === 'denied' || camera === 'failed';
+  // A driver has the passenger list instead.
+  const onSearch = station.staff === 'driver' ? undefined : () => setSearching(true);
 
   function retryCamera(): void {
     setCameraFailed(false);
@@ -39,44 +54,42 @@ export function ScannerView({ station, count }: { station: Station; count: strin
 
   return (
     <>
-      <View className="flex-row items-center bg-surface pl-4 pr-2">
-        <Text variant="heading" className="flex-1">
-          {count}
-        </Text>
-        <IconButton
-          icon={scannerMuted ? 'volume-mute-outline' : 'volume-high-outline'}
-          label={t(scannerMuted ? 'scanner.unmute' : 'scanner.mute')}
-          onPress={() => usePreferences.setState({ scannerMuted: !scannerMuted })}
-        />
-      </View>
+      <ModeBand kind={station.kind} count={count} onChange={onChangeMode} />
       {isManualFirst ? (
-        <ManualEntry desk={desk} autoFocus />
+        <ManualEntry desk={desk} onSearch={onSearch} autoFocus />
       ) : (
-        <View className="h-[30%] bg-ink">
-          {camera === 'ready' && <CameraFrame onRead={onRead} onFailure={onFailure} />}
+        <View className={`h-[28%] px-1.5 pb-1.5 ${MODE_STYLES[station.kind].ground}`}>
+          <View className="flex-1 overflow-hidden rounded-xl bg-black">
+            {camera === 'ready' && <CameraFrame onRead={onRead} onFailure={onFailure} />}
+          </View>
         </View>
       )}
       {/* A new verdict starts at the top, however far the last one was scrolled. */}
       <Scroller key={desk.shownId}>
-        {desk.shown && <VerdictPanel desk={desk} attempt={desk.shown} />}
-        {!desk.shown && !isManualFirst && (
-          <EmptyState
-            icon="qr-code-outline"
-            text={t(camera === 'ready' ? 'scanner.ready' : 'scanner.starting')}
-          />
-        )}
-        {!desk.shown && isManualFirst && (
-          <View className="gap-2 p-4">
-            {camera === 'denied' && <SettingsPrompt text={t('scanner.cameraDenied')} />}
-            {camera === 'failed' && <Note tone="warning" text={t('scanner.cameraFailed')} />}
-            {camera === 'failed' && (
-              <Button kind="soft" icon="camera-outline" label={t('common.retry')} onPress={retryCamera} />
-            )}
-          </View>
+        {shown ? (
+          <VerdictPanel desk={desk} attempt={shown} onClose={() => show(undefined)} />
+        ) : (
+          <>
+            <View className="gap-2 p-4">
+              {camera === 'denied' && <SettingsPrompt text={t('scanner.cameraDenied')} />}
+              {camera === 'failed' && <Note tone="warning" text={t('scanner.cameraFailed')} />}
+              {camera === 'failed' && (
+                <Button kind="soft" icon="camera-outline" label={t('common.retry')} onPress={retryCamera} />
+              )}
+              {!isManualFirst && (
+                <Text tone="secondary" className="text-center">
+                  {t(camera === 'ready' ? 'scanner.ready' : 'scanner.starting')}
+                </Text>
+              )}
+            </View>
+            {children}
+          </>
         )}
         <EarlierScans desk={desk} />
+        <BriefCover key={shown?.at} />
       </Scroller>
-      {!isManualFirst && <ManualEntry desk={desk} />}
+      {!isManualFirst && <ManualEntry desk={desk} onSearch={onSearch} />}
+      {isSearching && <LookUpSheet desk={desk} onClose={() => setSearching(false)} />}
     </>
   );
 }

@@ -1,66 +1,81 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, IconButton } from '@/components/ui/Button';
-import { Icon } from '@/components/ui/Icon';
-import { Note } from '@/components/ui/Note';
+import { Button } from '@/components/ui/Button';
+import { FailureNote, Note } from '@/components/ui/Note';
 import { Text } from '@/components/ui/Text';
 import type { Desk } from '@/hooks/useScanDesk';
+import { useUndoScan } from '@/hooks/useUndoScan';
 import type { Attempt } from '@/stores/scanDesk';
-import { colors } from '@/theme/tokens';
+import { clockInZone } from '@/utils/campTime';
+import { Collectors } from './Collectors';
 import { Household } from './Household';
-import { SIGNAL_STYLES } from './signalStyles';
+import { ChangeOfPlan } from './Leaving';
+import { EarlierVerdict, VerdictBanner } from './VerdictBanner';
 
-export function VerdictPanel({ desk, attempt }: { desk: Desk; attempt: Attempt }): ReactNode {
+interface Props {
+  desk: Desk;
+  attempt: Attempt;
+  onClose(): void;
+}
+
+/** Whose household belongs under this verdict, if anyone's. */
+function householdOf({ outcome, station }: Attempt): string | undefined {
+  if ('household' in outcome) return outcome.household.length > 0 ? outcome.id : undefined;
+  return outcome.result === 'passed' && station.kind !== 'boarding' ? outcome.person.id : undefined;
+}
+
+export function VerdictPanel({ desk, attempt, onClose }: Props): ReactNode {
   const { t } = useTranslation();
-  const { outcome } = attempt;
-  const { signal = 'none', headline, name, detail, advice } = desk.describe(attempt);
-  const { icon, ground, onGround } = SIGNAL_STYLES[signal];
+  const { outcome, station, isUndone } = attempt;
+  const words = desk.describe(attempt);
+  const reason = outcome.result === 'invalid' && outcome.reason;
+  const personId = householdOf(attempt);
+  const undo = useUndoScan(desk, attempt);
   return (
     <View className="bg-surface">
-      <View
-        role="alert"
-        testID={`verdict-${signal}`}
-        className={`min-h-28 flex-row items-center gap-3 py-3 pl-4 ${ground}`}
-      >
-        <Icon name={icon} size={52} color={colors[onGround]} />
-        <View className="flex-1">
-          <Text variant="hero" tone={onGround}>
-            {headline}
-          </Text>
-          {name ? (
-            <Text variant="title" tone={onGround}>
-              {name}
-            </Text>
-          ) : null}
-          {detail ? <Text tone={onGround}>{detail}</Text> : null}
-        </View>
-        <View className="self-start">
-          <IconButton
-            icon="close"
-            label={t('scanner.dismiss')}
-            color={colors[onGround]}
-            onPress={() => desk.show(undefined)}
-          />
-        </View>
-      </View>
+      {desk.isReopened ? (
+        <EarlierVerdict words={words} time={clockInZone(attempt.at, station.timeZone)} onClose={onClose} />
+      ) : (
+        <VerdictBanner words={words} onClose={onClose} />
+      )}
       <View className="gap-3 px-4 py-3">
-        {advice !== undefined && <Text>{advice}</Text>}
-        {'notes' in outcome && outcome.notes !== '' && (
-          <Note tone="warning" icon="document-text-outline" text={outcome.notes} />
-        )}
-        {'household' in outcome && outcome.household.length > 0 && (
-          <Household desk={desk} scanId={attempt.id} members={outcome.household} />
-        )}
+        {words.advice !== undefined && <Text>{words.advice}</Text>}
+        {words.note ? <Note tone="warning" icon="document-text-outline" text={words.note} /> : null}
         {outcome.result === 'failed' && (
           <Button icon="refresh" label={t('common.retry')} onPress={() => desk.retry(attempt)} />
         )}
         {outcome.result === 'found' && (
           <Button
-            kind="success"
-            icon="checkmark"
-            label={t(`scanner.${desk.station.kind}.admit`, { name })}
-            onPress={() => desk.admit(outcome.person)}
+            kind={station.kind === 'checkout' ? 'filled' : 'success'}
+            icon={station.kind === 'checkout' ? 'exit-outline' : 'checkmark'}
+            label={t(`scanner.${station.kind}.admit`, { name: words.name })}
+            onPress={() => desk.answer(attempt)}
+          />
+        )}
+        {reason === 'pending' && station.kind === 'checkin' && station.staff === 'organizer' && (
+          <Button
+            kind="soft"
+            icon="lock-open-outline"
+            label={t('scanner.letIn')}
+            onPress={() => desk.answer(attempt, { anyway: true })}
+          />
+        )}
+        {outcome.result === 'invalid' && reason === 'needs_adult' && (
+          <Collectors desk={desk} attempt={attempt} verdict={outcome} />
+        )}
+        {outcome.result === 'ok' && 'returning' in outcome && !isUndone && (
+          <ChangeOfPlan desk={desk} scanId={attempt.id} returning={outcome.returning} />
+        )}
+        {personId !== undefined && <Household desk={desk} scan={attempt} personId={personId} />}
+        {undo && <FailureNote error={undo.error} />}
+        {undo && (
+          <Button
+            kind="soft"
+            icon="arrow-undo-outline"
+            label={t('scanner.undo', { name: words.name })}
+            isBusy={undo.isBusy}
+            onPress={undo.run}
           />
         )}
       </View>
