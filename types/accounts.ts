@@ -10,7 +10,16 @@ export interface Profile {
   language: Language;
 }
 
-export interface User extends Profile {
+/** What an account may do. */
+interface Standing {
+  /** Has used the church's join link, or needs none. */
+  hasJoined: boolean;
+  /** Signs in with the built-in provider. */
+  hasPassword: boolean;
+  canCreateCamps: boolean;
+}
+
+export interface User extends Profile, Standing {
   id: string;
   providerSub: string;
   email: string;
@@ -18,7 +27,38 @@ export interface User extends Profile {
   createdAt: string;
   /** False until the user has confirmed their name in Profile setup. */
   profileComplete: boolean;
-  canCreateCamps: boolean;
+  /** `byName` issued the link: null for the command line, and empty if that account is gone. */
+  lastReset: { at: string; byName: string | null } | null;
+}
+
+/** Someone's account, as creators and organizers see it. */
+export interface Account extends Standing, Pick<User, 'id' | 'name' | 'email' | 'church'> {}
+
+export const PASSWORD_LENGTH = { min: 8, max: 200 } as const;
+
+interface TypedPassword {
+  password: string;
+  /** A secret of this device. Once it has signed in to an account, others' guesses cannot keep it out. */
+  deviceId?: string;
+}
+
+export interface Credentials extends TypedPassword {
+  email: string;
+}
+
+export interface PasswordReset extends TypedPassword {
+  code: string;
+  attemptId?: string;
+}
+
+export interface NewAccount extends Credentials, PasswordReset {}
+
+export interface PasswordChange extends TypedPassword {
+  currentPassword: string;
+}
+
+export interface IdToken {
+  idToken: string;
 }
 
 export interface Session {
@@ -31,9 +71,18 @@ export interface ProviderConfig {
   clientId: string;
   authorizationEndpoint: string;
   tokenEndpoint: string;
+  /** Makes the provider ask who is signing in, since gate phones are shared. Google documents no `login`. */
+  prompt: 'login' | 'select_account';
+  /** The client has a secret, so only the server can trade a code for an ID token. */
+  exchangesOnServer: boolean;
 }
 
-export type SignInConfig = { mode: 'demo' } | ProviderConfig;
+export type CodeGrant = Record<'code' | 'verifier' | 'redirectUri', string>;
+
+/** Opens the phone app, by the scheme in app.json. */
+export const APP_RETURN_URI = 'churchcamp://sign-in';
+
+export type SignInConfig = { mode: 'demo' } | { mode: 'local'; providerName?: string } | ProviderConfig;
 
 export const RELATIONS = ['child', 'spouse', 'parent', 'other'] as const;
 export type Relation = (typeof RELATIONS)[number];
@@ -50,4 +99,14 @@ export interface FamilyMember extends FamilyMemberInput {
 }
 
 export type AccountRefusal =
-  LinkRefusal | 'invalid_id_token' | 'provider_unreachable' | 'birth_date_in_future';
+  | LinkRefusal
+  | 'invalid_id_token'
+  | 'provider_unreachable'
+  | 'wrong_password'
+  | 'wrong_current_password'
+  | 'password_too_short'
+  | 'no_password'
+  | 'email_taken'
+  | 'sign_in_busy'
+  | 'not_joined'
+  | 'birth_date_in_future';

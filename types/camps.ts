@@ -33,6 +33,14 @@ export interface Organizer {
   id: string;
   name: string;
   email: string;
+  /** Created this camp, so no other organizer can remove them. */
+  isCreator: boolean;
 }
 
-export type CampRefusal = 'ends_before_start' | 'capacity_below_taken' | 'unknown_address' | 'last_organizer';
+export type CampRefusal =
+  | 'ends_before_start'
+  | 'capacity_below_taken'
+  | 'unknown_address'
+  | 'last_organizer'
+  | 'camp_creator'
+  | 'camp_in_use';

@@ -1,5 +1,6 @@
-/** The links that lead to an account: they let someone join, grant a right, or set a new password. */
-export const ACCOUNT_LINK_KINDS = ['join', 'creator', 'organizer', 'reset'] as const;
+/** The links by which an account joins. The last two also grant a right. */
+export const INVITATION_KINDS = ['join', 'creator', 'organizer'] as const;
+export const ACCOUNT_LINK_KINDS = [...INVITATION_KINDS, 'reset'] as const;
 export type AccountLinkKind = (typeof ACCOUNT_LINK_KINDS)[number];
 
 export type LinkKind = AccountLinkKind | 'gate' | 'tickets';
@@ -10,6 +11,14 @@ export interface SharedLink {
   /** Can be typed in place of the link. */
   shortCode?: string;
   expiresAt?: string | null;
+}
+
+export interface LinkPreview {
+  kind: AccountLinkKind;
+  /** The camp to which an organizer is invited. */
+  campTitle?: string;
+  /** The account whose password is reset. */
+  email?: string;
 }
 
 export type LinkRefusal = 'link_unknown' | 'link_used' | 'link_expired' | 'link_replaced' | 'link_withdrawn';

@@ -16,7 +16,13 @@ export function SignInScreen(): ReactNode {
         <LanguagePicker />
       </View>
       <Loaded from={useSignInConfig()}>
-        {(config) => (config.mode === 'demo' ? <DemoSignIn /> : <ProviderSignIn provider={config} />)}
+        {(config) =>
+          config.mode === 'demo' ? (
+            <DemoSignIn />
+          ) : (
+            config.mode === 'oidc' && <ProviderSignIn provider={config} />
+          )
+        }
       </Loaded>
     </WelcomePage>
   );

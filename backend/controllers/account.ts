@@ -35,9 +35,7 @@ export const signInConfig = ({ backend }: Call): Promise<SignInConfig> => backen
 
 export async function signIn({ backend, request }: Call): Promise<Session> {
   const { idToken, language } = readSignIn(request.body);
-  const identity = await backend.identity.verify(idToken);
-  const { token, userId } = await backend.write((work) => openSession(work, identity, language));
-  return { token, user: await getUser(backend, userId) };
+  return openSession(backend, idToken, language);
 }
 
 export const signOut = ({ backend, sessionId }: UserCall): Promise<void> =>

@@ -4,8 +4,9 @@ import { type CampTable, findCampIdOf, findRole } from '../models/access';
 import { messages } from '../models/messages';
 import { registrations } from '../models/registrations';
 import type { Db } from '../models/tables';
-import { forbidden, found, Refusal } from '../refusal';
-import { getUser } from '../services/accounts/profile';
+import { forbidden, found, notFound, Refusal } from '../refusal';
+import { isStaff } from '../services/accounts/directory';
+import { checkJoined, getUser } from '../services/accounts/profile';
 import { resumeSession } from '../services/accounts/sessions';
 
 /** Lets a call through, with what it learned about the caller, or throws a refusal. */
@@ -20,11 +21,33 @@ export const signedIn: Guard<UserCall> = async (call) => {
   return Object.assign(call, session);
 };
 
+export const withBuiltInSignIn: Guard<Call> = async (call) => {
+  const { signIn } = call.backend.settings;
+  if (signIn.mode === 'demo' || !signIn.builtIn) throw notFound();
+  return call;
+};
+
 export const campCreator: Guard<UserCall> = async (call) => {
   const passed = await signedIn(call);
   if (!(await getUser(call.backend, passed.userId)).canCreateCamps) throw forbidden();
   return passed;
 };
+
+/** A camp creator, or an organizer of any camp. */
+export const staff: Guard<UserCall> = async (call) => {
+  const passed = await signedIn(call);
+  if (!(await isStaff(call.backend, passed.userId))) throw forbidden();
+  return passed;
+};
+
+/** Also asks that the account has used the church's join link. Members and organizers always have. */
+export const joined =
+  <Passed extends UserCall>(guard: Guard<Passed>): Guard<Passed> =>
+  async (call) => {
+    const passed = await guard(call);
+    await checkJoined(call.backend, passed.userId);
+    return passed;
+  };
 
 /** Makes guards that look for the camp through the route's `:id`, which names a row of `table`. */
 const campGuard =

@@ -2,7 +2,8 @@ import type { Call, CampCall, UserCall } from '../controllers/call';
 import { findCampIdOf } from '../models/access';
 import { camps } from '../models/camps';
 import { forbidden, found } from '../refusal';
-import { currentStatus } from '../services/camps/camps';
+import { checkJoined } from '../services/accounts/profile';
+import { showsMemories } from '../services/camps/camps';
 import { isValidPass } from '../services/shared/media';
 import { campCreator, campOrganizer, campViewer, type Guard, signedIn } from './guards';
 
@@ -17,16 +18,14 @@ export const songEditor = songGuard(campOrganizer('songs'), campCreator);
 export const songViewerOrLink: Guard<Call> = async (call) =>
   (await isValidPass(call.backend, call.request.path, call.request.query.pass)) ? call : songViewer(call);
 
-/** Members, and anyone signed in once the camp is past. */
+/** Members, and once the camp is over anyone who has joined. */
 export const albumViewer =
   (table: 'camps' | 'albums' | 'photos'): Guard<CampCall> =>
   async (call) => {
     const passed = await campViewer(table)(call);
+    if (passed.role !== 'visitor') return passed;
     const { db, now } = call.backend;
-    if (
-      passed.role === 'visitor' &&
-      currentStatus(found(await camps.find(db, passed.campId)), now()) !== 'past'
-    )
-      throw forbidden();
+    await checkJoined(call.backend, passed.userId);
+    if (!showsMemories(found(await camps.find(db, passed.campId)), now())) throw forbidden();
     return passed;
   };

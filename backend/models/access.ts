@@ -11,7 +11,7 @@ export type CampTable = {
 
 const inCamps = expressionBuilder<Tables, 'camps'>();
 
-/** For a query on `camps`: the account has a registration there with one of these statuses. */
+/** For a query on `camps`: the account has a registration there with one of these statuses, or was merged into one. */
 export const hasRegistration = (
   userId: string,
   statuses: RegistrationStatus[],
@@ -19,14 +19,14 @@ export const hasRegistration = (
   inCamps.exists(
     inCamps
       .selectFrom('registrations')
+      .leftJoin('registrations as kept', 'kept.id', 'registrations.mergedIntoId')
       .select('registrations.id')
-      .where('userId', '=', userId)
-      .whereRef('campId', '=', 'camps.id')
-      // As an expression, so that SQLite reads the account's few rows and not the camp's status index.
-      .where(sql`registrations.status || ''`, 'in', statuses),
+      .where('registrations.userId', '=', userId)
+      .whereRef('registrations.campId', '=', 'camps.id')
+      .where(sql`coalesce(kept.status, registrations.status)`, 'in', statuses),
   );
 
-const organizes = (userId: string): Expression<SqlBool> =>
+export const organizes = (userId: string): Expression<SqlBool> =>
   inCamps.exists(
     inCamps
       .selectFrom('campOrganizers')

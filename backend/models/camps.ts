@@ -1,8 +1,9 @@
-import type { SqlBool } from 'kysely';
+import { type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 import type { CampRole } from '@/types/camps';
-import { hasRegistration, roleInCamp } from './access';
+import { hasRegistration, organizes, roleInCamp } from './access';
+import { prepared } from './prepared';
 import { rowsOf } from './rows';
-import type { Db } from './tables';
+import type { Db, Tables } from './tables';
 import type { CampRow } from './tables/accounts';
 
 /** Lock a camp before counting its places or seats, so that the count is still true at commit. */
@@ -12,25 +13,33 @@ export interface CampView extends CampRow {
   role: CampRole;
   onHold: SqlBool;
   taken: number | string | null;
+  /** Separated by commas. */
+  organizerIds: string | null;
 }
 
-/** The camps that the user may see, or just the one with `campId`. */
-export const listCampViews = (db: Db, userId: string, campId?: string): Promise<CampView[]> =>
+const campsSeenBy = (db: Db, userId: string): SelectQueryBuilder<Tables, 'camps', CampView> =>
   db
     .selectFrom('camps')
     .selectAll()
-    .select((camp) => [
+    .select(({ selectFrom }) => [
       roleInCamp(userId).$notNull().as('role'),
       hasRegistration(userId, ['pending']).as('onHold'),
-      camp
-        .selectFrom('registrations')
+      selectFrom('registrations')
         .select(({ fn }) => fn.countAll<number | string>().as('count'))
         .whereRef('campId', '=', 'camps.id')
         .where('registrations.status', '!=', 'cancelled')
         .as('taken'),
+      selectFrom('campOrganizers')
+        .select(sql<string>`string_agg("userId", ',')`.as('ids'))
+        .whereRef('campId', '=', 'camps.id')
+        .as('organizerIds'),
     ])
-    .where(roleInCamp(userId), 'is not', null)
-    .$call((query) => (campId === undefined ? query : query.where('id', '=', campId)))
-    .orderBy('startDate')
-    .orderBy('id')
-    .execute();
+    .where((where) => where('status', '!=', 'draft').or(organizes(userId)));
+
+export const listCampViews = prepared((db, { userId }: { userId: string }) =>
+  campsSeenBy(db, userId).orderBy('startDate').orderBy('id'),
+);
+
+export const findCampView = prepared((db, { userId, campId }: { userId: string; campId: string }) =>
+  campsSeenBy(db, userId).where('id', '=', campId),
+);

@@ -25,7 +25,3 @@ export async function endLiveLinks(
     .where((where) => where('expiresAt', 'is', null).or('expiresAt', '>', now))
     .execute();
 }
-
-export async function deleteLinksEndedBefore(db: Db, time: string): Promise<void> {
-  await db.deleteFrom('links').where('expiresAt', '<', time).execute();
-}

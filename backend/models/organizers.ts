@@ -1,13 +1,13 @@
-import type { Organizer } from '@/types/camps';
 import type { Db, Tables } from './tables';
+import type { UserRow } from './tables/accounts';
 
 type Post = Tables['campOrganizers'];
 
-export const listOrganizers = (db: Db, campId: string): Promise<Organizer[]> =>
+export const listOrganizers = (db: Db, campId: string): Promise<UserRow[]> =>
   db
     .selectFrom('campOrganizers')
     .innerJoin('users', 'users.id', 'userId')
-    .select(['id', 'name', 'email'])
+    .selectAll('users')
     .where('campId', '=', campId)
     .orderBy('email')
     .execute();

@@ -12,3 +12,6 @@ const selectSession = prepared((db, { id }: { id: string }) =>
 
 export const findSession = async (db: Db, id: string): Promise<SessionRow | undefined> =>
   (await selectSession(db, { id }))[0];
+
+export const deleteSessionsExcept = (db: Db, userId: string, keptId: string): Promise<{ id: string }[]> =>
+  db.deleteFrom('sessions').where('userId', '=', userId).where('id', '!=', keptId).returning('id').execute();

@@ -14,6 +14,16 @@ export const findUserByVerifiedEmail = (db: Db, email: string): Promise<UserRow 
     .orderBy('createdAt', 'desc')
     .executeTakeFirst();
 
+export const findUserByIdentity = (
+  db: Db,
+  { issuer, providerSub }: Pick<UserRow, 'issuer' | 'providerSub'>,
+): Promise<UserRow | undefined> =>
+  db
+    .selectFrom('users')
+    .selectAll()
+    .where((where) => where.and({ issuer, providerSub }))
+    .executeTakeFirst();
+
 /** Adds the user, or refreshes the address of the one with this identity. Returns the id. */
 export async function upsertUser(db: Db, user: UserRow): Promise<string> {
   const { email, emailVerified } = user;

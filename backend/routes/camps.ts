@@ -11,5 +11,6 @@ export const campRoutes: Route[] = [
   route('get', '/time-zones', signedIn, camps.timeZones),
   route('get', '/camps/:id/organizers', campOrganizer(), organizers.list),
   route('post', '/camps/:id/organizers', campOrganizer(), organizers.add),
-  route('delete', '/camps/:id/organizers/:email', campOrganizer(), organizers.remove),
+  route('post', '/camps/:id/organizer-link', campOrganizer(), organizers.invite),
+  route('delete', '/camps/:id/organizers/:idOrEmail', campOrganizer(), organizers.remove),
 ];

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { foldText } from '@/utils/searchText';
 import { key, linkedTo, type Migration, ownedBy, required } from './columns';
 
 export const signIn: Migration = async (db) => {
@@ -22,6 +23,7 @@ export const signIn: Migration = async (db) => {
     .addColumn('id', 'text', (column) => ownedBy('users')(column).primaryKey())
     .addColumn('email', 'text', (column) => column.notNull().unique())
     .addColumn('hash', 'text', required)
+    .addColumn('attemptKey', 'text', (column) => column.unique())
     .execute();
 
   await schema
@@ -32,31 +34,26 @@ export const signIn: Migration = async (db) => {
     .addPrimaryKeyConstraint('devicesByUser', ['userId', 'deviceHash'])
     .execute();
 
-  await schema
-    .createTable('erasedSessions')
-    .addColumn('id', 'text', key)
-    .addColumn('erasedAt', 'text', required)
-    .execute();
-
   for (const flag of ['hasJoined', 'isCreator']) {
     await schema
       .alterTable('users')
       .addColumn(flag, 'integer', (column) => column.notNull().defaultTo(0))
       .execute();
   }
+  await schema
+    .alterTable('users')
+    .addColumn('searchName', 'text', (column) => column.notNull().defaultTo(''))
+    .execute();
+  await schema.createIndex('usersByName').on('users').columns(['searchName', 'id']).execute();
   await schema.alterTable('users').addColumn('resetAt', 'text').execute();
   await schema.alterTable('users').addColumn('resetBy', 'text').execute();
   await schema.alterTable('camps').addColumn('creatorId', 'text', linkedTo('users')).execute();
 
   await sql`
     update users set "hasJoined" = 1
-    where issuer = 'demo'
-      or id in (select "userId" from registrations)
+    where id in (select "userId" from registrations)
       or id in (select "userId" from "campOrganizers")`.execute(db);
-  // Who created a camp was not recorded. It is only certain where there is one organizer.
-  await sql`
-    update camps set "creatorId" =
-      (select case count(*) when 1 then min("userId") end from "campOrganizers" where "campId" = camps.id)`.execute(
-    db,
-  );
+  const { rows } = await sql<{ id: string; name: string }>`select id, name from users`.execute(db);
+  for (const { id, name } of rows)
+    await sql`update users set "searchName" = ${foldText(name)} where id = ${id}`.execute(db);
 };

@@ -12,6 +12,7 @@ export interface UserRow extends Profile {
   profileComplete: number;
   pushToken: string | null;
   createdAt: string;
+  searchName: string;
   hasJoined: number;
   /** Made a camp creator by a link. `ORGANIZER_EMAILS` makes others. */
   isCreator: number;
@@ -46,13 +47,13 @@ export interface PasswordRow {
   id: string;
   email: string;
   hash: string;
+  /** Names the call that set it by a link, so that the call can be repeated. */
+  attemptKey: string | null;
 }
 
 export interface AccountTables {
   users: UserRow;
   sessions: { id: string; userId: string; lastUsedAt: string };
-  /** The sessions of deleted accounts, so that their devices learn to wipe themselves. */
-  erasedSessions: { id: string; erasedAt: string };
   passwords: PasswordRow;
   knownDevices: { userId: string; deviceHash: string; lastUsedAt: string };
   links: LinkRow;

@@ -1,10 +1,10 @@
-import { createRemoteJWKSet, errors, type JWTPayload, jwtVerify, type JWTVerifyGetKey } from 'jose';
-import type { ProviderConfig, SignInConfig } from '@/types/accounts';
+import type { SignInConfig } from '@/types/accounts';
 import { LIMITS } from '@/utils/limits';
-import { logger } from '../../config/logger';
 import type { SignInSettings } from '../../config/settings';
+import type { Reader } from '../../context';
 import { fingerprint } from '../../models/ids';
-import { Refusal } from '../../refusal';
+import { isBuiltInToken, type PasswordProof, verifyBuiltInToken } from './builtInTokens';
+import { createOutsideProvider, type OutsideProvider } from './outsideProvider';
 
 export interface Identity {
   issuer: string;
@@ -15,17 +15,10 @@ export interface Identity {
 }
 
 export interface IdentityProvider {
+  outside?: OutsideProvider;
   config(): Promise<SignInConfig>;
-  verify(idToken: string): Promise<Identity>;
+  verify(reader: Reader, idToken: string): Promise<Identity | PasswordProof>;
 }
-
-interface Discovered {
-  issuer: string;
-  config: ProviderConfig;
-  keys: JWTVerifyGetKey;
-}
-
-type DiscoveryDocument = Record<'issuer' | 'authorization_endpoint' | 'token_endpoint' | 'jwks_uri', string>;
 
 export function demoIdentity(token: string): Identity {
   const handle = token.length > LIMITS.name ? fingerprint(token) : token;
@@ -33,69 +26,19 @@ export function demoIdentity(token: string): Identity {
   return { issuer: 'demo', providerSub: handle, name: handle, email, emailVerified: true };
 }
 
-function unreachable(err: unknown): Refusal {
-  logger.warn({ err }, 'The sign-in provider at OIDC_ISSUER gave no usable answer');
-  return new Refusal(503, { reason: 'provider_unreachable' });
-}
-
-const withoutLastSlash = (url: string): string => url.replace(/\/$/, '');
-
-async function discover(issuer: string, clientId: string): Promise<Discovered> {
-  const base = withoutLastSlash(issuer);
-  const answer = await fetch(`${base}/.well-known/openid-configuration`, {
-    signal: AbortSignal.timeout(8000),
-  });
-  const document = (await answer.json()) as DiscoveryDocument;
-  if (withoutLastSlash(document.issuer) !== base)
-    throw new Error(`The provider calls itself ${document.issuer}`);
-  const { authorization_endpoint: authorizationEndpoint, token_endpoint: tokenEndpoint } = document;
-  return {
-    issuer: document.issuer,
-    config: { mode: 'oidc', clientId, authorizationEndpoint, tokenEndpoint },
-    keys: createRemoteJWKSet(new URL(document.jwks_uri)),
-  };
-}
-
-function toIdentity(issuer: string, claims: JWTPayload): Identity {
-  const email = typeof claims.email === 'string' ? claims.email.toLowerCase() : '';
-  const name = typeof claims.name === 'string' ? claims.name : (email.split('@')[0] ?? '');
-  // Some providers send this claim as a string.
-  const emailVerified = email !== '' && String(claims.email_verified) === 'true';
-  return { issuer, providerSub: String(claims.sub), name: name.slice(0, LIMITS.name), email, emailVerified };
-}
-
-/** jose reports a key set that it cannot fetch with its base error or a timeout. */
-const blamesToken = (error: unknown): boolean =>
-  error instanceof errors.JOSEError && !['ERR_JOSE_GENERIC', 'ERR_JWKS_TIMEOUT'].includes(error.code);
-
 export function createIdentityProvider(settings: SignInSettings): IdentityProvider {
-  if (settings.mode === 'demo') {
-    return { config: async () => ({ mode: 'demo' }), verify: async (token) => demoIdentity(token) };
-  }
+  if (settings.mode === 'demo')
+    return { config: async () => ({ mode: 'demo' }), verify: async (_reader, token) => demoIdentity(token) };
 
-  // Asked on first use, so that a server at a camp with no internet still starts and scans.
-  let discovery: Promise<Discovered> | undefined;
-  const provider = (): Promise<Discovered> =>
-    (discovery ??= discover(settings.issuer, settings.clientId).catch((error: unknown) => {
-      discovery = undefined;
-      throw unreachable(error);
-    }));
+  const outside = settings.provider && createOutsideProvider(settings.provider);
+  if (outside && !settings.builtIn)
+    return { outside, config: outside.config, verify: (_reader, token) => outside.verify(token) };
 
   return {
-    config: async () => (await provider()).config,
-    async verify(idToken) {
-      const { issuer, keys } = await provider();
-      const checks = {
-        issuer,
-        audience: settings.clientId,
-        requiredClaims: ['sub', 'exp'],
-        clockTolerance: 5,
-      };
-      try {
-        return toIdentity(issuer, (await jwtVerify(idToken, keys, checks)).payload);
-      } catch (error) {
-        throw blamesToken(error) ? new Refusal(401, { reason: 'invalid_id_token' }) : unreachable(error);
-      }
-    },
+    outside,
+    // Without asking the provider, so that passwords work at a camp with no internet.
+    config: async () => ({ mode: 'local', providerName: outside?.name }),
+    verify: (reader, token) =>
+      outside && !isBuiltInToken(token) ? outside.verify(token) : verifyBuiltInToken(reader, token),
   };
 }

@@ -1,11 +1,14 @@
 import { randomBytes } from 'node:crypto';
-import type { Language } from '@/types/accounts';
+import type { Language, Session } from '@/types/accounts';
 import { logger } from '../../config/logger';
 import type { Backend, Work } from '../../context';
 import { fingerprint } from '../../models/ids';
-import { findSession, sessions } from '../../models/sessions';
-import type { Identity } from './identity';
-import { ensureUser } from './profile';
+import { passwords } from '../../models/passwords';
+import { deleteSessionsExcept, findSession, sessions } from '../../models/sessions';
+import { users } from '../../models/users';
+import { type PasswordProof, stampOf } from './builtInTokens';
+import { failedSignIn } from './failedSignIn';
+import { ensureUser, getUser } from './profile';
 
 export interface ActiveSession {
   /** The hash of the session's token. */
@@ -14,17 +17,28 @@ export interface ActiveSession {
 }
 
 const HOUR_MS = 3_600_000;
-const LIFETIME_MS = 90 * 24 * HOUR_MS;
+export const SESSION_DAYS = 90;
+const LIFETIME_MS = SESSION_DAYS * 24 * HOUR_MS;
 
-export async function openSession(
-  work: Work,
-  identity: Identity,
-  language: Language,
-): Promise<{ token: string; userId: string }> {
-  const userId = await ensureUser(work, identity, language);
+/** Under the user's lock, so that no session slips in behind a reset. */
+async function confirmProof({ db }: Work, { userId, stamp }: PasswordProof): Promise<string> {
+  await users.lock(db, userId);
+  const password = await passwords.find(db, userId);
+  if (password && stampOf(password) === stamp) return userId;
+  throw failedSignIn('invalid_id_token', `The password of ${userId} has changed since`);
+}
+
+export async function openSession(backend: Backend, idToken: string, language: Language): Promise<Session> {
+  const proven = await backend.identity.verify(backend, idToken);
   const token = randomBytes(32).toString('base64url');
-  await sessions.insert(work.db, { id: fingerprint(token), userId, lastUsedAt: work.now() });
-  return { token, userId };
+  const { userId } = await backend.write(async (work) =>
+    sessions.insert(work.db, {
+      id: fingerprint(token),
+      userId: await ('stamp' in proven ? confirmProof(work, proven) : ensureUser(work, proven, language)),
+      lastUsedAt: work.now(),
+    }),
+  );
+  return { token, user: await getUser(backend, userId) };
 }
 
 export async function resumeSession(backend: Backend, token: unknown): Promise<ActiveSession | undefined> {
@@ -46,4 +60,9 @@ export async function resumeSession(backend: Backend, token: unknown): Promise<A
 export async function closeSession(work: Work, sessionId: string): Promise<void> {
   await sessions.remove(work.db, sessionId);
   work.afterCommit((live) => live.dropSession(sessionId));
+}
+
+export async function closeOtherSessions(work: Work, userId: string, keptId = ''): Promise<void> {
+  const closed = await deleteSessionsExcept(work.db, userId, keptId);
+  work.afterCommit((live) => closed.forEach(({ id }) => live.dropSession(id)));
 }
