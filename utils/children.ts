@@ -1,6 +1,6 @@
 import { ageOn } from './campTime';
 
-const ADULT_AGE = 18;
+export const ADULT_AGE = 18;
 
 /** A child is under 18 on `day`. With no birth date, what the desk or the import was told counts. */
 export function isChild(

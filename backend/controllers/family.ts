@@ -2,9 +2,8 @@ import Joi from 'joi';
 import { type FamilyMember, type FamilyMemberInput, RELATIONS } from '@/types/accounts';
 import type { List } from '@/types/lists';
 import { LIMITS } from '@/utils/limits';
-import { listFamily } from '../models/family';
 import { removeFamilyMember } from '../services/accounts/erasure';
-import { addFamilyMember, changeFamilyMember } from '../services/accounts/family';
+import { addFamilyMember, changeFamilyMember, getFamily } from '../services/accounts/family';
 import { wholeList } from '../services/shared/lists';
 import type { UserCall } from './call';
 import * as field from './fields';
@@ -19,7 +18,7 @@ const readMember = inputReader(schema);
 const readChanges = patchReader(schema);
 
 export const list = async ({ backend, userId }: UserCall): Promise<List<FamilyMember>> =>
-  wholeList(backend, await listFamily(backend.db, userId));
+  wholeList(backend, await getFamily(backend, userId));
 
 export function create({ backend, request, userId }: UserCall): Promise<FamilyMember> {
   const input = readMember(request.body);

@@ -29,7 +29,13 @@ export const likelyDuplicate = row.and([
   row.or([
     row.exists(unresolvedNamesakes.whereRef('other.birthDate', '=', 'registrations.birthDate')),
     row.exists(inOtherHouseholds.where('other.birthDate', 'is', null)),
-    row.and([row('registrations.birthDate', 'is', null), row.exists(inOtherHouseholds)]),
+    row.and([
+      row('registrations.birthDate', 'is', null),
+      row.or([
+        row.exists(inOtherHouseholds),
+        row.exists(unresolvedNamesakes.where('other.birthDate', 'is', null)),
+      ]),
+    ]),
   ]),
 ]);
 
@@ -48,3 +54,14 @@ export const listByNameKeys = (
       .where('nameKey', 'in', batch)
       .execute(),
   );
+
+/** The `sequence` of whoever registered last under this name. */
+export async function findLastSequence(db: Db, campId: string, nameKey: string): Promise<string> {
+  const { last } = await db
+    .selectFrom('registrations')
+    .select(({ fn }) => fn.max('sequence').as('last'))
+    .where('campId', '=', campId)
+    .where('nameKey', '=', nameKey)
+    .executeTakeFirstOrThrow();
+  return last;
+}

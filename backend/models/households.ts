@@ -52,3 +52,9 @@ export const updateAccountHouseholds = (
   changes: Partial<HouseholdRow>,
 ): Promise<HouseholdRow[]> =>
   db.updateTable('households').set(changes).where('userId', '=', userId).returningAll().execute();
+
+export async function updateHouseholds(db: Db, ids: string[], changes: Partial<HouseholdRow>): Promise<void> {
+  await inBatches([...new Set(ids)], (batch) =>
+    db.updateTable('households').set(changes).where('id', 'in', batch).execute(),
+  );
+}

@@ -5,13 +5,13 @@ import { newId, newOrderedId, newToken } from './ids';
 import { prepared } from './prepared';
 import { rowsOf } from './rows';
 import type { Db } from './tables';
-import type { HouseholdRow, PersonColumns, PhoneColumns, RegistrationRow } from './tables/registrations';
+import type { HouseholdRow, NameColumns, PhoneColumns, RegistrationRow } from './tables/registrations';
 
 export const registrations = rowsOf('registrations');
 
-export function personColumns(personName: string, birthDate: string | null): PersonColumns {
+export function nameColumns(personName: string): NameColumns {
   const searchName = foldText(personName);
-  return { personName, searchName, nameKey: searchName.replaceAll(' ', ''), birthDate };
+  return { personName, searchName, nameKey: searchName.replaceAll(' ', ''), distinctUpTo: '' };
 }
 
 export const phoneColumns = (phone?: string | null): PhoneColumns => ({
@@ -42,7 +42,8 @@ export const newRegistration = (household: HouseholdRow, person: Enrollee): Regi
   campId: household.campId,
   householdId: household.id,
   ...accountColumns(household.userId, person.personId),
-  ...personColumns(person.name, person.birthDate ?? null),
+  ...nameColumns(person.name),
+  birthDate: person.birthDate ?? null,
   ...phoneColumns(person.phone),
   isChild: Number(person.isChild ?? false),
   group: person.group ?? '',
@@ -55,7 +56,6 @@ export const newRegistration = (household: HouseholdRow, person: Enrollee): Regi
   checkedInAt: null,
   checkedInBy: null,
   sequence: newOrderedId(),
-  distinctUpTo: '',
   mergedIntoId: null,
   erasureAskedAt: null,
   erasedAt: null,
@@ -66,9 +66,6 @@ export const newRegistration = (household: HouseholdRow, person: Enrollee): Regi
   organizerOnly: 0,
   organizerOnlyLocked: 0,
 });
-
-export const listAccountRegistrations = (db: Db, userId: string): Promise<RegistrationRow[]> =>
-  db.selectFrom('registrations').selectAll().where('userId', '=', userId).orderBy('campId').execute();
 
 /** One account's registrations for one camp, the cancelled too, in the order they were made. */
 export const listHousehold = prepared((db, { userId, campId }: { userId: string; campId: string }) =>
@@ -118,7 +115,7 @@ export async function insertRegistrations(db: Db, rows: RegistrationRow[]): Prom
 export const updatePersonRegistrations = (
   db: Db,
   { userId, personId }: { userId: string; personId: string },
-  changes: Partial<RegistrationRow>,
+  changes: PlainChanges,
 ): Promise<RegistrationRow[]> =>
   db
     .updateTable('registrations')
@@ -128,15 +125,14 @@ export const updatePersonRegistrations = (
     .returningAll()
     .execute();
 
-export async function listGroups(db: Db, campId: string): Promise<string[]> {
-  const rows = await db
+export const listGroups = (db: Db, campId: string): Promise<{ group: string; size: number | string }[]> =>
+  db
     .selectFrom('registrations')
-    .select('group')
-    .distinct()
+    .select(({ fn }) => ['group', fn.countAll<number | string>().as('size')])
     .where('campId', '=', campId)
+    .where('status', '!=', 'cancelled')
+    .groupBy('group')
     .execute();
-  return rows.map(({ group }) => group);
-}
 
 export async function countPlacesTaken(db: Db, campId: string): Promise<number> {
   const { count } = await db
@@ -147,3 +143,46 @@ export async function countPlacesTaken(db: Db, campId: string): Promise<number> 
     .executeTakeFirstOrThrow();
   return Number(count);
 }
+
+export const listRegistrations = (
+  db: Db,
+  column: 'id' | 'householdId' | 'mergedIntoId',
+  values: string[],
+): Promise<RegistrationRow[]> =>
+  inBatches([...new Set(values)], (batch) =>
+    db.selectFrom('registrations').selectAll().where(column, 'in', batch).orderBy('sequence').execute(),
+  );
+
+export const lockRegistrations = (db: Db, ids: string[]): Promise<RegistrationRow[]> =>
+  inBatches([...new Set(ids)].sort(), (batch) =>
+    db
+      .selectFrom('registrations')
+      .selectAll()
+      .where('id', 'in', batch)
+      .orderBy('id')
+      .forNoKeyUpdate()
+      .execute(),
+  );
+
+/** Only a move changes a status or a presence. */
+export type PlainChanges = Partial<Omit<RegistrationRow, 'status' | 'presence'>>;
+
+export async function updateRegistrations(db: Db, ids: string[], changes: PlainChanges): Promise<void> {
+  await inBatches(ids, (batch) =>
+    db.updateTable('registrations').set(changes).where('id', 'in', batch).execute(),
+  );
+}
+
+/** One account's registrations for one camp, the cancelled too. */
+export const listAccountPeople = (db: Db, userId: string, campId: string): Promise<RegistrationRow[]> =>
+  db
+    .selectFrom('registrations')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where('campId', '=', campId)
+    .execute();
+
+export const personColumns = (name: string, birthDate: string | null): PlainChanges => ({
+  ...nameColumns(name),
+  birthDate,
+});

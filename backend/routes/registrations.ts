@@ -1,4 +1,5 @@
 import * as family from '../controllers/family';
+import * as households from '../controllers/households';
 import * as registrations from '../controllers/registrations';
 import { campOrganizer, campViewer, ownerOrOrganizer, signedIn } from '../middlewares/guards';
 import { type Route, route } from './route';
@@ -11,6 +12,28 @@ export const registrationRoutes: Route[] = [
   route('post', '/camps/:id/registrations', campViewer(), registrations.create),
   route('post', '/registrations/:id/cancel', ownerOrOrganizer, registrations.cancel),
   route('post', '/registrations/:id/reissue', ownerOrOrganizer, registrations.reissue),
-  route('post', '/registrations/:id/hold', campOrganizer('registrations'), registrations.hold),
-  route('post', '/registrations/:id/release', campOrganizer('registrations'), registrations.release),
+  route('get', '/registrations/:id', ownerOrOrganizer, registrations.show),
+  route('patch', '/registrations/:id', ownerOrOrganizer, registrations.update),
+  route('post', '/registrations/:id/hold', campOrganizer('registrations'), registrations.decideHold('hold')),
+  route(
+    'post',
+    '/registrations/:id/release',
+    campOrganizer('registrations'),
+    registrations.decideHold('release'),
+  ),
+  route('get', '/registrations/:id/duplicates', campOrganizer('registrations'), registrations.duplicates),
+  route('post', '/registrations/:id/merge', campOrganizer('registrations'), registrations.merge),
+  route(
+    'post',
+    '/registrations/:id/not-duplicate',
+    campOrganizer('registrations'),
+    registrations.notDuplicate,
+  ),
+  route('post', '/camps/:id/registrations/group', campOrganizer(), registrations.group),
+  route('post', '/camps/:id/registrations/hold', campOrganizer(), registrations.decideHolds('hold')),
+  route('post', '/camps/:id/registrations/release', campOrganizer(), registrations.decideHolds('release')),
+  route('post', '/camps/:id/households', campOrganizer(), households.create),
+  route('post', '/camps/:id/households/preview', campOrganizer(), households.preview),
+  route('post', '/households/:id/people', campOrganizer('households'), households.extend),
+  route('patch', '/households/:id', campOrganizer('households'), households.update),
 ];

@@ -1,12 +1,13 @@
 import type { Presence, Registration } from '@/types/registrations';
 
 /** For someone with an account, copied from the profile or family member, so that the gate reads one table. */
-export interface PersonColumns {
+export interface NameColumns {
   personName: string;
   searchName: string;
   /** The folded name without spaces. It sorts the roster and finds duplicates. */
   nameKey: string;
-  birthDate: string | null;
+  /** An organizer found this person to be none of the namesakes whose `sequence` is at most this. */
+  distinctUpTo: string;
 }
 
 export interface PhoneColumns {
@@ -31,9 +32,10 @@ export interface HouseholdRow extends ContactColumns {
   holdReason: string | null;
 }
 
-export interface RegistrationRow extends Registration, PersonColumns, PhoneColumns {
+export interface RegistrationRow extends Registration, NameColumns, PhoneColumns {
   /** The user's or the family member's id, while an account acts for this person. */
   personId: string | null;
+  birthDate: string | null;
   /** Counts only where there is no birth date. Ask `isChild` of `utils/children.ts`. */
   isChild: number;
   qrToken: string;
@@ -42,8 +44,6 @@ export interface RegistrationRow extends Registration, PersonColumns, PhoneColum
   admissionId: string | null;
   /** Sorts in order of registration. */
   sequence: string;
-  /** An organizer found this person to be none of the namesakes whose `sequence` is at most this. */
-  distinctUpTo: string;
   noteFollowedUpAt: string | null;
   /** Set while an erasure waits for someone on site or aboard. No account acts for them any more. */
   erasureAskedAt: string | null;

@@ -1,52 +1,54 @@
-import { isActiveSeat } from '@/utils/seats';
 import type { Work } from '../../context';
-import { familyMembers, findFamilyMember, listFamily } from '../../models/family';
+import {
+  eraseEmptiedHouseholds,
+  lockAccountCamps,
+  lockAccountRegistrations,
+  lockUserForDeletion,
+} from '../../models/erasure';
+import { familyMembers, findFamilyMember } from '../../models/family';
+import { updateAccountHouseholds } from '../../models/households';
 import { listOrganizerPosts } from '../../models/organizers';
-import { listAccountRegistrations, personColumns } from '../../models/registrations';
 import { erasePickups } from '../../models/rides';
-import { listSeatViews } from '../../models/seats';
 import { users } from '../../models/users';
 import { found } from '../../refusal';
-import { cancelRegistration } from '../registrations/cancellation';
-import { eraseMessages } from '../community/messages';
+import { settleMemberships } from '../camps/membership';
 import { stepDown } from '../camps/organizers';
-import { changePersonRegistrations, lockWithCamp } from '../registrations/registrationChanges';
-import { cancelUpcomingRides, endSeat } from '../travel/rideChanges';
-
-/** Someone who had arrived or boarded stays as an unnamed row, so that the head count stays true. */
-async function erasePerson(work: Work, userId: string, personId: string): Promise<void> {
-  const registrations = await listAccountRegistrations(work.db, userId);
-  for (const { id } of registrations.filter((row) => row.personId === personId)) {
-    const { status } = await lockWithCamp(work, id);
-    const seats = (await listSeatViews(work.db, { registrationId: id })).filter(isActiveSeat);
-    const unused = seats.filter((seat) => seat.status !== 'boarded');
-    for (const seat of unused) await endSeat(work, seat, 'registration');
-    if (status !== 'checkedIn' && unused.length === seats.length)
-      await cancelRegistration(work, id, { userId, role: 'member' });
-  }
-  await changePersonRegistrations(
-    work,
-    { userId, personId },
-    { ...personColumns('', null), personId: null, notes: '', erasedAt: work.now() },
-  );
-}
+import { eraseMessages } from '../community/messages';
+import { type Actor, byUser } from '../moves/actor';
+import { erasePeople } from '../registrations/erasure';
+import { hasPlace, idsOf } from '../registrations/registrationChanges';
+import { withdrawDriver } from '../travel/cascades';
+import { announceFamily } from './family';
 
 export async function removeFamilyMember(work: Work, ownerId: string, id: string): Promise<void> {
-  await users.lock(work.db, ownerId);
-  found(await findFamilyMember(work.db, ownerId, id));
-  await erasePerson(work, ownerId, id);
-  await familyMembers.remove(work.db, id);
+  const { db } = work;
+  await users.lock(db, ownerId);
+  found(await findFamilyMember(db, ownerId, id));
+  await lockAccountCamps(db, ownerId);
+  const rows = await lockAccountRegistrations(db, { userId: ownerId, personId: id });
+  await erasePeople(work, rows, byUser(ownerId));
+  await settleMemberships(work, rows.filter(hasPlace), byUser(ownerId));
+  await familyMembers.remove(db, id);
+  announceFamily(work, ownerId);
+  work.scrubAfterCommit();
 }
 
-export async function deleteAccount(work: Work, userId: string): Promise<void> {
+export async function deleteAccount(
+  work: Work,
+  userId: string,
+  actor: Actor = byUser(userId),
+): Promise<void> {
   const { db } = work;
-  const user = found(await users.lock(db, userId));
+  found(await lockUserForDeletion(db, userId));
+  await lockAccountCamps(db, userId);
   for (const { campId } of await listOrganizerPosts(db, { userId })) await stepDown(work, campId, userId);
-  for (const { id } of [user, ...(await listFamily(db, userId))]) await erasePerson(work, userId, id);
-  await cancelUpcomingRides(work, { 'rides.driverId': userId });
+  await withdrawDriver(work, { driverId: userId }, actor);
+  await erasePeople(work, await lockAccountRegistrations(db, { userId }), actor);
+  await eraseEmptiedHouseholds(db, idsOf(await updateAccountHouseholds(db, userId, { userId: null })));
   await erasePickups(db, userId);
   await eraseMessages(work, { userId });
   // Sessions, family members, vehicles and votes go with the user's row.
   await users.remove(db, userId);
   work.afterCommit((live) => live.dropUser(userId));
+  work.scrubAfterCommit();
 }

@@ -1,35 +1,49 @@
 import type { CampRole } from '@/types/camps';
 import type { Registration } from '@/types/registrations';
-import { isActiveSeat } from '@/utils/seats';
 import type { Work } from '../../context';
-import { NOT_CHECKED_IN } from '../../models/checkin';
 import { households } from '../../models/households';
-import { listSeatViews } from '../../models/seats';
-import { brokenRule } from '../../refusal';
-import { settleMembership } from '../camps/membership';
-import { changeRegistration, lockWithCamp, toRegistration } from './registrationChanges';
-import { endSeat } from '../travel/rideChanges';
+import { listRegistrations, registrations } from '../../models/registrations';
+import { brokenRule, found } from '../../refusal';
+import { settleMemberships } from '../camps/membership';
+import { byUser } from '../moves/actor';
+import { moveRegistration } from '../moves/registrations';
+import { releaseSeats } from '../travel/cascades';
+import { settleErasure } from './erasure';
+import { passPlacesOn } from './merging';
+import { changeRegistrations, hasPlace, lockWithCamp, toRegistration } from './registrationChanges';
 
-/** The owner cancels before check-in, an organizer at any time. Cancelling twice changes nothing. */
-export async function cancelRegistration(
-  work: Work,
-  id: string,
-  by: { userId: string; role: CampRole },
-): Promise<Registration> {
-  const before = await lockWithCamp(work, id);
-  if (before.status === 'cancelled') return toRegistration(before);
-  if (before.status === 'checkedIn' && by.role !== 'organizer') throw brokenRule('already_checked_in');
+export interface Caller {
+  userId: string;
+  role: CampRole;
+}
 
+/**
+ * The family cancels before check-in, an organizer at any time. Of a person whom two families registered, a family
+ * withdraws its own registration, and an organizer both. Cancelling twice changes nothing.
+ */
+export async function cancelRegistration(work: Work, id: string, by: Caller): Promise<Registration> {
+  const { db } = work;
+  const actor = byUser(by.userId);
+  const row = await lockWithCamp(work, id);
+  if (!hasPlace(row)) return toRegistration(row);
+  const place = row.mergedIntoId ? found(await registrations.lock(db, row.mergedIntoId)) : row;
+  if (place.presence !== 'expected' && by.role !== 'organizer') throw brokenRule('already_checked_in');
+
+  const isOwn = row.userId === by.userId;
   // Otherwise, registering again would undo what an organizer decided.
-  if (before.status === 'pending' || before.userId !== by.userId)
-    await households.update(work.db, before.householdId, { hold: 1, holdReason: before.holdReason });
-  const registration = await changeRegistration(work, id, {
-    status: 'cancelled',
-    ...NOT_CHECKED_IN,
+  if (row.userId && (place.status === 'pending' || !isOwn))
+    await households.update(db, row.householdId, { hold: 1, holdReason: row.holdReason });
+
+  const merged = await listRegistrations(db, 'mergedIntoId', [id]);
+  if (isOwn && row.presence === 'expected') await passPlacesOn(work, [row], actor);
+  else await changeRegistrations(work, merged, { mergedIntoId: null });
+  await releaseSeats(work, [id], actor);
+  await moveRegistration(work, row, 'cancelled', {
+    actor,
+    why: 'cancelled',
+    changes: { mergedIntoId: null, holdReason: null },
   });
-  for (const seat of await listSeatViews(work.db, { registrationId: id })) {
-    if (isActiveSeat(seat)) await endSeat(work, seat, 'registration');
-  }
-  await settleMembership(work, before.campId, before.userId);
-  return registration;
+  await settleMemberships(work, [row, ...merged], actor);
+  for (const each of [row, ...merged]) await settleErasure(work, each.id);
+  return toRegistration(found(await registrations.find(db, id)));
 }

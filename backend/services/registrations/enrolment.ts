@@ -1,3 +1,4 @@
+import type { Origin } from '@/types/moves';
 import type { EnrolledHousehold, EnrolmentPreview, HouseholdContact, NewPerson } from '@/types/registrations';
 import { dayInZone } from '@/utils/campTime';
 import { isChild } from '@/utils/children';
@@ -22,7 +23,8 @@ import type { UserRow } from '../../models/tables/accounts';
 import type { HouseholdRow, RegistrationRow } from '../../models/tables/registrations';
 import { brokenRule, found } from '../../refusal';
 import { settleMembership } from '../camps/membership';
-import type { Actor } from '../moves/actor';
+import type { Cause } from '../moves/cause';
+import { recordNewRegistrations } from '../moves/registrations';
 import { findNamesakes } from './duplicates';
 import { groupSpeller } from './groups';
 import { announceRegistration, toRegistration } from './registrationChanges';
@@ -65,7 +67,7 @@ export async function enrol(
   work: Work,
   campId: string,
   parties: Party[],
-  cause: { actor: Actor; why: string },
+  cause: Cause<Origin>,
 ): Promise<EnrolledHousehold[]> {
   const { db } = work;
   const camp = found(await camps.lock(db, campId));
@@ -94,14 +96,12 @@ export async function enrol(
     db,
     enrolled.map(({ household }) => household).filter(({ id }) => !joined.has(id)),
   );
-  await insertRegistrations(
-    db,
-    enrolled.flatMap(({ rows }) => rows),
-  );
-  announceRegistration(work, { campId, userId: null });
-  for (const { userId } of joined.values()) {
-    if (!userId) continue;
-    announceRegistration(work, { campId, userId });
+  const everyone = enrolled.flatMap(({ rows }) => rows);
+  await insertRegistrations(db, everyone);
+  await recordNewRegistrations(work, everyone, cause);
+  work.afterCommit((live) => live.recountArrivals(campId));
+  for (const { id, userId } of joined.values()) {
+    announceRegistration(work, { campId, userId, householdId: id });
     await settleMembership(work, campId, userId);
   }
   return enrolled.map(({ household, rows }) => ({ id: household.id, items: rows.map(toRegistration) }));

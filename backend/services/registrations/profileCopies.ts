@@ -1,7 +1,7 @@
 import type { Profile } from '@/types/accounts';
 import type { Work } from '../../context';
 import { contactColumns, updateAccountHouseholds } from '../../models/households';
-import { personColumns } from '../../models/registrations';
+import { nameColumns } from '../../models/registrations';
 import type { UserRow } from '../../models/tables/accounts';
 import { announceRegistration, changePersonRegistrations } from './registrationChanges';
 
@@ -16,5 +16,5 @@ export async function copyProfileToCamps(
   for (const household of await updateAccountHouseholds(work.db, userId, contactColumns(name, phone)))
     announceRegistration(work, household);
   if (name !== before.name)
-    await changePersonRegistrations(work, { userId, personId: userId }, personColumns(name, null));
+    await changePersonRegistrations(work, { userId, personId: userId }, nameColumns(name));
 }

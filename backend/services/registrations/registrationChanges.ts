@@ -1,9 +1,27 @@
 import type { Registration } from '@/types/registrations';
 import type { Work } from '../../context';
 import { camps } from '../../models/camps';
-import { registrations, updatePersonRegistrations } from '../../models/registrations';
+import {
+  type PlainChanges,
+  registrations,
+  updatePersonRegistrations,
+  updateRegistrations,
+} from '../../models/registrations';
 import type { RegistrationRow } from '../../models/tables/registrations';
 import { found } from '../../refusal';
+
+export const idsOf = (rows: { id: string }[]): string[] => rows.map(({ id }) => id);
+
+/** A merged registration has its place through the one that was kept. */
+export const hasPlace = (row: Pick<Registration, 'status' | 'mergedIntoId'>): boolean =>
+  row.status !== 'cancelled' || row.mergedIntoId !== null;
+
+export const isAwaited = ({ status }: RegistrationRow): boolean =>
+  status === 'pending' || status === 'confirmed';
+
+/** Erased, or waiting to be. */
+export const isDeleted = (row: RegistrationRow): boolean =>
+  row.erasedAt !== null || row.erasureAskedAt !== null;
 
 /** A registration as callers see it. Its token stays behind. */
 export const toRegistration = (row: RegistrationRow): Registration => ({
@@ -25,7 +43,7 @@ export const toRegistration = (row: RegistrationRow): Registration => ({
 /** Tells the ticket's owner and the camp's organizers, and nobody else. */
 export function announceRegistration(
   work: Work,
-  { campId, userId }: Pick<Registration, 'campId' | 'userId'>,
+  { campId, userId }: Pick<Registration, 'campId' | 'userId'> & { householdId?: string },
 ): void {
   work.afterCommit((live) => {
     if (userId) live.toUser(userId, 'changed', { topic: 'tickets' });
@@ -42,18 +60,31 @@ export async function lockWithCamp({ db }: Work, id: string): Promise<Registrati
 export async function changeRegistration(
   work: Work,
   id: string,
-  changes: Partial<RegistrationRow>,
+  changes: PlainChanges,
 ): Promise<Registration> {
   const row = found(await registrations.update(work.db, id, changes));
   announceRegistration(work, row);
   return toRegistration(row);
 }
 
+function announceEachHousehold(work: Work, rows: RegistrationRow[]): void {
+  for (const row of new Map(rows.map((each) => [`${each.householdId} ${each.userId}`, each])).values())
+    announceRegistration(work, row);
+}
+
+export async function changeRegistrations(
+  work: Work,
+  rows: RegistrationRow[],
+  changes: PlainChanges,
+): Promise<void> {
+  await updateRegistrations(work.db, idsOf(rows), changes);
+  announceEachHousehold(work, rows);
+}
+
 export async function changePersonRegistrations(
   work: Work,
   person: { userId: string; personId: string },
-  changes: Partial<RegistrationRow>,
+  changes: PlainChanges,
 ): Promise<void> {
-  for (const row of await updatePersonRegistrations(work.db, person, changes))
-    announceRegistration(work, row);
+  announceEachHousehold(work, await updatePersonRegistrations(work.db, person, changes));
 }
