@@ -22,43 +22,56 @@ export interface Work extends Reader {
   scrubAfterCommit(): void;
 }
 
+type Write = <Result>(job: (work: Work) => Promise<Result>) => Promise<Result>;
+
 export interface Backend extends Reader {
   settings: Settings;
   identity: IdentityProvider;
   live: Live;
   /** The origin at which people reach this server: the base of every link. */
   publicUrl(): string;
-  write<Result>(job: (work: Work) => Promise<Result>): Promise<Result>;
+  write: Write;
+  /** For a job that changes the database with one statement, and so needs no transaction around it. */
+  writeOnce: Write;
 }
+
+const systemClock = (): string => new Date().toISOString();
 
 export function createBackend(
   database: Database,
-  { settings, live, now, publicUrl }: Pick<Backend, 'settings' | 'live' | 'now' | 'publicUrl'>,
+  {
+    settings,
+    live,
+    publicUrl,
+    now = systemClock,
+  }: Pick<Backend, 'settings' | 'live' | 'publicUrl'> & { now?(): string },
 ): Backend {
   const scrub: Effect = () => database.scrub();
 
-  async function write<Result>(job: (work: Work) => Promise<Result>): Promise<Result> {
-    const { result, effects } = await database.transact(async (db) => {
-      const queued: Effect[] = [];
-      let hasErased = false;
-      const result = await job({
-        db,
-        now,
-        afterCommit: (effect) => queued.push(effect),
-        scrubAfterCommit: () => (hasErased = true),
+  const writer =
+    (run: Database['transact']): Write =>
+    async (job) => {
+      const { result, effects } = await run(async (db) => {
+        const queued: Effect[] = [];
+        let hasErased = false;
+        const result = await job({
+          db,
+          now,
+          afterCommit: (effect) => queued.push(effect),
+          scrubAfterCommit: () => (hasErased = true),
+        });
+        return { result, effects: hasErased ? [...queued, scrub] : queued };
       });
-      return { result, effects: hasErased ? [...queued, scrub] : queued };
-    });
-    for (const effect of effects) {
-      try {
-        await effect(live);
-      } catch (err) {
-        // The change is saved, so its caller must still hear of success.
-        logger.error({ err }, 'A live update failed');
+      for (const effect of effects) {
+        try {
+          await effect(live);
+        } catch (err) {
+          // The change is saved, so its caller must still hear of success.
+          logger.error({ err }, 'A live update failed');
+        }
       }
-    }
-    return result;
-  }
+      return result;
+    };
 
   return {
     settings,
@@ -67,6 +80,7 @@ export function createBackend(
     live,
     now,
     publicUrl,
-    write,
+    write: writer((job) => database.transact(job)),
+    writeOnce: writer((job) => database.runUnwrapped(job)),
   };
 }

@@ -1,63 +1,88 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { createServer, type Server } from 'node:http';
+import { createServer as createSecureServer } from 'node:https';
 import type { AddressInfo } from 'node:net';
 import { ownUrls } from './config/address';
-import type { Settings } from './config/settings';
-import { explainStartFailure, openStorage } from './config/startup';
+import { loadCertificate } from './config/certificate';
+import { postgresUrl, type Settings } from './config/settings';
+import { claimDataFolder, closeStorage, explainStartFailure, openStorage } from './config/startup';
 import { type Backend, createBackend } from './context';
 import { createHttpApp } from './httpApp';
 import { prepareDatabase } from './services/operations/setup';
 import { acceptConnections } from './socket/connections';
 import { createLive, createSocketServer } from './socket/live';
+import { createRelay, reconnectPhones } from './socket/relay';
+import type { LiveServer } from './socket/rooms';
 
 export interface RunningServer {
   url: string;
+  /** Where else it answers, on a computer that is on several networks. */
+  otherUrls: string[];
+  /** Of its own certificate, if it has one. */
+  fingerprint: string | undefined;
   backend: Backend;
+  reconnectPhones(): void;
   close(): Promise<void>;
 }
 
 const CLOSING_TIME_MS = 20_000;
 
-const systemClock = (): string => new Date().toISOString();
+const TIME_LIMITS = {
+  // Caddy keeps an idle connection for 120 s. If we closed it first, a call that it had just sent would get a 502.
+  keepAliveTimeout: 130_000,
+  // The app gives an upload 600 s.
+  requestTimeout: 630_000,
+};
 
-export async function startServer(
-  settings: Settings,
-  now: () => string = systemClock,
-): Promise<RunningServer> {
+/** Calls in flight finish first. Their connections would then stay open for the next call. */
+async function stopListening(http: Server, io: LiveServer): Promise<void> {
+  const sweep = setInterval(() => http.closeIdleConnections(), 50);
+  const deadline = setTimeout(() => http.closeAllConnections(), CLOSING_TIME_MS);
+  http.prependListener('request', (_request, response) => response.setHeader('Connection', 'close'));
+  await io.close();
+  [sweep, deadline].forEach(clearTimeout);
+}
+
+export async function startServer(settings: Settings, now?: () => string): Promise<RunningServer> {
+  const releaseFolder = claimDataFolder(settings);
   const database = openStorage(settings);
+  const certificate = settings.lan ? await loadCertificate(settings) : undefined;
+  const http = certificate
+    ? createSecureServer({ ...TIME_LIMITS, key: certificate.pem, cert: certificate.pem })
+    : createServer(TIME_LIMITS);
   const io = createSocketServer();
-  const live = createLive(io, database.db);
-  const ownUrl = (): string => ownUrls(settings, (http.address() as AddressInfo).port)[0];
-  const backend = createBackend(database, {
-    settings,
-    live,
-    now,
-    publicUrl: () => settings.publicUrl ?? ownUrl(),
-  });
-  const http = createServer(createHttpApp(backend));
-  // Longer than the pause between two people at the gate, so that a scan seldom opens a new connection.
-  http.keepAliveTimeout = 65_000;
-  io.attach(http);
+  const { live, ...relay } = createRelay(io, createLive(io, database.db));
+  let { port } = settings;
+  const publicUrl = (): string => settings.publicUrl ?? ownUrls(settings, port)[0];
+  const backend = createBackend(database, { settings, live, now, publicUrl });
+  io.attach(http.on('request', createHttpApp(backend)));
   acceptConnections(io, backend);
 
   async function close(): Promise<void> {
     live.stop();
-    // Calls in flight finish first. Their connections would then stay open for the next call.
-    const sweep = setInterval(() => http.closeIdleConnections(), 50);
-    const deadline = setTimeout(() => http.closeAllConnections(), CLOSING_TIME_MS);
-    http.prependListener('request', (_request, response) => response.setHeader('Connection', 'close'));
-    await io.close();
-    [sweep, deadline].forEach(clearTimeout);
-    await database.db.destroy();
+    await stopListening(http, io);
+    await closeStorage(database, relay.leave());
+    releaseFolder();
   }
 
   try {
     await prepareDatabase(backend);
-    await once(http.listen(settings.port, settings.host), 'listening');
+    const sharedDatabase = postgresUrl(settings);
+    if (sharedDatabase) relay.join(sharedDatabase);
+    await once(http.listen(port, settings.host), 'listening');
   } catch (error) {
     await close();
     throw explainStartFailure(error, settings);
   }
 
-  return { url: ownUrl(), backend, close };
+  ({ port } = http.address() as AddressInfo);
+  const [url, ...otherUrls] = ownUrls(settings, port);
+  return {
+    url,
+    otherUrls,
+    fingerprint: certificate?.fingerprint,
+    backend,
+    reconnectPhones: () => reconnectPhones(io),
+    close,
+  };
 }

@@ -5,10 +5,20 @@ const PACKAGE_ROOT = path.resolve(import.meta.dirname, '../..');
 export const WEB_BUILD = path.join(PACKAGE_ROOT, 'dist/web');
 export const TOWNS_FILE = path.join(PACKAGE_ROOT, 'dist/towns/towns.sqlite');
 export const DARKROOM_PROGRAM = path.join(PACKAGE_ROOT, 'dist/server/darkroom.js');
+export const SNAPSHOT_PROGRAM = path.join(PACKAGE_ROOT, 'dist/server/snapshot.js');
+export const WORKBOOK_PROGRAM = path.join(PACKAGE_ROOT, 'dist/server/workbook.js');
 export const SAMPLE_MEDIA = path.join(PACKAGE_ROOT, 'assets/sample');
 
-export const mediaFolder = ({ dataDir }: { dataDir: string }): string => path.join(dataDir, 'media');
+const inDataDir =
+  (name: string) =>
+  ({ dataDir }: { dataDir: string }): string =>
+    path.join(dataDir, name);
+
+export const sqliteFile = inDataDir('camp.sqlite');
+export const mediaFolder = inDataDir('media');
 
 /** Holds files only while they are being received. */
-export const uploadsFolder = ({ dataDir }: { dataDir: string }): string =>
-  path.join(dataDir, 'camp-uploads.tmp');
+export const uploadsFolder = inDataDir('camp-uploads.tmp');
+
+/** Exists from the start of a restore to its end. */
+export const restoreMark = inDataDir('unfinished-restore.json');

@@ -39,6 +39,7 @@ export interface Switches {
 export class StartupError extends Error {}
 
 export const IN_MEMORY = ':memory:';
+const NO_BACKUPS = 'off';
 const LOOPBACK = /^(localhost|::1|\[::1\]|127(\.\d+){3})$/;
 
 interface Environment {
@@ -133,7 +134,7 @@ export function readSettings(
   const isDemo = signIn.mode === 'demo';
   const dataDir = path.resolve(env.DATA_DIR ?? defaultDataDir(isDemo ? 'demo' : 'live'));
   // Beside the data folder, so that backups outlive its deletion and an erased name is nowhere inside it.
-  const backupDir = env.BACKUP_DIR ?? (isDemo ? undefined : `${dataDir}-backups`);
+  const backupDir = env.BACKUP_DIR ?? (isDemo ? NO_BACKUPS : `${dataDir}-backups`);
   return {
     port: env.PORT,
     host: env.HOST ?? (lan ? '0.0.0.0' : '127.0.0.1'),
@@ -141,7 +142,8 @@ export function readSettings(
     publicUrl: readPublicUrl(env, switches),
     dataDir,
     databaseUrl: env.DATABASE_URL,
-    backupDir: backupDir && env.DATABASE_URL !== IN_MEMORY ? path.resolve(backupDir) : undefined,
+    backupDir:
+      backupDir === NO_BACKUPS || env.DATABASE_URL === IN_MEMORY ? undefined : path.resolve(backupDir),
     signIn,
     sampleData: isDemo,
   };

@@ -1,10 +1,12 @@
 import type { ErrorRequestHandler } from 'express';
 import { logger } from '../config/logger';
 import { isStorageFault } from '../config/storageFaults';
+import { isRefusedWrite } from '../models/readOnly';
 import { notFound, Refusal } from '../refusal';
 
 function asRefusal(error: unknown): Refusal {
   if (error instanceof Refusal) return error;
+  if (isRefusedWrite(error)) return new Refusal(503, { reason: 'handed_over' });
   // Express and its body parser mark the caller's mistakes with a status.
   const status = (error as { status?: number } | undefined)?.status ?? 500;
   if (status === 404) return notFound();

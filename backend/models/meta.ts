@@ -1,5 +1,6 @@
 import { key, required } from './migrations/columns';
 import type { Db } from './tables';
+import { listTables } from './upkeep';
 
 /** This table holds the database's version, so it comes before any migration. */
 export async function ensureMetaTable(db: Db): Promise<void> {
@@ -14,7 +15,12 @@ export async function ensureMetaTable(db: Db): Promise<void> {
 export const readMeta = async (db: Db, name: string): Promise<string | undefined> =>
   (await db.selectFrom('meta').select('value').where('key', '=', name).executeTakeFirst())?.value;
 
-export async function writeMeta(db: Db, name: string, value: string): Promise<void> {
+/** With no value, the entry is removed. */
+export async function writeMeta(db: Db, name: string, value: string | undefined): Promise<void> {
+  if (value === undefined) {
+    await db.deleteFrom('meta').where('key', '=', name).execute();
+    return;
+  }
   await db
     .insertInto('meta')
     .values({ key: name, value })
@@ -42,3 +48,7 @@ export async function replaceMeta(
     .executeTakeFirst();
   return written !== undefined;
 }
+
+/** The count of migrations that the database has run. */
+export const readFormat = async (db: Db): Promise<number> =>
+  (await listTables(db)).includes('meta') ? Number((await readMeta(db, 'version')) ?? 0) : 0;

@@ -2,7 +2,11 @@ import { build } from 'esbuild';
 
 export async function buildInto(folder: string): Promise<void> {
   await build({
-    entryPoints: { main: 'backend/main.ts', darkroom: 'backend/photos/darkroom.ts' },
+    entryPoints: {
+      main: 'backend/main.ts',
+      darkroom: 'backend/photos/darkroom.ts',
+      snapshot: 'backend/services/operations/snapshotProgram.ts',
+    },
     outdir: folder,
     bundle: true,
     platform: 'node',

@@ -1,39 +1,74 @@
+import { existsSync } from 'node:fs';
 import type { Kysely } from 'kysely';
+import { restoreMark } from '../../config/paths';
 import { StartupError } from '../../config/settings';
-import type { Backend } from '../../context';
+import type { Backend, Work } from '../../context';
 import { addSampleData } from '../../demo';
 import { newToken } from '../../models/ids';
-import { ensureMetaTable, readMeta, writeMeta } from '../../models/meta';
+import { ensureMetaTable, readFormat, readMeta, writeMeta } from '../../models/meta';
 import { migrations } from '../../models/migrations';
-import type { Db } from '../../models/tables';
+import { ensureRelayTable, lockMigrations } from '../../models/upkeep';
+import { addAutomaticBackup } from './automaticBackups';
+import { despiteHandover } from './handover';
+import { resumeIds } from './orderedIds';
 
 const WRONG_MODE = {
   demo: 'This database holds a real camp, so the demo will not open it. Use the camp command, or another DATA_DIR or DATABASE_URL.',
   real: 'This database was made by the demo. Use another DATA_DIR or DATABASE_URL for a real camp.',
 };
 
-/** Returns whether the database was new. */
-async function migrate(db: Db, mode: keyof typeof WRONG_MODE): Promise<boolean> {
-  await ensureMetaTable(db);
-  const version = Number((await readMeta(db, 'version')) ?? 0);
-  if (version > migrations.length) {
-    throw new StartupError(
-      `This database is from a newer release (format ${version}; this release reads up to ${migrations.length}). Upgrade to open it.`,
-    );
-  }
-  const isDemoData = (await readMeta(db, 'mode')) === 'demo';
-  if (version > 0 && isDemoData !== (mode === 'demo')) throw new StartupError(WRONG_MODE[mode]);
-  if (version === migrations.length) return false;
+export function refuseNewerFormat(format: number): void {
+  if (format <= migrations.length) return;
+  throw new StartupError(
+    `This database is from a newer release (format ${format}; this release reads up to ${migrations.length}). Upgrade to open it.`,
+  );
+}
 
-  for (const migration of migrations.slice(version)) await migration(db as unknown as Kysely<unknown>);
+/** Returns whether the database was new. Of two servers that start together, the second finds the work done. */
+export async function migrate(work: Work): Promise<boolean> {
+  const { db } = work;
+  await lockMigrations(db);
+  const format = await readFormat(db);
+  if (format >= migrations.length) return false;
+
+  await ensureMetaTable(db);
+  await ensureRelayTable(db);
+  await despiteHandover(work, async () => {
+    for (const migration of migrations.slice(format)) await migration(db as unknown as Kysely<unknown>);
+  });
   await writeMeta(db, 'version', String(migrations.length));
-  await writeMeta(db, 'mode', mode);
-  if (version === 0) await writeMeta(db, 'linkSecret', newToken());
-  return version === 0;
+  return format === 0;
+}
+
+async function checkStoredData(backend: Backend, format: number): Promise<void> {
+  const { signIn, backupDir } = backend.settings;
+  refuseNewerFormat(format);
+  const isDemoData = (await readMeta(backend.db, 'mode')) === 'demo';
+  if (isDemoData !== (signIn.mode === 'demo')) throw new StartupError(WRONG_MODE[signIn.mode]);
+  if (format === migrations.length || !backupDir) return;
+  await addAutomaticBackup(backend, backupDir).catch((error: Error) => {
+    throw new StartupError(
+      `The backup before this upgrade, into BACKUP_DIR ${backupDir}, failed: ${error.message} (BACKUP_DIR=off starts without backups.)`,
+    );
+  });
 }
 
 /** Migrations share one transaction, so a failed or refused start leaves the database as it was. */
 export async function prepareDatabase(backend: Backend): Promise<void> {
-  const isNew = await backend.write(({ db }) => migrate(db, backend.settings.signIn.mode));
-  if (isNew && backend.settings.sampleData) await addSampleData(backend);
+  const { settings } = backend;
+  if (existsSync(restoreMark(settings)))
+    throw new StartupError(
+      `A restore into DATA_DIR ${settings.dataDir} was cut short, or is still running. Run it again to its end.`,
+    );
+  const format = await readFormat(backend.db);
+  if (format > 0) await checkStoredData(backend, format);
+
+  const isNew = await backend.write(async (work) => {
+    if (!(await migrate(work))) return false;
+    await writeMeta(work.db, 'mode', settings.signIn.mode);
+    await writeMeta(work.db, 'linkSecret', newToken());
+    return true;
+  });
+  await resumeIds(backend);
+  if (isNew && settings.sampleData) await addSampleData(backend);
 }

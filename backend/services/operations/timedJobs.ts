@@ -1,18 +1,24 @@
 import { logger } from '../../config/logger';
 import type { Backend } from '../../context';
 import { readMeta, replaceMeta } from '../../models/meta';
+import { purgeAttempts } from '../shared/attempts';
+import { backUpIfDue } from './automaticBackups';
+import { handedOverAt } from './handover';
+import { repeat } from './repeat';
+import { sweepUploads } from './uploads';
 
 type Job = (backend: Backend) => Promise<unknown>;
 
-/** Each runs about once a minute, so it must be quick when it has nothing to do. */
-const JOBS: Job[] = [];
+// Each runs about once a minute, so it must be quick when it has nothing to do.
+const DATABASE_JOBS: Job[] = [purgeAttempts];
+const FILE_JOBS: Job[] = [sweepUploads, backUpIfDue];
 
 const ROUND_MS = 60_000;
-const LOOK_EVERY_MS = 10_000;
+const LOOK_EVERY_MS = 2000;
 
 /** Runs every job now. One that fails does not stop the next. */
 export async function runTimedJobs(backend: Backend): Promise<void> {
-  for (const job of JOBS)
+  for (const job of (await handedOverAt(backend)) ? FILE_JOBS : [...DATABASE_JOBS, ...FILE_JOBS])
     await job(backend).catch((err: unknown) => logger.error({ err, job: job.name }, 'A timed job failed'));
 }
 
@@ -25,11 +31,7 @@ export async function claimRound(backend: Backend): Promise<boolean> {
 }
 
 /** Returns what stops them. */
-export function startTimedJobs(backend: Backend): () => void {
-  const timer = setInterval(() => {
-    claimRound(backend)
-      .then((isOurs) => (isOurs ? runTimedJobs(backend) : undefined))
-      .catch((err: unknown) => logger.warn({ err }, 'Timed jobs could not start'));
-  }, LOOK_EVERY_MS);
-  return () => clearInterval(timer);
-}
+export const startTimedJobs = (backend: Backend): (() => void) =>
+  repeat(LOOK_EVERY_MS, async () => {
+    if (await claimRound(backend)) await runTimedJobs(backend);
+  });
