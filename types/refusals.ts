@@ -2,6 +2,7 @@ import type { AccountRefusal } from './accounts';
 import type { CampRefusal } from './camps';
 import type { CommunityRefusal } from './community';
 import type { GateRefusal } from './gate';
+import type { ImportRefusal } from './imports';
 import type { OperationsRefusal } from './operations';
 import type { MediaRefusal } from './programme';
 import type { RegistrationRefusal } from './registrations';
@@ -45,6 +46,7 @@ export type RefusalReason =
   | TicketRefusal
   | GateRefusal
   | RosterRefusal
+  | ImportRefusal
   | OperationsRefusal
   | TravelRefusal
   | MediaRefusal

@@ -22,7 +22,7 @@ const MAX_PROBLEMS = 20;
 export const refuseAs = (helpers: Joi.CustomHelpers, reason: InputRefusal, limit?: number): Joi.ErrorReport =>
   helpers.error('any.invalid', { reason, limit });
 
-const toProblem = ({ type, path, context }: Joi.ValidationErrorItem): Problem => ({
+export const toProblem = ({ type, path, context }: Joi.ValidationErrorItem): Problem => ({
   reason: (context?.reason as InputRefusal | undefined) ?? REASONS[type] ?? 'invalid_value',
   field: path.join('.') || 'body',
   limit: context?.limit as number | undefined,

@@ -1,15 +1,14 @@
 import { readFile, writeFile } from 'node:fs/promises';
-import { constants, setPriority } from 'node:os';
 import decodeHeic from 'heic-decode';
 import sharp, { type Sharp } from 'sharp';
 import { LIMITS } from '@/utils/limits';
+import { answerTheServer } from '../sideProcess';
 import type { DarkroomAnswer, TooLarge } from './develop';
 
 const FULL_SIZE = 2048;
 const THUMB_SIZE = 400;
 const FORMATS = ['jpeg', 'png', 'webp', 'heif', 'gif', 'tiff'];
 
-setPriority(constants.priority.PRIORITY_LOW);
 sharp.cache(false);
 sharp.concurrency(1);
 
@@ -47,8 +46,4 @@ async function develop(upload: string): Promise<DarkroomAnswer> {
   );
 }
 
-// A service manager signals every process. This one finishes its photo, and ends when the server does.
-process.on('SIGTERM', () => undefined);
-process.on('message', async (upload: string) =>
-  process.send?.(await develop(upload).catch(() => 'unreadable')),
-);
+answerTheServer((upload: string) => develop(upload).catch(() => 'unreadable'));
