@@ -77,37 +77,6 @@ export const listHousehold = prepared((db, { userId, campId }: { userId: string;
     .orderBy('sequence'),
 );
 
-export interface RegistrationWithCamp extends RegistrationRow {
-  campTitle: string;
-  startDate: string;
-  endDate: string;
-  timeZone: string;
-}
-
-export const listRegistrationsWithCamp = (db: Db, userId: string): Promise<RegistrationWithCamp[]> =>
-  db
-    .selectFrom('registrations')
-    .innerJoin('camps', 'camps.id', 'campId')
-    .selectAll('registrations')
-    .select(['title as campTitle', 'startDate', 'endDate', 'timeZone'])
-    .where('userId', '=', userId)
-    .orderBy('startDate')
-    .orderBy('campId')
-    .orderBy('sequence')
-    .execute();
-
-export async function hasOtherAccounts(db: Db, campId: string, userId: string): Promise<boolean> {
-  const other = await db
-    .selectFrom('registrations')
-    .select('id')
-    .where('campId', '=', campId)
-    .where('status', '!=', 'cancelled')
-    .where('userId', 'is distinct from', userId)
-    .limit(1)
-    .executeTakeFirst();
-  return other !== undefined;
-}
-
 export async function insertRegistrations(db: Db, rows: RegistrationRow[]): Promise<void> {
   await inBatches(rows, (batch) => db.insertInto('registrations').values(batch).execute());
 }
@@ -181,8 +150,3 @@ export const listAccountPeople = (db: Db, userId: string, campId: string): Promi
     .where('userId', '=', userId)
     .where('campId', '=', campId)
     .execute();
-
-export const personColumns = (name: string, birthDate: string | null): PlainChanges => ({
-  ...nameColumns(name),
-  birthDate,
-});

@@ -1,7 +1,7 @@
 import * as family from '../controllers/family';
 import * as households from '../controllers/households';
 import * as registrations from '../controllers/registrations';
-import { campOrganizer, campViewer, ownerOrOrganizer, signedIn } from '../middlewares/guards';
+import { campOrganizer, campViewer, joined, ownerOrOrganizer, signedIn } from '../middlewares/guards';
 import { type Route, route } from './route';
 
 export const registrationRoutes: Route[] = [
@@ -9,7 +9,7 @@ export const registrationRoutes: Route[] = [
   route('post', '/family', signedIn, family.create),
   route('patch', '/family/:id', signedIn, family.update),
   route('delete', '/family/:id', signedIn, family.remove),
-  route('post', '/camps/:id/registrations', campViewer(), registrations.create),
+  route('post', '/camps/:id/registrations', joined(campViewer()), registrations.create),
   route('post', '/registrations/:id/cancel', ownerOrOrganizer, registrations.cancel),
   route('post', '/registrations/:id/reissue', ownerOrOrganizer, registrations.reissue),
   route('get', '/registrations/:id', ownerOrOrganizer, registrations.show),
