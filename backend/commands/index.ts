@@ -2,6 +2,7 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { readSettings, SETTING_NAMES, StartupError } from '../config/settings';
 import { backUpTo, handOverTo, restoreFrom } from './copies';
+import { invite, resetPassword } from './links';
 import { serve } from './serve';
 
 const USAGE = `Usage:
@@ -45,6 +46,8 @@ export async function runCommand(args: string[]): Promise<string[]> {
   const settings = readSettings(process.env, { real, lan });
   const folder = subject && path.resolve(subject);
   if (command === undefined) return serve(settings);
+  if (command === 'invite' && real && !subject) return invite(settings);
+  if (command === 'reset' && real && subject) return resetPassword(settings, subject);
   if (command === 'backup' && folder) return backUpTo(settings, folder);
   if (command === 'handover' && folder) return handOverTo(settings, folder);
   if (command === 'restore' && folder) return restoreFrom(settings, folder, values['take-back'] ?? false);

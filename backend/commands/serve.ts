@@ -1,9 +1,11 @@
 import type { Settings } from '../config/settings';
 import { readMeta, writeMeta } from '../models/meta';
 import { type RunningServer, startServer } from '../server';
+import { hasCreator } from '../services/accounts/directory';
 import { HANDED_OVER_NOTICE, handedOverAt } from '../services/operations/handover';
 import { watchData } from '../services/operations/watchData';
 import { startTimedJobs } from '../services/operations/timedJobs';
+import { showCreatorLink } from './links';
 import { showLink } from './terminal';
 
 function describeLan({ backend, otherUrls, fingerprint }: RunningServer): string[] {
@@ -17,7 +19,10 @@ function describeLan({ backend, otherUrls, fingerprint }: RunningServer): string
 
 async function describeNextStep({ backend }: RunningServer): Promise<string[]> {
   if (await handedOverAt(backend)) return [HANDED_OVER_NOTICE];
-  return [];
+  const { signIn } = backend.settings;
+  return signIn.mode === 'real' && signIn.builtIn && !(await hasCreator(backend))
+    ? showCreatorLink(backend)
+    : [];
 }
 
 async function describeStart(server: RunningServer): Promise<string[]> {

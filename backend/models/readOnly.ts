@@ -9,7 +9,7 @@ const REFUSAL = 'handed_over';
 const EVENTS = ['insert', 'update', 'delete'];
 
 // People can still sign in to see their tickets.
-const STILL_WRITTEN = ['meta', 'sessions', RELAY_TABLE];
+const STILL_WRITTEN = ['meta', 'sessions', 'knownDevices', RELAY_TABLE];
 
 export const isRefusedWrite = (error: unknown): boolean =>
   error instanceof Error && error.message === REFUSAL;

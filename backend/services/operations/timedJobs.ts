@@ -1,6 +1,8 @@
 import { logger } from '../../config/logger';
 import type { Backend } from '../../context';
 import { readMeta, replaceMeta } from '../../models/meta';
+import { purgeSignIns } from '../accounts/purge';
+import { finishErasures } from '../registrations/erasure';
 import { purgeAttempts } from '../shared/attempts';
 import { backUpIfDue } from './automaticBackups';
 import { handedOverAt } from './handover';
@@ -10,7 +12,7 @@ import { sweepUploads } from './uploads';
 type Job = (backend: Backend) => Promise<unknown>;
 
 // Each runs about once a minute, so it must be quick when it has nothing to do.
-const DATABASE_JOBS: Job[] = [purgeAttempts];
+const DATABASE_JOBS: Job[] = [finishErasures, purgeSignIns, purgeAttempts];
 const FILE_JOBS: Job[] = [sweepUploads, backUpIfDue];
 
 const ROUND_MS = 60_000;
