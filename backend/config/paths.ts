@@ -7,6 +7,7 @@ export const TOWNS_FILE = path.join(PACKAGE_ROOT, 'dist/towns/towns.sqlite');
 export const DARKROOM_PROGRAM = path.join(PACKAGE_ROOT, 'dist/server/darkroom.js');
 export const SNAPSHOT_PROGRAM = path.join(PACKAGE_ROOT, 'dist/server/snapshot.js');
 export const WORKBOOK_PROGRAM = path.join(PACKAGE_ROOT, 'dist/server/workbook.js');
+export const SHEET_READER_PROGRAM = path.join(PACKAGE_ROOT, 'dist/server/sheetReader.js');
 export const SAMPLE_MEDIA = path.join(PACKAGE_ROOT, 'assets/sample');
 
 const inDataDir =

@@ -5,6 +5,7 @@ export async function buildInto(folder: string): Promise<void> {
     entryPoints: {
       main: 'backend/main.ts',
       darkroom: 'backend/photos/darkroom.ts',
+      sheetReader: 'backend/sheets/sheetReader.ts',
       workbook: 'backend/services/roster/workbookProgram.ts',
       snapshot: 'backend/services/operations/snapshotProgram.ts',
     },
