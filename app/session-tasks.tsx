@@ -1,6 +1,7 @@
 import type { NavigationContainerRef } from '@react-navigation/native';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { KeptRosters } from '@/components/roster/KeptRosters';
 import { useContent } from '@/hooks/campContent';
 import { useCamps } from '@/hooks/camps';
 import { keepReveal } from '@/hooks/reveal';
@@ -15,7 +16,7 @@ import type { InCamp, StackParams } from '@/types/navigation';
 type Navigation = NavigationContainerRef<StackParams>;
 
 // Someone with a queue in front of them is invited to the reveal, not taken there.
-const AT_WORK = ['Scanner', 'Boarding', 'Roster'];
+const AT_WORK = ['Scanner', 'Boarding', 'Roster', 'RollCall', 'GatePasses'];
 
 function useLeadToReveal(navigation: Navigation): void {
   const { t } = useTranslation();
@@ -47,9 +48,15 @@ export function SessionTasks({ navigation }: { navigation: Navigation }): ReactN
   useBackgroundSync();
   useRideNotices();
   useLeadToReveal(navigation);
-  return useCamps()
-    .data?.filter(
-      ({ id, mine, status }) => status !== 'past' && (mine || reminders.some(({ campId }) => campId === id)),
-    )
-    .map((camp) => <KeepOffline key={camp.id} camp={camp} />);
+  const kept = useCamps().data?.filter(
+    ({ id, mine, status }) => status !== 'past' && (mine || reminders.some(({ campId }) => campId === id)),
+  );
+  return (
+    <>
+      {kept?.map((camp) => (
+        <KeepOffline key={camp.id} camp={camp} />
+      ))}
+      <KeptRosters />
+    </>
+  );
 }

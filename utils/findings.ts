@@ -1,6 +1,6 @@
 import type { FoundPerson, InvalidReason, InvalidVerdict } from '@/types/gate';
 import type { Person, Station } from '@/types/scanner';
-import type { Seat } from '@/types/travel';
+import { hasPassed } from './gateModes';
 
 /** What looking someone up shows. It changes nothing, and says beforehand what a scan would. */
 export type Finding =
@@ -15,9 +15,10 @@ const refused = (reason: InvalidReason, { id, personName }: Person): InvalidVerd
 
 export function findingOnSeat(
   person: Person,
-  { status, boardedAt }: Pick<Seat, 'status' | 'boardedAt'>,
+  { status, boardedAt, isHeld }: NonNullable<FoundPerson['seat']>,
 ): Finding {
   if (boardedAt) return { result: 'passed', person, at: boardedAt };
+  if (isHeld) return refused('pending', person);
   return status === 'confirmed' ? { result: 'found', person } : refused('seat_not_confirmed', person);
 }
 
@@ -33,10 +34,7 @@ export function findingOn({ kind, id: rideId }: Station, found: FoundPerson): Fi
   }
   if (kind === 'rollCall' && presence !== 'onSite') return { ...refused('not_on_site', person), presence };
   if (kind === 'checkin' && status === 'pending') return refused(status, person);
-  const passedAt = {
-    checkin: presence === 'onSite' && found.checkedInAt,
-    checkout: (presence === 'away' || presence === 'gone') && found.leftAt,
-    rollCall: null,
-  }[kind];
+  const passedAt =
+    kind !== 'rollCall' && hasPassed(kind, found) && (kind === 'checkin' ? found.checkedInAt : found.leftAt);
   return passedAt ? { result: 'passed', person, at: passedAt } : { result: 'found', person };
 }

@@ -1,4 +1,5 @@
 import type { GateKind, HouseholdMember } from '@/types/gate';
+import type { Presence } from '@/types/registrations';
 import type { Mode } from '@/types/scanner';
 
 /** More than this is a club under its leader's name, and nobody sees them all at a glance. */
@@ -6,11 +7,12 @@ const LARGEST_FAMILY = 8;
 
 export const isSameMode = (one: Mode, other: Mode): boolean => one.kind === other.kind && one.id === other.id;
 
-/** This person may come through the gate in this direction. Someone whose arrival was missed may still leave. */
-export function mayPass(kind: GateKind, { status, presence }: HouseholdMember): boolean {
-  if (status === 'pending' || status === 'cancelled') return false;
-  return kind === 'checkout' ? presence === 'onSite' || presence === 'expected' : presence !== 'onSite';
-}
+export const hasPassed = (kind: GateKind, { presence }: { presence: Presence }): boolean =>
+  kind === 'checkout' ? presence === 'away' || presence === 'gone' : presence === 'onSite';
+
+/** Someone whose arrival was missed may still leave, and so may someone on hold. */
+export const mayPass = (kind: GateKind, member: HouseholdMember): boolean =>
+  !hasPassed(kind, member) && (kind === 'checkout' || member.status !== 'pending');
 
 const isLikelyAlong = (kind: GateKind, { presence, didNotBoard, organizerOnly }: HouseholdMember): boolean =>
   kind === 'checkout' ? presence === 'onSite' && !organizerOnly : presence !== 'gone' && !didNotBoard;

@@ -2,7 +2,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CallFailure } from '@/api/failure';
 import { Button } from '@/components/ui/Button';
-import { Chips } from '@/components/ui/Chips';
 import { TextField } from '@/components/ui/Fields';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { Note } from '@/components/ui/Note';
@@ -21,11 +20,11 @@ interface Props {
   verdict: InvalidVerdict;
 }
 
-/** An organizer lets a child go with an adult whom a volunteer may not. At a car that adult is the driver. */
+/** An organizer lets a child go with an adult who is not on the list. At a car that adult is the driver. */
 function ReleaseSheet({ desk, attempt, verdict, onClose }: Props & { onClose(): void }): ReactNode {
   const { t } = useTranslation();
   useCameraCover();
-  const { collectors = [], organizerOnly, notes, personName } = verdict;
+  const { notes, personName } = verdict;
   const isAtCar = attempt.station.kind === 'boarding';
   const form = useForm(
     { collectedBy: attempt.choices?.collectedBy ?? '', why: '' },
@@ -57,14 +56,6 @@ function ReleaseSheet({ desk, attempt, verdict, onClose }: Props & { onClose(): 
           {...form.field('collectedBy')}
         />
       )}
-      {!isAtCar && organizerOnly && collectors.length > 0 && (
-        <Chips
-          label={t('common.suggestions')}
-          options={collectors}
-          labelOf={String}
-          {...form.field('collectedBy')}
-        />
-      )}
       <TextField
         label={t('scanner.collect.why')}
         hint={t('scanner.collect.whyHint')}
@@ -80,7 +71,7 @@ export function Collectors({ desk, attempt, verdict }: Props): ReactNode {
   const { t } = useTranslation();
   const [isReleasing, setReleasing] = useState(false);
   const { kind, staff } = attempt.station;
-  const names = kind === 'checkout' && !verdict.organizerOnly ? (verdict.collectors ?? []) : [];
+  const names = kind === 'checkout' ? (verdict.collectors ?? []) : [];
   return (
     <>
       {names.map((collectedBy) => (

@@ -12,7 +12,7 @@ import { useUndoScan } from '@/hooks/useUndoScan';
 import type { Attempt } from '@/stores/scanDesk';
 import { colors } from '@/theme/tokens';
 import type { HouseholdMember, ScanChoices } from '@/types/gate';
-import { mayPass, passingTogether } from '@/utils/gateModes';
+import { hasPassed, mayPass, passingTogether } from '@/utils/gateModes';
 import { PersonState } from './PersonState';
 import { SIGNAL_STYLES } from './signalStyles';
 
@@ -82,6 +82,11 @@ function MemberRow({ desk, scan, member, attempt, onPass }: RowProps): ReactNode
   );
 }
 
+function agreesWith(member: HouseholdMember, { outcome: { result }, station: { kind } }: Attempt): boolean {
+  if (result === 'ok' || result === 'already') return hasPassed(kind, member);
+  return result === 'waiting' || mayPass(kind, member);
+}
+
 /** The others leave as this person just did: with the same adult, and for as long. */
 function leavingAlike({ outcome, isUndone, choices }: Attempt): ScanChoices {
   if (outcome.result !== 'ok' || !('returning' in outcome) || isUndone)
@@ -103,18 +108,18 @@ export function Household({ desk, scan, personId }: Props): ReactNode {
   const { members, readAt } = useHousehold(scan, personId);
   const isLeaving = station.kind === 'checkout';
   const choices = isLeaving ? leavingAlike(scan) : undefined;
-  const pass = (member: HouseholdMember): void => desk.admit(member, { station, choices, parentId: scan.id });
+  const pass = (member: HouseholdMember): void =>
+    desk.admit(member, {
+      station,
+      parentId: scan.id,
+      // With no adult named, even an organizer is stopped and shown the note.
+      choices: member.organizerOnly ? { returning: choices?.returning } : choices,
+    });
 
   function attemptFor(member: HouseholdMember): Attempt | undefined {
     const attempt = desk.attempts.find((one) => one.parentId === scan.id && personOf(one)?.id === member.id);
     if (!attempt || attempt.isUndone) return undefined;
-    const { outcome, at } = attempt;
-    if (outcome.result === 'waiting' || at >= readAt) return attempt;
-    const stillHolds =
-      outcome.result === 'ok' || outcome.result === 'already'
-        ? !mayPass(station.kind, member) && member.status !== 'confirmed'
-        : mayPass(station.kind, member);
-    return stillHolds ? attempt : undefined;
+    return attempt.at >= readAt || agreesWith(member, attempt) ? attempt : undefined;
   }
 
   const together = passingTogether(station.kind, members).filter(

@@ -4,31 +4,11 @@ import { OUT_OF_VIEW_MS } from '@/utils/sightings';
 import { formatTicketNumber } from '@/utils/ticketCode';
 import { inBrowser } from '../support/browser';
 import { control, goOffline, holdUp, press, see, seeNo, seeVerdict, text } from '../support/pages';
-import { drawQr } from '../support/qr';
-import { createCamp, createFamily, register, registeredFamily } from '../support/scenes';
-
-const entryField = (page) => page.getByLabel('Code or ticket number');
-
-async function enter(page, code) {
-  await entryField(page).fill(code);
-  await entryField(page).press('Enter');
-}
+import { enter, entryField, loseReply, openGate } from '../support/scanning';
+import { createFamily, register } from '../support/scenes';
 
 inBrowser('the scanner', (server, open) => {
-  async function atTheGate(options) {
-    const scene = await createCamp(server);
-    const page = await open({
-      as: scene.organizer,
-      at: `camps/${scene.camp.id}/scanner`,
-      camera: true,
-      ...options,
-    });
-    const log = async () =>
-      (await scene.organizer.items(`${scene.path}/scans`)).map(({ result }) => result).reverse();
-    const ticketsOf = async (...names) => (await registeredFamily(server, scene.camp, ...names)).tickets;
-    const show = async (code, conditions) => holdUp(page, await drawQr(code), conditions);
-    return { ...scene, page, log, ticketsOf, show };
-  }
+  const atTheGate = (options) => openGate(server, open, options);
 
   test('a held code is one request and stays green; the next is handled at once; a later copy is red', async () => {
     const { page, log, ticketsOf, show } = await atTheGate();
@@ -81,7 +61,7 @@ inBrowser('the scanner', (server, open) => {
   test('a lost reply and a proxy’s error page are neither green nor red, and the retry is green', async () => {
     const { page, log, ticketsOf, show } = await atTheGate();
     const [ticket] = await ticketsOf('Ana Lima');
-    await page.route('**/checkin', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+    await loseReply(page);
     await show(ticket.code);
     await seeVerdict(page, 'amber', 'No answer, try again');
     await page.route(
