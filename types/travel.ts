@@ -54,6 +54,8 @@ export interface Seat extends Required<Passenger> {
   mine: boolean;
   /** The family asked for or accepted the seat. Until then, it has not named this driver to take a child home. */
   familyAgreed: boolean;
+  /** The passenger is on hold, and so cannot board this ride to camp. */
+  isHeld: boolean;
 }
 
 export type RideAction = 'cancel' | 'depart' | 'undo-departure';

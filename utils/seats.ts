@@ -1,4 +1,4 @@
-import type { SeatStatus } from '@/types/travel';
+import type { Ride, Seat, SeatStatus } from '@/types/travel';
 
 type HasStatus = { status: SeatStatus };
 
@@ -15,3 +15,11 @@ export const takesRoom = (seat: HasStatus): boolean => hasTicket(seat) || seat.s
 /** A vehicle's seats include the driver's. */
 export const seatsLeft = (vehicleSeats: number | null, seats: HasStatus[]): number =>
   (vehicleSeats ?? 1) - 1 - seats.filter(takesRoom).length;
+
+/** A late car takes no requests, but its driver's family and an organizer's choice still get in. */
+export const canSeatAtOnce = ({ status, isLate, seatsFree }: Ride): boolean =>
+  seatsFree > 0 && (status === 'open' || isLate);
+
+/** An organizer gave this seat home to someone who may be a child, and the family has not named its driver. */
+export const awaitsFamily = ({ direction }: Ride, { status, passengerType, familyAgreed }: Seat): boolean =>
+  direction === 'fromCamp' && status === 'confirmed' && passengerType === 'family' && familyAgreed === false;

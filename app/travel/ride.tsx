@@ -4,7 +4,7 @@ import { CampScreen } from '@/components/camps/CampScreen';
 import { RideDetails } from '@/components/travel/RideDetails';
 import { rideTitle } from '@/components/travel/RideRow';
 import { Loaded } from '@/components/ui/Loaded';
-import { ridesQuery } from '@/hooks/travel';
+import { ridesQuery, useTravelAudience } from '@/hooks/travel';
 import { useListItem } from '@/hooks/useListItem';
 import type { ScreenProps } from '@/types/navigation';
 
@@ -14,7 +14,7 @@ export function RideScreen({ route: { params } }: ScreenProps<'Ride'>): ReactNod
   return (
     <CampScreen
       campId={params.campId}
-      onlyFor="members"
+      onlyFor={useTravelAudience(params.campId)}
       title={ride.data ? rideTitle(t, ride.data) : t('travel.title')}
     >
       {(camp) => (

@@ -6,8 +6,9 @@ import { RideEditor } from '@/components/travel/RideEditor';
 import { TravelList } from '@/components/travel/TravelList';
 import type { Command } from '@/components/ui/Button';
 import { Loaded } from '@/components/ui/Loaded';
+import { useCamp } from '@/hooks/camps';
 import { bothLoaded } from '@/hooks/lists';
-import { ridesQuery, useVehicles } from '@/hooks/travel';
+import { ridesQuery, useTravelAudience, useVehicles } from '@/hooks/travel';
 import { useEditor } from '@/hooks/useEditor';
 import type { ScreenProps } from '@/types/navigation';
 import type { Ride } from '@/types/travel';
@@ -15,20 +16,21 @@ import type { Ride } from '@/types/travel';
 export function TravelScreen({ route: { params } }: ScreenProps<'Travel'>): ReactNode {
   const { t } = useTranslation();
   const travel = bothLoaded(useQuery(ridesQuery(params.campId)), useVehicles());
+  const isMember = useCamp(params.campId).data?.role !== 'visitor';
   const editor = useEditor<Ride>();
   const offer: Command = { icon: 'add', label: t('travel.offer'), onPress: editor.create };
   return (
     <CampScreen
       campId={params.campId}
-      onlyFor="members"
+      onlyFor={useTravelAudience(params.campId)}
       title={t('travel.title')}
-      command={travel.data && offer}
+      command={travel.data && isMember && offer}
     >
       {(camp) => (
         <Loaded from={travel}>
           {([rides, vehicles]) => (
             <>
-              <TravelList rides={rides} vehicles={vehicles} timeZone={camp.timeZone} offer={offer} />
+              <TravelList rides={rides} vehicles={vehicles} camp={camp} offer={offer} />
               {editor.props && <RideEditor {...editor.props} camp={camp} vehicles={vehicles} />}
             </>
           )}

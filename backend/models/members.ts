@@ -1,6 +1,7 @@
 import { type Expression, expressionBuilder, type SqlBool, sql } from 'kysely';
 import type { RegistrationStatus } from '@/types/registrations';
 import type { Member } from '@/types/travel';
+import { type NamePlace, sortsAfter } from './nameOrder';
 import { matchesSearch } from './roster';
 import type { Db, Tables } from './tables';
 import type { RegistrationRow } from './tables/registrations';
@@ -24,35 +25,26 @@ const standsWith = (statuses: RegistrationStatus[]): Expression<SqlBool> =>
 const church = row.selectFrom('users').select('church').whereRef('users.id', '=', 'userId').as('church');
 
 /** Account holders who are registered themselves. Children are never listed to other members. */
-export function listMembers(
+export const listMembers = (
   db: Db,
   campId: string,
   q: string | undefined,
-  afterId: string | undefined,
+  after: NamePlace | undefined,
   limit: number,
-): Promise<Member[]> {
-  const members = db
+): Promise<(Member & NamePlace)[]> =>
+  db
     .selectFrom('registrations')
+    .select(({ ref }) => [ref('userId').$notNull().as('id'), 'personName as name', church, 'nameKey'])
     .where('campId', '=', campId)
-    .where('personType', '=', 'self');
-  const cursor = members
-    .select(['nameKey', 'id'])
-    .where('userId', '=', afterId ?? '')
-    .orderBy('sequence', 'desc')
-    .limit(1);
-  return members
-    .select(({ ref }) => [ref('userId').$notNull().as('id'), 'personName as name', church])
-    .where(standsWith(['confirmed', 'checkedIn']))
+    .where('personType', '=', 'self')
     .where('userId', 'is not', null)
+    .where(standsWith(['confirmed', 'checkedIn']))
     .$call((query) => (q ? query.where(matchesSearch(q)) : query))
-    .$call((query) =>
-      afterId ? query.where(sql<boolean>`("nameKey", registrations.id) > ${cursor}`) : query,
-    )
+    .where(sortsAfter(after, 'userId'))
     .orderBy('nameKey')
-    .orderBy('registrations.id')
+    .orderBy('userId')
     .limit(limit)
     .execute();
-}
 
 /** The registration that an account holds for one of its people. It may have been merged into another. */
 export const findBooking = (

@@ -8,6 +8,7 @@ export interface Town {
   country: string;
   lat: number;
   lng: number;
+  population: number;
 }
 
 // A read-only file that the build makes. As objects in memory, the towns would cost 150 MB.
@@ -15,7 +16,7 @@ let file: Sqlite.Database | undefined;
 const query = (sql: string, values: object): Town[] =>
   (file ??= new Sqlite(TOWNS_FILE, { readonly: true })).prepare<object, Town>(sql).all(values);
 
-/** `match` is an FTS5 expression. Ids put large cities first, then short names. */
+/** `match` is an FTS5 expression. Ids put the largest towns first. */
 export const searchTowns = (match: string, limit: number): Town[] =>
   query(
     'select * from towns where id in (select rowid from words(:match) order by rowid limit :limit) order by id',

@@ -4,14 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
+import { Pill } from '@/components/ui/Pill';
 import { Portrait } from '@/components/ui/Portrait';
 import { SectionTitle } from '@/components/ui/Text';
-import { boardingCount, rideStation } from '@/hooks/travel';
+import { rideStation } from '@/hooks/gate';
+import { boardingCount } from '@/hooks/travel';
 import { useScanDesk } from '@/hooks/useScanDesk';
 import type { Camp } from '@/types/camps';
 import type { Ride } from '@/types/travel';
 import { joinDetails } from '@/utils/joinDetails';
-import { hasTicket } from '@/utils/seats';
+import { awaitsFamily, hasTicket } from '@/utils/seats';
 import { SeatState } from './RideRow';
 import { SeatSheet } from './SeatSheet';
 
@@ -43,13 +45,22 @@ export function PassengerList({
           leading={<Portrait name={seat.personName} />}
           title={seat.personName || t('common.deletedPerson')}
           detail={
-            seat.passengerType === 'family' && !seat.mine
-              ? t('roster.household', { name: seat.householdName })
+            seat.passengerType === 'family' &&
+            !seat.mine &&
+            ![seat.personName, ''].includes(seat.householdName)
+              ? t('seat.household', { name: seat.householdName })
               : undefined
           }
-          tags={<SeatState seat={seat} timeZone={camp.timeZone} />}
+          tags={
+            <>
+              <SeatState seat={seat} timeZone={camp.timeZone} />
+              {awaitsFamily(ride, seat) && <Pill tone="warning" label={t('seat.notAgreed')} />}
+            </>
+          }
           trailing={
-            seat.status === (seat.mine ? 'invited' : isDriver && 'requested') && (
+            (seat.mine
+              ? seat.status === 'invited' || awaitsFamily(ride, seat)
+              : isDriver && seat.status === 'requested') && (
               <Button label={t('seat.answer')} onPress={() => setOpenedId(seat.id)} />
             )
           }
@@ -67,6 +78,7 @@ export function PassengerList({
       )}
       {opened && (
         <SeatSheet
+          ride={ride}
           seat={opened}
           desk={desk}
           isDriver={isDriver}

@@ -11,16 +11,22 @@ import { usePlaceSearch } from '@/hooks/travel';
 import { useAction } from '@/hooks/useAction';
 import type { FieldState } from '@/hooks/useForm';
 import { useSettled } from '@/hooks/useSettled';
-import type { Place } from '@/types/travel';
+import type { Direction, Place } from '@/types/travel';
 
 export const describePlace = ({ label, lat, lng }: Place): string =>
   `${label} (${lat.toFixed(4)}, ${lng.toFixed(4)})`.trim();
 
-export function PickupField({ value, onChange, error }: FieldState<Place | undefined>): ReactNode {
+interface Props extends FieldState<Place | undefined> {
+  campId: string;
+  direction: Direction;
+}
+
+/** The end of a ride that is not the camp: where it starts on the way there, and where it goes on the way home. */
+export function PickupField({ campId, direction, value, onChange, error }: Props): ReactNode {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const settled = useSettled(search);
-  const places = usePlaceSearch(settled);
+  const places = usePlaceSearch(campId, settled);
   const [wasRefused, setRefused] = useState(false);
   const isDenied = useQuery({ queryKey: ['locationDenied'], queryFn: isLocationDenied }).data || wasRefused;
   const locate = useAction(currentPosition, {
@@ -33,7 +39,11 @@ export function PickupField({ value, onChange, error }: FieldState<Place | undef
   }
 
   return (
-    <Field label={t('ride.pickup')} hint={t('ride.townsCredit')} error={error}>
+    <Field
+      label={t(direction === 'toCamp' ? 'ride.pickup' : 'ride.whereTo')}
+      hint={t('ride.townsCredit')}
+      error={error}
+    >
       {value && <Note icon="location" text={describePlace(value)} />}
       <SearchBox label={t('ride.searchTown')} value={search} onChange={setSearch} />
       {search !== '' &&
@@ -48,7 +58,8 @@ export function PickupField({ value, onChange, error }: FieldState<Place | undef
       {search !== '' && settled !== '' && places.data?.length === 0 && (
         <Note tone="secondary" text={t('ride.noTown')} />
       )}
-      {!isDenied && (
+      {/* Whoever offers a ride home may be standing in the camp. */}
+      {!isDenied && direction === 'toCamp' && (
         <Button
           kind="soft"
           icon="locate-outline"

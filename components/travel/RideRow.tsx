@@ -13,8 +13,9 @@ import { joinDetails } from '@/utils/joinDetails';
 export const rideTitle = (t: TFunction, { direction, town }: Ride): string =>
   t(`travel.routes.${direction}`, { town });
 
-export function RideStatus({ ride: { status, seatsFree } }: { ride: Ride }): ReactNode {
+export function RideStatus({ ride: { status, seatsFree, isLate } }: { ride: Ride }): ReactNode {
   const { t } = useTranslation();
+  if (isLate) return <Pill tone="warning" label={t('travel.statuses.late')} />;
   if (status === 'open') return <Pill label={t('travel.seatsFree', { count: seatsFree })} />;
   return (
     <Pill tone={status === 'cancelled' ? 'danger' : 'secondary'} label={t(`travel.statuses.${status}`)} />
@@ -30,13 +31,14 @@ const SEAT_TONES: Record<SeatStatus, TintTone> = {
 };
 
 export function SeatState({
-  seat: { status, endedBy, boardedAt },
+  seat: { status, endedBy, boardedAt, isHeld },
   timeZone,
 }: {
   seat: Seat;
   timeZone: string;
 }): ReactNode {
   const { t } = useTranslation();
+  if (isHeld) return <Pill tone="warning" label={t('seat.held')} />;
   const label =
     status === 'declined'
       ? t(`seat.ends.${endedBy ?? 'passenger'}`)
@@ -54,7 +56,7 @@ export function RideRow({ ride, seat, timeZone }: { ride: Ride; seat?: Seat; tim
     <ListRow
       leading={<Portrait name={seat?.personName ?? ride.driverName} />}
       title={seat?.personName ?? rideTitle(t, ride)}
-      detail={seat ? joinDetails(rideTitle(t, ride), departure) : joinDetails(departure, ride.driverName)}
+      detail={joinDetails(seat && rideTitle(t, ride), departure, ride.driverName)}
       tags={
         seat ? (
           <SeatState seat={seat} timeZone={timeZone} />

@@ -6,13 +6,15 @@ import { PersonSheet } from '@/components/gate/PersonSheet';
 import { ActionRow } from '@/components/ui/ActionRow';
 import { CallRow } from '@/components/ui/CallRow';
 import type { IconName } from '@/components/ui/Icon';
+import { SEAT_TOPICS } from '@/hooks/travel';
 import type { Desk } from '@/hooks/useScanDesk';
-import type { Seat, SeatAction } from '@/types/travel';
-import { hasTicket, isOffer } from '@/utils/seats';
+import type { Ride, Seat, SeatAction } from '@/types/travel';
+import { awaitsFamily, hasTicket, isOffer } from '@/utils/seats';
 import { SeatState } from './RideRow';
 
 const STEPS = {
   accept: ['accept', 'checkmark-circle-outline'],
+  agree: ['accept', 'checkmark-circle-outline'],
   decline: ['decline', 'close-circle-outline'],
   withdraw: ['decline', 'close-circle-outline'],
   giveUp: ['decline', 'exit-outline'],
@@ -43,13 +45,14 @@ export function SeatStep({ step, seat, onDone }: StepProps): ReactNode {
       destructive={action === 'decline'}
       question={questions[step]}
       perform={() => actOnSeat(seat.id, action)}
-      refresh={['rides', 'tickets']}
+      refresh={SEAT_TOPICS}
       onDone={onDone}
     />
   );
 }
 
 interface Props {
+  ride: Ride;
   seat: Seat;
   desk: Desk;
   isDriver: boolean;
@@ -57,18 +60,19 @@ interface Props {
   onClose(): void;
 }
 
-export function SeatSheet({ seat, desk, isDriver, isOrganizer, onClose }: Props): ReactNode {
+export function SeatSheet({ ride, seat, desk, isDriver, isOrganizer, onClose }: Props): ReactNode {
   const { status, mine } = seat;
   const answers = status === 'invited' ? mine : status === 'requested' && isDriver;
   const isStaff = isDriver || isOrganizer;
   const offered: Record<StepProps['step'], boolean> = {
     accept: answers,
+    agree: mine && awaitsFamily(ride, seat),
     decline: answers,
     undo: isStaff && status === 'boarded',
     reissue: hasTicket(seat) && (mine || isOrganizer),
-    withdraw: isOffer(seat) && !answers && (mine || isDriver),
+    withdraw: isOffer(seat) && !answers && (mine || isStaff),
     giveUp: status === 'confirmed' && mine,
-    remove: status === 'confirmed' && isDriver && !mine,
+    remove: status === 'confirmed' && isStaff && !mine,
   };
   const details = (
     <View className="items-start">
@@ -79,7 +83,7 @@ export function SeatSheet({ seat, desk, isDriver, isOrganizer, onClose }: Props)
     <PersonSheet
       person={seat}
       desk={desk}
-      canAdmit={isStaff && status === 'confirmed'}
+      canAdmit={isStaff && status === 'confirmed' && !seat.isHeld}
       details={details}
       onClose={onClose}
     >

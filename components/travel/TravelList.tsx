@@ -6,23 +6,30 @@ import { MenuRow } from '@/components/ui/MenuRow';
 import { RowList } from '@/components/ui/Scroller';
 import { SectionTitle } from '@/components/ui/Text';
 import { useMyId } from '@/hooks/account';
+import { useRefreshAtDeparture } from '@/hooks/travel';
 import { useEditor } from '@/hooks/useEditor';
+import type { Camp } from '@/types/camps';
 import type { Ride, Vehicle } from '@/types/travel';
 import { joinDetails } from '@/utils/joinDetails';
+import { RideNotices } from './RideNotices';
 import { RideRow } from './RideRow';
 import { VehicleEditor } from './VehicleEditor';
 
 interface Props {
   rides: Ride[];
   vehicles: Vehicle[];
-  timeZone: string;
+  camp: Camp;
   offer: Command;
 }
 
-export function TravelList({ rides, vehicles, timeZone, offer }: Props): ReactNode {
+export function TravelList({ rides, vehicles, camp: { id: campId, timeZone }, offer }: Props): ReactNode {
   const { t } = useTranslation();
   const myId = useMyId();
-  const editor = useEditor<Vehicle>();
+  const editor = useEditor(vehicles);
+  useRefreshAtDeparture(
+    campId,
+    rides.filter(({ driverId, seats }) => driverId === myId || seats.length > 0),
+  );
   // A seat that someone else ended stays here, since the app may have been closed when it happened.
   const mySeats = rides.flatMap((ride) =>
     ride.seats
@@ -43,6 +50,7 @@ export function TravelList({ rides, vehicles, timeZone, offer }: Props): ReactNo
         ListEmptyComponent={<EmptyState icon="car-outline" text={t('travel.empty')} command={offer} />}
         ListHeaderComponent={
           <>
+            <RideNotices campId={campId} rides={rides} />
             <SectionTitle>{t('travel.myVehicle')}</SectionTitle>
             {vehicles.map((vehicle) => (
               <MenuRow

@@ -16,7 +16,7 @@ export function VehicleEditor({
   onSaved = onClose,
 }: EditorProps<Vehicle> & { onSaved?(): void }): ReactNode {
   const { t } = useTranslation();
-  const form = useForm(item ?? BLANK, (values) => saveVehicle(item?.id, values), {
+  const form = useForm(item ?? BLANK, (values, submission) => saveVehicle(item?.id, values, submission), {
     refresh: ['vehicles', 'rides'],
     onDone: onSaved,
   });

@@ -40,6 +40,7 @@ function toSeat(seat: SeatView, viewerId: string | null): Seat {
     phone: showsPhone ? seat.phone : null,
     mine: viewerId !== null && seat.ownerId === viewerId,
     familyAgreed: seat.familyAgreed === 1,
+    isHeld: seat.direction === 'toCamp' && status === 'confirmed' && seat.registrationStatus === 'pending',
   };
 }
 

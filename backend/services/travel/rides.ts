@@ -8,7 +8,7 @@ import { listRideViews, rides } from '../../models/rides';
 import { users } from '../../models/users';
 import { badInput, brokenRule, forbidden, found } from '../../refusal';
 import { byUser } from '../moves/actor';
-import { announceRides } from './announcements';
+import { announceRide } from './announcements';
 import { refuseBusyDriver, refuseDrivingPassenger } from './clashes';
 import { changesAnything, notifyOfChange } from './notices';
 import { townNear } from './places';
@@ -39,8 +39,7 @@ export async function createRide(
     throw brokenRule('too_many_rides', undefined, MOST_RIDES);
   const ride = { ...input, id: newId(), campId, driverId, town: townNear(input.pickupLat, input.pickupLng) };
   await refuseBusyDriver(work, driverId, ride);
-  await rides.insert(db, { ...ride, state: 'planned', departedAt: null });
-  await announceRides(work, campId);
+  await announceRide(work, await rides.insert(db, { ...ride, state: 'planned', departedAt: null }), []);
   return ride.id;
 }
 
