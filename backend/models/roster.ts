@@ -24,12 +24,17 @@ const query = expressionBuilder<Tables>();
 export const matchesSearch = (text: string): Expression<SqlBool> =>
   hasNameOrPhone('registrations', { terms: searchTerms(text) });
 
+/** The index of statuses and groups answers this filter by itself. */
+const isByStatus = ({ q, status, group, only = [] }: RosterFilter): boolean =>
+  !q && only.every((trait) => trait === 'noGroup') && Boolean(status || group || only.length);
+
 const byName = (db: Db, scope: RosterScope, filter: RosterFilter) =>
   db
     .selectFrom('registrations')
     .select('id')
     .where(passesFilter(scope, filter))
-    .orderBy('nameKey')
+    // Sorting by an expression keeps SQLite from going through every name and its row in search of a rare status.
+    .orderBy(isByStatus(filter) ? sql`"nameKey" || ''` : 'nameKey')
     .orderBy('id');
 
 export const listRosterPlaces = (

@@ -1,13 +1,12 @@
 import { type Expression, expressionBuilder, type SqlBool, sql } from 'kysely';
 import type { RosterFilter, RosterStatus, RosterTrait } from '@/types/roster';
+import { ADULT_AGE } from '@/utils/children';
 import { hidesCancelled, readRosterSearch, type RosterSearch } from '@/utils/roster';
 import { likelyDuplicate } from './duplicates';
 import { didNotBoard, hasRide, isOnTheWay } from './journeys';
 import type { Tables } from './tables';
 
 // Conditions for queries on `registrations`.
-
-const ADULT_AGE = 18;
 
 type Condition = Expression<SqlBool>;
 
@@ -89,7 +88,7 @@ export const needsFollowUp = row.and([
   row.or([hasNote, wasLetInAnyway]),
 ]);
 
-function isChildOn(today: string): Condition {
+export function isChildOn(today: string): Condition {
   const lastAdultBirthDate = `${Number(today.slice(0, 4)) - ADULT_AGE}${today.slice(4)}`;
   return row.or([
     row('birthDate', '>', lastAdultBirthDate),
@@ -97,7 +96,8 @@ function isChildOn(today: string): Condition {
   ]);
 }
 
-/** Spares the costly test for a duplicate all those whose name is theirs alone. */
+// These two spare nearly everyone a costlier test.
+const leftBehind = query.selectFrom('seats').select('registrationId').where('endedBy', '=', 'departure');
 const sharesName = (campId: string): Condition =>
   row(
     'nameKey',
@@ -115,7 +115,7 @@ const TRAITS: Record<RosterTrait, (scope: RosterScope) => Condition> = {
   notes: () => hasNote,
   followUp: () => needsFollowUp,
   duplicates: ({ campId }) => row.and([sharesName(campId), likelyDuplicate]),
-  didNotBoard: () => didNotBoard,
+  didNotBoard: () => row.and([row('registrations.id', 'in', leftBehind), didNotBoard]),
   noRideThere: ({ campId }) => row('presence', '=', 'expected').and(row.not(hasRide(campId, 'toCamp'))),
   noRideHome: ({ campId }) => row('presence', '!=', 'gone').and(row.not(hasRide(campId, 'fromCamp'))),
   noGroup: () => row('group', '=', ''),

@@ -6,7 +6,7 @@ import { type Options, stringify } from 'csv-stringify/sync';
 import type { Language } from '@/types/accounts';
 import type { ExportFormat, RosterEntry, RosterFilter } from '@/types/roster';
 import { rosterFileName } from '@/utils/roster';
-import { DARKROOM_PROGRAM } from '../../config/paths';
+import { WORKBOOK_PROGRAM } from '../../config/paths';
 import type { Reader } from '../../context';
 import { listRosterIds } from '../../models/roster';
 import { Refusal } from '../../refusal';
@@ -15,7 +15,6 @@ import { type Cell, COLUMNS, headingsIn, toCells } from './exportColumns';
 import { EXPORT_WORDS } from './exportWords';
 import { findRosterCamp, type RosterCamp } from './roster';
 
-const WORKBOOK_PROGRAM = DARKROOM_PROGRAM.replace('darkroom.js', 'workbook.js');
 const MOST_AT_ONCE = 3;
 
 /** The people of one export. Who they are is settled first, so that a rename meanwhile drops or repeats nobody. */
