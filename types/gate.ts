@@ -169,11 +169,11 @@ export interface FoundPerson extends Omit<GatePerson, 'hasNote' | 'notes'> {
   didNotBoard: boolean;
   /** The query was the number of one of this person's tickets. */
   byNumber: boolean;
-  /** The seat, when that was a boarding ticket. */
-  seat?: { id: string; rideId: string; status: SeatStatus; boardedAt: string | null };
+  /** The seat whose number that was, or the person's seat on the ride that `rideId` names. */
+  seat?: { id: string; rideId: string; status: SeatStatus; boardedAt: string | null; isHeld: boolean };
 }
 
-/** `GET /camps/:id/lookup?q=`: two letters or more, or a ticket number. Ten people, those not yet arrived first. */
+/** `GET /camps/:id/lookup?q=&rideId=`: two letters or more, or a ticket number. Ten people, those not yet arrived first. */
 export interface LookUp {
   items: FoundPerson[];
   hasMore: boolean;

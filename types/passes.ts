@@ -21,7 +21,6 @@ export interface Pairing {
   /** The link's code, its short code, or the whole link. */
   code: string;
   name: string;
-  /** A repeat after a lost reply gives the same pass a new token, and lists no second one. */
   attemptId?: string;
 }
 

@@ -1,11 +1,12 @@
 import type { ScanEntry } from '@/types/gate';
 import type { Page } from '@/types/lists';
-import { listScans } from '../models/scans';
-import { pageOf } from '../services/shared/lists';
+import type { History } from '@/types/moves';
+import { getScanLog } from '../services/gate/log';
+import { getHistory } from '../services/moves/history';
 import type { CampCall } from './call';
 import { readCursor } from './listQueries';
 
-export function list({ backend, request, campId }: CampCall): Promise<Page<ScanEntry>> {
-  const { cursor } = readCursor(request.query);
-  return pageOf(backend, cursor, (limit) => listScans(backend.db, campId, cursor, limit));
-}
+export const list = ({ backend, request, campId }: CampCall): Promise<Page<ScanEntry>> =>
+  getScanLog(backend, campId, readCursor(request.query).cursor);
+
+export const history = ({ backend, id }: CampCall): Promise<History> => getHistory(backend, id);

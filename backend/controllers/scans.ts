@@ -1,62 +1,98 @@
 import Joi from 'joi';
-import { CODE_METHODS, type ScanRequest, type Verdict } from '@/types/gate';
+import {
+  CODE_METHODS,
+  type GroupArrival,
+  type GroupDeparture,
+  type GroupOutcome,
+  type ScanRequest,
+  type Verdict,
+} from '@/types/gate';
+import type { MarkRequest } from '@/types/rollCalls';
 import { LIMITS } from '@/utils/limits';
-import type { Work } from '../context';
-import { admitByCode, admitByName } from '../services/gate/admission';
+import type { RollCallCall, StaffCall, StationCall } from '../middlewares/gateGuards';
+import { scanAnywhere, scanCode, scanByName, type PlacedRequest } from '../services/gate/admission';
 import { boardingGate } from '../services/gate/boarding';
 import { checkinGate } from '../services/gate/checkin';
+import { checkoutGate } from '../services/gate/checkout';
 import type { Gate, GateTicket } from '../services/gate/gate';
-import type { UserCall } from './call';
+import { rollCallGate } from '../services/gate/marking';
+import { checkInSeveral, checkOutSeveral } from '../services/gate/several';
+import type { Call } from './call';
 import * as field from './fields';
 import { inputReader } from './input';
 
-type StationField = 'campId' | 'rideId';
+const optional = (schema: Joi.Schema): Joi.Schema => schema.empty(Joi.valid('', null));
 
-const readAttempt = inputReader(Joi.object<{ attemptId?: string }>({ attemptId: field.attemptId }));
+const attempt = { attemptId: field.attemptId };
+// Any text is a fair code: what is no ticket gets a red, not a 400.
+const code = Joi.string().allow('').max(LIMITS.scannedText);
+const reading = { ...attempt, code: code.required(), method: field.oneOf(CODE_METHODS) };
+const place = field.id.empty(null);
+const override = { why: optional(field.text(LIMITS.notes)) };
+const leaving = {
+  ...override,
+  returning: optional(Joi.boolean()),
+  collectedBy: optional(field.text(LIMITS.name)),
+};
+const ids = Joi.array().items(field.id).min(1).required();
 
-async function answerVerdict(
-  { backend, response }: UserCall,
-  judge: (work: Work) => Promise<Verdict>,
-): Promise<Verdict> {
-  const verdict = await backend.write(judge);
-  response.status(verdict.result === 'ok' ? 200 : 409);
+async function answer({ response }: Call, judging: Promise<Verdict>): Promise<Verdict> {
+  const verdict = await judging;
+  if (verdict.result !== 'ok') response.status(409);
   return verdict;
+}
+
+interface ScanControllers {
+  byCode(call: StaffCall): Promise<Verdict>;
+  byName(call: StationCall): Promise<Verdict>;
 }
 
 function controllersFor<Ticket extends GateTicket>(
   gate: Gate<Ticket>,
-  stationField: StationField,
-): Record<'byCode' | 'byName', (call: UserCall) => Promise<Verdict>> {
-  const readScan = inputReader(
-    Joi.object<ScanRequest & Partial<Record<StationField, string>>>({
-      // Any text is a fair code: what is no ticket gets a red, not a 400.
-      code: Joi.string().allow('').max(LIMITS.scannedText).required(),
-      attemptId: field.attemptId,
-      method: field.oneOf(CODE_METHODS),
-      [stationField]: field.id.empty(null),
-    }),
-  );
+  ownFields: Joi.SchemaMap,
+): ScanControllers {
+  const readScan = inputReader(Joi.object<PlacedRequest>({ ...reading, campId: place, ...ownFields }));
+  const readAttempt = inputReader(Joi.object<Omit<ScanRequest, 'code'>>({ ...attempt, ...ownFields }));
   return {
-    byCode(call) {
-      const scan = readScan(call.request.body);
-      return answerVerdict(call, (work) =>
-        admitByCode(work, gate, {
-          userId: call.userId,
-          scopeId: scan[stationField],
-          code: scan.code,
-          attemptId: scan.attemptId,
-          method: scan.method,
-        }),
-      );
-    },
-    byName(call) {
-      const { attemptId } = readAttempt(call.request.body);
-      return answerVerdict(call, (work) =>
-        admitByName(work, gate, { userId: call.userId, ticketId: call.id, attemptId }),
-      );
-    },
+    byCode: (call) => answer(call, scanAnywhere(call.backend, gate, call.actor, readScan(call.request.body))),
+    byName: (call) =>
+      answer(call, scanByName(call.backend, gate, call.station, call.id, readAttempt(call.request.body))),
   };
 }
 
-export const checkin = controllersFor(checkinGate, 'campId');
-export const boarding = controllersFor(boardingGate, 'rideId');
+export const checkin = controllersFor(checkinGate, { anyway: Joi.boolean() });
+export const checkout = controllersFor(checkoutGate, leaving);
+export const boarding = controllersFor(boardingGate, { ...override, rideId: place });
+
+const readMark = inputReader(
+  Joi.object<MarkRequest>({
+    ...reading,
+    registrationId: place,
+    code: code.when('registrationId', { is: Joi.exist(), otherwise: Joi.required() }),
+  }),
+);
+
+export function mark(call: RollCallCall): Promise<Verdict> {
+  const { backend, station, rollCall } = call;
+  const request = readMark(call.request.body);
+  const gate = rollCallGate(rollCall);
+  return answer(
+    call,
+    'code' in request
+      ? scanCode(backend, gate, station, request)
+      : scanByName(backend, gate, station, request.registrationId, request),
+  );
+}
+
+const readArrival = inputReader(Joi.object<GroupArrival>({ ids, at: optional(field.instant) }));
+const readDeparture = inputReader(Joi.object<GroupDeparture>({ ids, ...leaving }));
+
+export function severalIn({ backend, request, station }: StationCall): Promise<GroupOutcome> {
+  const arrival = readArrival(request.body);
+  return backend.write((work) => checkInSeveral(work, station, arrival));
+}
+
+export function severalOut({ backend, request, station }: StationCall): Promise<GroupOutcome> {
+  const departure = readDeparture(request.body);
+  return backend.write((work) => checkOutSeveral(work, station, departure));
+}

@@ -1,3 +1,4 @@
+import type { Direction } from '@/types/travel';
 import { inBatches } from './batches';
 import { prepared, preparedChange } from './prepared';
 import type { Db } from './tables';
@@ -109,7 +110,7 @@ export const lockMovingSeats = (db: Db, ids: string[]): Promise<MovingSeat[]> =>
     db
       .selectFrom('seats')
       .innerJoin('rides', 'rides.id', 'seats.rideId')
-      .innerJoin('registrations', 'registrations.id', 'seats.registrationId')
+      .innerJoin('registrations', 'registrations.id', 'seats.bookingId')
       .selectAll('seats')
       .select(['rides.campId', 'driverId', 'userId as ownerId'])
       .where('seats.id', 'in', batch)
@@ -140,6 +141,28 @@ export async function insertMoves(db: Db, moves: MoveRow[]): Promise<void> {
 export const listMoves = prepared((db, { registrationId }: { registrationId: string }) =>
   db.selectFrom('moves').selectAll().where('registrationId', '=', registrationId).orderBy('id'),
 );
+
+/** The same, with each ride's direction, and with the seats of registrations that were merged into this one. */
+export const listHistory = (
+  db: Db,
+  registrationId: string,
+): Promise<(MoveRow & { direction: Direction | null })[]> =>
+  db
+    .selectFrom('moves')
+    .leftJoin('rides', 'rides.id', 'rideId')
+    .selectAll('moves')
+    .select('direction')
+    .where(
+      'registrationId',
+      'in',
+      db
+        .selectFrom('registrations')
+        .select('id')
+        .where((row) => row.or({ id: registrationId, mergedIntoId: registrationId })),
+    )
+    .where((move) => move('registrationId', '=', registrationId).or('seatId', 'is not', null))
+    .orderBy('moves.id')
+    .execute();
 
 /** Blanks what organizers typed about these people, and the names of the adults who collected them. */
 export async function eraseHistoryText(db: Db, registrationIds: string[]): Promise<void> {

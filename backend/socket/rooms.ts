@@ -3,8 +3,13 @@ import { findRole } from '../models/access';
 import type { Db } from '../models/tables';
 import type { ActiveSession } from '../services/accounts/sessions';
 
-export type LiveServer = Server<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, ActiveSession>;
-export type LiveSocket = Socket<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, ActiveSession>;
+/** A pass's own id stands for its session. */
+export type Listener =
+  | (ActiveSession & { pass?: undefined })
+  | { sessionId: string; userId?: undefined; pass: { token: string; campId: string } };
+
+export type LiveServer = Server<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, Listener>;
+export type LiveSocket = Socket<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, Listener>;
 
 export const rooms = {
   session: (id: string): string => `session:${id}`,
@@ -20,7 +25,8 @@ export async function seatInCamp(
   socket: Pick<LiveSocket, 'data' | 'join' | 'leave'>,
   campId: string,
 ): Promise<boolean> {
-  const role = await findRole(db, campId, socket.data.userId);
+  const { userId } = socket.data;
+  const role = userId && (await findRole(db, campId, userId));
   const isMember = role === 'member' || role === 'organizer';
   await socket[isMember ? 'join' : 'leave'](rooms.camp(campId));
   await socket[role === 'organizer' ? 'join' : 'leave'](rooms.organizers(campId));

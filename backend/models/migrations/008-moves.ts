@@ -69,7 +69,6 @@ async function createPasses({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('campId', 'text', ownedBy('camps'))
     .addColumn('tokenHash', 'text', required)
     .addColumn('linkId', 'text', required)
-    .addColumn('attemptKey', 'text')
     .addColumn('name', 'text', required)
     .addColumn('group', 'text')
     .addColumn('pairedAt', 'text', required)
@@ -103,5 +102,6 @@ async function createRollCalls({ schema }: Kysely<unknown>): Promise<void> {
 }
 
 export const moves: Migration = async (db) => {
-  for (const step of [createMoves, startHistories, createPasses, createRollCalls]) await step(db);
+  for (const step of [createMoves, startHistories, reshapeScans, createPasses, createRollCalls])
+    await step(db);
 };

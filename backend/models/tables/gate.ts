@@ -45,8 +45,6 @@ export interface ScanRow extends Entry {
 export interface PassRow extends Omit<GatePass, 'scans'> {
   campId: string;
   tokenHash: string;
-  /** A hash of link, name and attempt id, by which a repeated pairing finds its pass. */
-  attemptKey: string | null;
 }
 
 export interface RollCallRow {

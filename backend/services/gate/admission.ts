@@ -1,176 +1,131 @@
-import { timingSafeEqual } from 'node:crypto';
-import type { InvalidReason, InvalidVerdict, ScanMethod, ScanRequest, Verdict } from '@/types/gate';
-import type { TicketKind } from '@/types/tickets';
+import type { ScanMethod, ScanRequest, Verdict } from '@/types/gate';
 import { type CodeReading, formatCode, readCode } from '@/utils/ticketCode';
-import type { Work } from '../../context';
-import { fingerprint, newId } from '../../models/ids';
-import { isRetiredToken } from '../../models/retiredTokens';
-import { appendScan, findLatestAttempt } from '../../models/scans';
-import type { Db } from '../../models/tables';
-import { users } from '../../models/users';
+import type { Backend, Reader, Work } from '../../context';
+import { fingerprint } from '../../models/ids';
 import { forbidden, found, notFound } from '../../refusal';
-import type { Admission, Gate, GateTicket, Station } from './gate';
+import { Overtaken } from '../moves/cause';
+import { moveRegistration } from '../moves/registrations';
+import { identify, type Presented } from './codes';
+import { type Gate, type GateTicket, red, type Scan } from './gate';
+import { logRefusal } from './log';
+import { enterCamp, enterRide, type Staff, staffsAnyStation, type Station } from './stations';
 
-interface Attempt {
-  userId: string;
-  station: Station;
-  method: ScanMethod;
-  /** What was presented. Only a hash that includes it is stored. */
-  subject: string;
-  attemptId?: string;
+/** A scan is overtaken only by another change of the same ticket, so a few rounds settle any race. */
+const MOST_ROUNDS = 50;
+
+type Attempt = Omit<ScanRequest, 'code' | 'method'>;
+
+/** `subject` is what was presented. Only a hash that includes it is stored. */
+function beginScan<Ticket extends GateTicket>(
+  { kind, rollCallId }: Gate<Ticket>,
+  station: Station,
+  method: ScanMethod,
+  subject: string,
+  attempt: Attempt,
+): Scan {
+  const parts = [
+    station.actor.id,
+    kind,
+    station.campId,
+    station.rideId,
+    rollCallId,
+    subject,
+    attempt.attemptId,
+  ];
+  const attemptKey = attempt.attemptId ? fingerprint(JSON.stringify(parts)) : null;
+  return { station, method, attemptKey, choices: attempt };
 }
 
-/** What a code turned out to be. `ticket` is set only where the scanner may know whose it is. */
-type Presented<Ticket> = { ticket: Ticket; fault?: undefined } | { ticket?: Ticket; fault: InvalidVerdict };
-
-const red = (reason: InvalidReason, ticket?: GateTicket): InvalidVerdict => ({
-  result: 'invalid',
-  reason,
-  personName: ticket?.personName,
-});
-
-const isAdmitted = <Ticket extends GateTicket>(ticket: Ticket): ticket is Ticket & Admission =>
-  ticket.admissionId !== null;
-
-async function identify<Ticket extends GateTicket>(
-  db: Db,
+/** The verdict on a ticket that is not to be moved, or nothing if it may pass. */
+export const judge = async <Ticket extends GateTicket>(
+  reader: Reader,
   gate: Gate<Ticket>,
-  reading: CodeReading,
-  scopeId: string | undefined,
-): Promise<Presented<Ticket>> {
-  // A ticket number is no secret, so by itself it admits nobody.
-  if (reading.type !== 'code')
-    return { fault: red(reading.type === 'number' ? 'not_a_ticket' : reading.reason) };
-  const { code } = reading;
-  const ticket = await gate.lockTicket(db, code.ticketId);
-  if (ticket?.scopeId !== code.scopeId) {
-    return { fault: red((await gate.isOtherKind(db, code)) ? 'wrong_ticket_kind' : 'unknown_ticket') };
-  }
-  const isCurrent =
-    ticket.token !== null && timingSafeEqual(Buffer.from(ticket.token), Buffer.from(code.token));
-  if (!isCurrent && !(await isRetiredToken(db, ticket.id, code.token)))
-    return { fault: red('unknown_ticket') };
-  if (ticket.scopeId !== scopeId) return { fault: gate.wrongStation(ticket) };
-  return isCurrent ? { ticket } : { ticket, fault: red('replaced', ticket) };
-}
+  ticket: Ticket,
+  scan: Scan,
+): Promise<Verdict | undefined> => gate.obstacle(ticket, scan) ?? gate.recall(reader, ticket, scan);
 
-async function alreadyIn<Ticket extends GateTicket>(
-  db: Db,
-  gate: Gate<Ticket>,
-  ticket: Ticket & Admission,
-): Promise<Verdict> {
-  return gate.already(ticket, (await users.find(db, ticket.admittedBy))?.name ?? '');
-}
-
-async function judge<Ticket extends GateTicket>(
-  work: Work,
-  gate: Gate<Ticket>,
-  { ticket, fault }: Presented<Ticket>,
-  userId: string,
-): Promise<{ verdict: Verdict; admissionId: string | null }> {
-  if (fault) return { verdict: fault, admissionId: null };
-  const obstacle = gate.obstacle(ticket);
-  if (obstacle) return { verdict: red(obstacle, ticket), admissionId: null };
-  if (isAdmitted(ticket))
-    return { verdict: await alreadyIn(work.db, gate, ticket), admissionId: ticket.admissionId };
-
-  const admitted = Object.assign(ticket, {
-    admissionId: newId(),
-    admittedAt: work.now(),
-    admittedBy: userId,
-  });
-  await gate.admit(work, admitted);
-  return { verdict: await gate.green(work, admitted), admissionId: admitted.admissionId };
-}
-
-/** Judges and logs an attempt, or repeats its first verdict when it is a retry. */
+/** Reads the facts, decides, and records on condition that the facts still hold. If they do not, it starts again. */
 async function settle<Ticket extends GateTicket>(
-  work: Work,
+  backend: Backend,
   gate: Gate<Ticket>,
-  presented: Presented<Ticket>,
-  { userId, station, method, subject, attemptId }: Attempt,
+  scan: Scan,
+  present: () => Promise<Presented<Ticket>>,
+  round = 1,
 ): Promise<Verdict> {
-  const { ticket, fault } = presented;
-  const attemptKey = attemptId
-    ? fingerprint(JSON.stringify([userId, station.campId, station.rideId, subject, attemptId]))
-    : null;
-  const [earlier] = attemptKey ? await findLatestAttempt(work.db, { attemptKey }) : [];
-  if (earlier?.reason) return fault?.reason === earlier.reason ? fault : red(earlier.reason, ticket);
-  // An earlier verdict stands only as long as the admission that it spoke of.
-  if (
-    earlier &&
-    ticket &&
-    isAdmitted(ticket) &&
-    ticket.admissionId === earlier.admissionId &&
-    !gate.obstacle(ticket)
-  ) {
-    return earlier.result === 'ok' ? gate.green(work, ticket) : alreadyIn(work.db, gate, ticket);
+  const { ticket, fault } = await present();
+  const verdict = fault ?? (await judge(backend, gate, ticket, scan));
+  if (verdict) {
+    if (verdict.result !== 'ok')
+      await backend.write(/*once*/ (work) => logRefusal(work, gate, scan, verdict, ticket));
+    return verdict;
   }
-
-  const { verdict, admissionId } = await judge(work, gate, presented, userId);
-  await appendScan(work.db, {
-    campId: station.campId,
-    rideId: station.rideId,
-    kind: gate.kind,
-    registrationId: ticket?.registrationId ?? null,
-    byUserId: userId,
-    at: work.now(),
-    method,
-    result: verdict.result,
-    reason: verdict.result === 'invalid' ? verdict.reason : null,
-    admissionId,
-    attemptKey,
-    attemptRound: earlier ? earlier.attemptRound + 1 : 0,
-  });
-  return verdict;
+  const passing = found(ticket);
+  const write = gate.needsTransaction?.(passing) ? backend.write : backend.write; /*once*/
+  try {
+    return await write((work) => gate.record(work, passing, scan));
+  } catch (error) {
+    if (error instanceof Overtaken && round < MOST_ROUNDS)
+      return settle(backend, gate, scan, present, round + 1);
+    throw error;
+  }
 }
 
-/** `scopeId` is where the scanner stands. Without it, the code's own camp or ride is taken. */
-export async function admitByCode<Ticket extends GateTicket>(
-  work: Work,
+export function scanCode<Ticket extends GateTicket>(
+  backend: Backend,
   gate: Gate<Ticket>,
-  scan: ScanRequest & { userId: string; scopeId?: string },
+  station: Station,
+  request: ScanRequest,
+  reading: CodeReading = readCode(request.code),
 ): Promise<Verdict> {
-  const { userId, attemptId, method = 'code' } = scan;
-  const reading = readCode(scan.code);
-  const code = reading.type === 'code' ? reading.code : undefined;
-  const scopeId = scan.scopeId ?? code?.scopeId;
-  const station = scopeId === undefined ? undefined : await gate.enterStation(work.db, scopeId, userId);
-  if (!station && scan.scopeId) throw notFound();
-  if (!station && !(await gate.staffsAnyStation(work.db, userId))) throw forbidden();
+  const subject = reading.type === 'code' ? formatCode(reading.code) : `text ${request.code}`;
+  const scan = beginScan(gate, station, request.method ?? 'code', subject, request);
+  return settle(backend, gate, scan, () => identify(backend.db, gate, reading, scan));
+}
 
-  const presented = await identify(work.db, gate, reading, scopeId);
+export type PlacedRequest = ScanRequest & { campId?: string; rideId?: string };
+
+/** For a request that says where the scanner stands. Where it does not, the code's own camp or ride is taken. */
+export async function scanAnywhere<Ticket extends GateTicket>(
+  backend: Backend,
+  gate: Gate<Ticket>,
+  actor: Staff,
+  request: PlacedRequest,
+): Promise<Verdict> {
+  const reading = readCode(request.code);
+  const isBoarding = gate.kind === 'boarding';
+  const named = request.rideId ?? request.campId;
+  const placeId = named ?? (reading.type === 'code' ? reading.code.scopeId : undefined);
+  const enter = request.rideId || (isBoarding && !named) ? enterRide : enterCamp;
+  const station = placeId === undefined ? undefined : await enter(backend, actor, placeId);
+  if (station) return scanCode(backend, gate, station, request, reading);
+
+  if (named) throw notFound();
+  if (!(await staffsAnyStation(backend, actor, isBoarding))) throw forbidden();
   // With no camp or ride named anywhere, there is no log to write to.
-  if (!station) return presented.fault ?? red('unknown_ticket');
-  const subject = code ? formatCode(code) : `text ${scan.code}`;
-  return settle(work, gate, presented, { userId, station, method, subject, attemptId });
+  return (await identify(backend.db, gate, reading)).fault ?? red('unknown_ticket');
 }
 
-export async function admitByName<Ticket extends GateTicket>(
-  work: Work,
+export function scanByName<Ticket extends GateTicket>(
+  backend: Backend,
   gate: Gate<Ticket>,
-  { userId, ticketId, attemptId }: { userId: string; ticketId: string; attemptId?: string },
+  station: Station,
+  ticketId: string,
+  attempt: Attempt,
 ): Promise<Verdict> {
-  const ticket = found(await gate.lockTicket(work.db, ticketId));
-  const station = found(await gate.enterStation(work.db, ticket.scopeId, userId));
-  return settle(work, gate, { ticket }, { userId, station, method: 'name', subject: ticketId, attemptId });
+  const scan = beginScan(gate, station, 'name', ticketId, attempt);
+  return settle(backend, gate, scan, async () => {
+    const ticket = await gate.read(backend.db, ticketId, scan.attemptKey);
+    if (ticket?.campId !== station.campId) throw notFound();
+    return { ticket };
+  });
 }
 
-export const logUndo = (
-  { db, now }: Work,
-  undone: Station & {
-    kind: TicketKind;
-    registrationId: string;
-    byUserId: string;
-    admissionId: string | null;
-  },
-): Promise<void> =>
-  appendScan(db, {
-    ...undone,
-    at: now(),
-    method: 'name',
-    result: 'undone',
-    reason: null,
-    attemptKey: null,
-    attemptRound: 0,
+export const admitByName = (
+  work: Work,
+  _gate: unknown,
+  { userId, ticketId }: { userId: string; ticketId: string },
+): Promise<unknown> =>
+  moveRegistration(work, { id: ticketId }, 'checkedIn', {
+    actor: { kind: 'user', id: userId },
+    why: 'arrived',
   });

@@ -1,74 +1,102 @@
+import type { BoardingVerdict, InvalidReason } from '@/types/gate';
+import type { SeatEnd } from '@/types/travel';
 import { hasTicket } from '@/utils/seats';
-import type { Work } from '../../context';
-import { findRideStaff, lockBoardingTicket, markBoarded } from '../../models/boarding';
-import { registrations } from '../../models/registrations';
-import { listRideViews } from '../../models/rides';
-import { endedSeat, NOT_BOARDED, seats } from '../../models/seats';
-import { brokenRule, forbidden, found } from '../../refusal';
-import { logUndo } from './admission';
-import { checkinGate } from './checkin';
-import type { Gate } from './gate';
-import { announceSeat } from '../travel/rideChanges';
+import { findSeatAtGate } from '../../models/boarding';
+import { listMoves } from '../../models/moves';
+import { found } from '../../refusal';
+import { nameOfActor } from '../moves/names';
+import { boardJudgedSeat } from '../moves/seats';
+import { recordLeaving } from './checkout';
+import { decideRelease, type LeavingTicket, readLeavingTicket, type Release } from './collectors';
+import { type Gate, red, type Scan } from './gate';
+import { onHold } from './people';
 
-type SeatTicket = Awaited<ReturnType<typeof lockBoardingTicket>>[number];
+export type SeatAtGate = Awaited<ReturnType<typeof findSeatAtGate>>[number];
+
+interface SeatTicket extends SeatAtGate {
+  /** Boarding a ride home is leaving, with its driver. */
+  leaving?: { passenger: LeavingTicket; driverName: string };
+}
+
+const ENDED_SEATS: Partial<Record<SeatEnd, InvalidReason>> = {
+  ride: 'ride_cancelled',
+  departure: 'ride_departed',
+  registration: 'cancelled',
+};
+
+/** A hold is met before the journey, and never stops a ride home. */
+export const isHeldBack = ({ status, direction, personStatus }: SeatAtGate): boolean =>
+  status === 'confirmed' && direction === 'toCamp' && personStatus === 'pending';
+
+function releaseToDriver(seat: SeatTicket, scan: Scan): Release {
+  if (!seat.leaving) return {};
+  const { passenger, driverName } = seat.leaving;
+  // Someone who was scanned out to this very driver has been released already.
+  if (passenger.person.leftWith === driverName) return { leftWith: driverName };
+  // A driver who seats their own child names nobody: the list alone says whether they may collect.
+  const isNamed =
+    seat.familyAgreed === 1 && seat.ownerId !== seat.driverId && seat.bookingId === seat.registrationId;
+  return decideRelease(passenger, { shown: seat, adult: driverName, isNamed }, scan);
+}
+
+const green = ({
+  id,
+  registrationId,
+  personName,
+  boardedAt,
+}: SeatTicket): BoardingVerdict & { result: 'ok' } => ({
+  result: 'ok',
+  id,
+  registrationId,
+  personName,
+  boardedAt: found(boardedAt),
+});
 
 export const boardingGate: Gate<SeatTicket> = {
   kind: 'boarding',
 
-  async enterStation(db, rideId, userId) {
-    const [ride] = await findRideStaff(db, { rideId, userId });
-    if (ride && ride.driverId !== userId && !ride.organizerId) throw forbidden();
-    return ride && { campId: ride.campId, rideId };
+  async read(db, id) {
+    const [seat] = await findSeatAtGate(db, { id });
+    if (seat?.direction !== 'fromCamp' || seat.status !== 'confirmed') return seat;
+    const passenger = found(await readLeavingTicket(db, seat.registrationId, null));
+    return { ...seat, leaving: { passenger, driverName: await nameOfActor(db, seat.driverId) } };
   },
 
-  staffsAnyStation: async (db, userId) =>
-    (await listRideViews(db, { 'rides.driverId': userId })).length > 0 ||
-    checkinGate.staffsAnyStation(db, userId),
-
-  lockTicket: async (db, id) => (await lockBoardingTicket(db, { id }))[0],
-
-  isOtherKind: async (db, { ticketId, scopeId }) =>
-    (await registrations.find(db, ticketId))?.campId === scopeId,
-
-  wrongStation: () => ({ result: 'invalid', reason: 'wrong_ride' }),
-
-  obstacle(seat) {
-    if (seat.rideState === 'cancelled') return 'ride_cancelled';
-    if (hasTicket(seat)) return undefined;
-    return seat.endedBy === 'registration' ? 'cancelled' : 'seat_not_confirmed';
+  obstacle(seat, scan) {
+    if (seat.rideState === 'cancelled') return red('ride_cancelled', seat);
+    if (!hasTicket(seat))
+      return red((seat.endedBy && ENDED_SEATS[seat.endedBy]) ?? 'seat_not_confirmed', seat);
+    if (seat.erasedAt || seat.leaving?.passenger.person.status === 'cancelled') return red('cancelled', seat);
+    return isHeldBack(seat)
+      ? onHold(seat, seat.holdReason, scan.station)
+      : releaseToDriver(seat, scan).refusal;
   },
 
-  async admit(work, seat) {
-    await markBoarded(work.db, seat);
-    announceSeat(work, seat);
+  async recall({ db }, seat, { attemptKey }) {
+    if (seat.status !== 'boarded') return undefined;
+    const boarding = (await listMoves(db, seat)).find(({ id }) => id === seat.admissionId);
+    if (attemptKey && boarding?.attemptKey === attemptKey) return green(seat);
+    return {
+      ...green(seat),
+      result: 'already',
+      reason: 'already_boarded',
+      byName: await nameOfActor(db, seat.boardedBy),
+    };
   },
 
-  green: async (_work, { id, personName, admittedAt }) => ({
-    result: 'ok',
-    id,
-    personName,
-    boardedAt: admittedAt,
-  }),
+  needsTransaction: ({ leaving }) => leaving !== undefined,
 
-  already: ({ personName, admittedAt }, byName) => ({
-    result: 'already',
-    reason: 'already_boarded',
-    personName,
-    boardedAt: admittedAt,
-    byName,
-  }),
+  async record(work, seat, scan) {
+    const passenger = seat.leaving?.passenger;
+    if (passenger && passenger.person.presence !== 'gone') {
+      const release = releaseToDriver(seat, scan);
+      await recordLeaving(work, passenger, scan, { why: 'rode_home', returning: false, release });
+      seat.personStatus = passenger.person.status;
+    }
+    const { station, method, attemptKey } = scan;
+    await boardJudgedSeat(work, seat, { actor: station.actor, why: 'boarded', method, attemptKey });
+    return green(seat);
+  },
 };
 
-export async function undoBoarding(work: Work, byUserId: string, id: string): Promise<void> {
-  const seat = found(await boardingGate.lockTicket(work.db, id));
-  if (seat.status !== 'boarded') throw brokenRule('not_boarded');
-  const { campId, scopeId: rideId, registrationId, admissionId } = seat;
-  await logUndo(work, { kind: 'boarding', campId, rideId, registrationId, byUserId, admissionId });
-  // A deleted person's seat was kept only because they were aboard.
-  await seats.update(
-    work.db,
-    id,
-    seat.personId ? { status: 'confirmed', ...NOT_BOARDED } : endedSeat('registration'),
-  );
-  announceSeat(work, seat);
-}
+export { undoBoarding } from './undoing';

@@ -1,81 +1,70 @@
-import type { Registration } from '@/types/registrations';
-import { ageOn, dayInZone } from '@/utils/campTime';
-import type { Work } from '../../context';
-import { findRole } from '../../models/access';
-import { lockCampTicket, markCheckedIn, NOT_CHECKED_IN } from '../../models/checkin';
-import { listOrganizerPosts } from '../../models/organizers';
-import { listHousehold, registrations } from '../../models/registrations';
-import { seats } from '../../models/seats';
-import { brokenRule, forbidden, found } from '../../refusal';
-import { logUndo } from './admission';
-import type { Gate } from './gate';
-import { announceRegistration, changeRegistration } from '../registrations/registrationChanges';
+import type { CheckinVerdict } from '@/types/gate';
+import type { RegistrationWhy } from '@/types/moves';
+import type { PersonAtGate } from '../../models/gatePeople';
+import type { MoveRow } from '../../models/tables/gate';
+import { found } from '../../refusal';
+import { announceMembership } from '../camps/membership';
+import { nameOfActor } from '../moves/names';
+import { hasLeft, moveJudgedRegistration } from '../moves/registrations';
+import { type Gate, red, type Scan } from './gate';
+import { hasNoPlace, type HouseholdTicket, onHold, readArrivingTicket, showWithHousehold } from './people';
+import { listSteps, stepOfAttempt } from './steps';
 
-type CampGateTicket = Awaited<ReturnType<typeof lockCampTicket>>[number];
-
-export const checkinGate: Gate<CampGateTicket> = {
-  kind: 'checkin',
-
-  async enterStation(db, campId, userId) {
-    const role = await findRole(db, campId, userId);
-    if (role && role !== 'organizer') throw forbidden();
-    return role && { campId, rideId: null };
-  },
-
-  staffsAnyStation: async (db, userId) => (await listOrganizerPosts(db, { userId })).length > 0,
-
-  lockTicket: async (db, id) => (await lockCampTicket(db, { id }))[0],
-
-  isOtherKind: async (db, { ticketId, scopeId }) => (await seats.find(db, ticketId))?.rideId === scopeId,
-
-  wrongStation: ({ campTitle, campStatus }) => ({
-    result: 'invalid',
-    reason: 'wrong_camp',
-    campTitle: campStatus === 'draft' ? undefined : campTitle,
-  }),
-
-  obstacle: ({ status }) => (status === 'pending' || status === 'cancelled' ? status : undefined),
-
-  async admit(work, ticket) {
-    await markCheckedIn(work.db, ticket);
-    announceRegistration(work, { campId: ticket.scopeId, userId: ticket.userId });
-  },
-
-  async green({ db }, { id, scopeId: campId, userId, personName, birthDate, notes, admittedAt, timeZone }) {
-    const today = dayInZone(admittedAt, timeZone);
-    const household = (userId ? await listHousehold(db, { userId, campId }) : [])
-      .filter((other) => other.id !== id && other.status !== 'cancelled')
-      .map((other) => ({
-        id: other.id,
-        personName: other.personName,
-        status: other.status,
-        age: ageOn(today, other.birthDate),
-        notes: other.notes,
-      }));
-    return {
-      result: 'ok',
-      id,
-      personName,
-      checkedInAt: admittedAt,
-      age: ageOn(today, birthDate),
-      notes,
-      household,
-    };
-  },
-
-  already: ({ personName, admittedAt }, byName) => ({
-    result: 'already',
-    reason: 'already_checked_in',
-    personName,
-    checkedInAt: admittedAt,
-    byName,
-  }),
-};
-
-export async function undoCheckin(work: Work, id: string, byUserId: string): Promise<Registration> {
-  const { status, campId, admissionId, personId } = found(await registrations.lock(work.db, id));
-  if (status !== 'checkedIn') throw brokenRule('not_checked_in');
-  await logUndo(work, { kind: 'checkin', campId, rideId: null, registrationId: id, byUserId, admissionId });
-  // A deleted person's row was kept only because they had arrived.
-  return changeRegistration(work, id, { status: personId ? 'confirmed' : 'cancelled', ...NOT_CHECKED_IN });
+function whyArriving({ status }: PersonAtGate, { choices }: Scan): RegistrationWhy {
+  if (status === 'pending') return 'let_in';
+  if (choices.at) return 'from_paper';
+  return status === 'checkedIn' ? 'returned' : 'arrived';
 }
+
+const green = (
+  ticket: HouseholdTicket,
+  { station }: Scan,
+  entry?: MoveRow,
+): CheckinVerdict & { result: 'ok' } =>
+  Object.assign(showWithHousehold(ticket, station), {
+    result: 'ok' as const,
+    checkedInAt: found(ticket.person.checkedInAt),
+    returnedAt: entry?.fromStatus === 'checkedIn' ? entry.at : undefined,
+  });
+
+export const checkinGate: Gate<HouseholdTicket> = {
+  kind: 'checkin',
+  read: readArrivingTicket,
+
+  obstacle(ticket, { station, choices }) {
+    const { person } = ticket;
+    if (hasNoPlace(person)) return red('cancelled', ticket);
+    const isLetIn = choices.anyway && station.isOrganizer;
+    return person.status === 'pending' && !isLetIn ? onHold(ticket, person.holdReason, station) : undefined;
+  },
+
+  async recall({ db }, ticket, scan) {
+    const { id, status, presence, admissionId, checkedInBy } = ticket.person;
+    if (status !== 'checkedIn') return undefined;
+    const steps = await listSteps(db, id);
+    const own = stepOfAttempt(steps, scan.attemptKey);
+    if (own && own.id === admissionId) return green(ticket, scan, own);
+    // A late retry must not bring back someone who has left since.
+    const isLateRetry = own !== undefined && own !== steps.at(-1);
+    if (presence !== 'onSite' && !isLateRetry) return undefined;
+    const entry = steps.findLast(({ toPresence }) => toPresence === 'onSite');
+    const byName = await nameOfActor(db, entry?.fromStatus === 'checkedIn' ? entry.byId : checkedInBy);
+    return { ...green(ticket, scan, entry), result: 'already', reason: 'already_checked_in', byName };
+  },
+
+  async record(work, ticket, scan) {
+    const { person } = ticket;
+    const { station, method, attemptKey, choices } = scan;
+    const why = whyArriving(person, scan);
+    const entry = await moveJudgedRegistration(work, person, 'checkedIn', {
+      actor: station.actor,
+      why,
+      comment: why === 'let_in' ? person.holdReason : null,
+      changes: { presence: 'onSite', ...(choices.at && !hasLeft(person) && { checkedInAt: choices.at }) },
+      method,
+      attemptKey,
+    });
+    if (why === 'let_in' && person.userId) announceMembership(work, [person.campId], person.userId);
+    return green(ticket, scan, entry);
+  },
+};

@@ -1,42 +1,49 @@
-import type { InvalidReason, InvalidVerdict, Verdict } from '@/types/gate';
-import type { TicketKind } from '@/types/tickets';
-import type { TicketCode } from '@/utils/ticketCode';
-import type { Work } from '../../context';
+import type { GateKind, InvalidReason, InvalidVerdict, ScanChoices, ScanMethod, Verdict } from '@/types/gate';
+import type { Reader, Work } from '../../context';
 import type { Db } from '../../models/tables';
+import type { Station } from './stations';
 
-/** Where a scanner stands. */
-export interface Station {
-  campId: string;
-  rideId: string | null;
+/** One attempt to pass a gate. */
+export interface Scan {
+  station: Station;
+  method: ScanMethod;
+  /** A hash of caller, gate, place, code and attempt id, by which a retry is known. */
+  attemptKey: string | null;
+  /** `at` is a time of arrival that was noted on paper. */
+  choices: ScanChoices & { at?: string };
 }
 
-export interface Admission {
-  admissionId: string;
-  admittedAt: string;
-  admittedBy: string;
-}
-
-export interface GateTicket extends Record<keyof Admission, string | null> {
+export interface GateTicket {
   id: string;
+  campId: string;
+  /** The camp or ride that its code names. */
   scopeId: string;
   token: string | null;
   registrationId: string;
   personName: string;
 }
 
-/** What differs between check-in and boarding. `admission.ts` holds all that they share. */
+/** What differs between arriving, leaving, boarding and a roll call. `admission.ts` holds all that they share. */
 export interface Gate<Ticket extends GateTicket> {
-  kind: TicketKind;
-  /** The camp or ride with this id, if there is one. Throws when the user may not scan there. */
-  enterStation(db: Db, scopeId: string, userId: string): Promise<Station | undefined>;
-  staffsAnyStation(db: Db, userId: string): Promise<boolean>;
-  /** Locks the ticket until the transaction ends, so that of two scanners only one sees it unused. */
-  lockTicket(db: Db, ticketId: string): Promise<Ticket | undefined>;
-  isOtherKind(db: Db, code: TicketCode): Promise<boolean>;
-  wrongStation(ticket: Ticket): InvalidVerdict;
-  /** Why the ticket's state forbids entry, if it does. Having been used is not such a reason. */
-  obstacle(ticket: Ticket): InvalidReason | undefined;
-  admit(work: Work, ticket: Ticket & Admission): Promise<void>;
-  green(work: Work, ticket: Ticket & Admission): Promise<Verdict>;
-  already(ticket: Ticket & Admission, byName: string): Verdict;
+  kind: GateKind;
+  rollCallId?: string;
+  /** All the facts that decide the scan. It locks nothing. */
+  read(db: Db, ticketId: string, attemptKey: string | null): Promise<Ticket | undefined>;
+  /** Why the ticket may not pass, if there is a reason. Having been used is not one. */
+  obstacle(ticket: Ticket, scan: Scan): InvalidVerdict | undefined;
+  /** For a ticket that was used: `already`, or the same green if this attempt used it and that still stands. */
+  recall(reader: Reader, ticket: Ticket, scan: Scan): Promise<Verdict | undefined>;
+  /** Records the green, or throws `Overtaken` if the facts have changed since they were read. */
+  record(work: Work, ticket: Ticket, scan: Scan): Promise<Verdict>;
+  /** Whether recording takes more than one statement. */
+  needsTransaction?(ticket: Ticket): boolean;
 }
+
+/** Name the ticket only where the scanner may know whose it is. */
+export const red = (reason: InvalidReason, ticket?: GateTicket): InvalidVerdict => ({
+  result: 'invalid',
+  reason,
+  id: ticket?.id,
+  registrationId: ticket?.registrationId,
+  personName: ticket?.personName,
+});

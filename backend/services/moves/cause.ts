@@ -1,7 +1,7 @@
 import type { ScanMethod } from '@/types/gate';
 import type { MoveWhy } from '@/types/moves';
 import { groupBy } from '@/utils/groupBy';
-import type { Reader } from '../../context';
+import type { Reader, Work } from '../../context';
 import { newOrderedId } from '../../models/ids';
 import { insertMoves } from '../../models/moves';
 import type { Db } from '../../models/tables';
@@ -19,6 +19,9 @@ export interface Cause<Why extends MoveWhy, Row = unknown> {
   method?: ScanMethod;
   attemptKey?: string | null;
 }
+
+/** Thrown when a record has changed between a scan's reading it and moving it. The scan then starts again. */
+export class Overtaken extends Error {}
 
 /** A history entry, still without the states that it lies between. */
 export const newEntry = (
@@ -45,6 +48,9 @@ export const newEntry = (
   attemptKey,
 });
 
+export const announceLog = (work: Work, campId: string): void =>
+  work.afterCommit((live) => live.refreshSoon('scans', campId, 'toOrganizers'));
+
 /** What a move will write. One that leaves the state as it is has no entry. */
 export interface Plan<Row> {
   id: string;
@@ -54,19 +60,18 @@ export interface Plan<Row> {
 
 /** Rows that change alike share a statement, so thousands take only a few. */
 export async function carryOut<Row>(
-  db: Db,
+  work: Work,
   plans: Plan<Row>[],
   update: (db: Db, ids: string[], changes: Partial<Row>) => Promise<void>,
 ): Promise<void> {
   for (const [changes, alike] of groupBy(plans, (plan) => JSON.stringify(plan.changes))) {
     await update(
-      db,
+      work.db,
       alike.map(({ id }) => id),
       JSON.parse(changes) as Partial<Row>,
     );
   }
-  await insertMoves(
-    db,
-    plans.flatMap(({ entry }) => entry ?? []),
-  );
+  const entries = plans.flatMap(({ entry }) => entry ?? []);
+  await insertMoves(work.db, entries);
+  for (const { kind, campId } of entries) if (kind) announceLog(work, campId);
 }

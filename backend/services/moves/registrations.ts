@@ -16,7 +16,7 @@ import type { RegistrationRow } from '../../models/tables/registrations';
 import { brokenRule, found } from '../../refusal';
 import { announceRegistration } from '../registrations/registrationChanges';
 import { mayMoveRegistration } from './allowed';
-import { carryOut, type Cause, newEntry, type Plan } from './cause';
+import { announceLog, carryOut, type Cause, newEntry, Overtaken, type Plan } from './cause';
 
 export type RegistrationCause = Cause<RegistrationWhy, RegistrationRow>;
 
@@ -90,7 +90,7 @@ export async function moveRegistrations(
   const ids = [...new Set(rows.map(({ id }) => id))];
   const locked = new Map((await lockMovingRegistrations(work.db, ids)).map((row) => [row.id, row]));
   const plans = ids.map((id) => plan(work, found(locked.get(id)), to, cause));
-  await carryOut(work.db, plans, updateMovingRegistrations);
+  await carryOut(work, plans, updateMovingRegistrations);
   const before = [...locked.values()];
   for (const row of new Map(before.map((each) => [`${each.householdId} ${each.userId}`, each])).values())
     announceRegistration(work, row);
@@ -108,20 +108,18 @@ export const moveRegistration = async (
   cause: RegistrationCause,
 ): Promise<RegistrationRow> => found((await moveRegistrations(work, [row], to, cause))[0]);
 
-/**
- * The same move for a scan, which takes no lock and needs no transaction. It brings `row` up to date and answers
- * the entry, or answers nothing if the registration has changed since it was read.
- */
-export async function tryMovingRegistration(
+/** The same move for a scan, which takes no lock and needs no transaction. It brings `row` up to date. */
+export async function moveJudgedRegistration(
   work: Work,
   row: JudgedRegistration,
   to: RegistrationStatus,
   cause: Cause<RegistrationWhy, Standing>,
-): Promise<MoveRow | undefined> {
+): Promise<MoveRow> {
   const { changes, entry } = plan(work, row, to, cause);
   const { status, presence, checkedInAt, checkedInBy, admissionId, leftAt, leftWith } = row;
   const after = { status, presence, checkedInAt, checkedInBy, admissionId, leftAt, leftWith, ...changes };
-  if (!entry || !(await moveUnchangedRegistration(work.db, row, after, entry))) return undefined;
+  if (!entry || !(await moveUnchangedRegistration(work.db, row, after, entry))) throw new Overtaken();
+  announceLog(work, entry.campId);
   announceRegistration(work, Object.assign(row, changes));
   return entry;
 }

@@ -14,7 +14,7 @@ import type { SeatRow } from '../../models/tables/travel';
 import { brokenRule, found } from '../../refusal';
 import { announceSeat } from '../travel/announcements';
 import { mayMoveSeat } from './allowed';
-import { carryOut, type Cause, newEntry, type Plan } from './cause';
+import { announceLog, carryOut, type Cause, newEntry, Overtaken, type Plan } from './cause';
 
 export type SeatCause = Cause<SeatWhy, SeatRow>;
 
@@ -62,7 +62,7 @@ export async function moveSeats(
     seats.map(({ id }) => id),
   );
   const plans = locked.map((seat) => plan(work, seat, to, cause));
-  await carryOut(work.db, plans, updateMovingSeats);
+  await carryOut(work, plans, updateMovingSeats);
   for (const seat of locked) announceSeat(work, seat);
   return locked.map((seat, index) => ({ ...seat, ...plans[index]?.changes }));
 }
@@ -74,14 +74,16 @@ export const moveSeat = async (
   cause: SeatCause,
 ): Promise<MovingSeat> => found((await moveSeats(work, [seat], to, cause))[0]);
 
-/** Boards a seat for a scan, as `tryMovingRegistration` does: nothing, if the seat or its passenger has changed. */
-export async function tryBoardingSeat(
+/** The same move for a scan, which needs no transaction. It brings `seat` up to date. */
+export async function boardJudgedSeat(
   work: Work,
   seat: JudgedSeat,
-  cause: Omit<SeatCause, 'why' | 'changes'>,
-): Promise<MoveRow | undefined> {
-  const { changes, entry } = plan(work, seat, 'boarded', { ...cause, why: 'boarded' });
-  if (!entry || !(await moveUnchangedSeat(work.db, seat, { ...seat, ...changes }, entry))) return undefined;
+  cause: Cause<'boarded'>,
+): Promise<MoveRow> {
+  const { changes, entry } = plan(work, seat, 'boarded', cause);
+  if (!entry || !(await moveUnchangedSeat(work.db, seat, { ...seat, ...changes }, entry)))
+    throw new Overtaken();
+  announceLog(work, entry.campId);
   announceSeat(work, Object.assign(seat, changes));
   return entry;
 }
