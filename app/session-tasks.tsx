@@ -5,7 +5,7 @@ import { KeptRosters } from '@/components/roster/KeptRosters';
 import { useContent } from '@/hooks/campContent';
 import { useCamps } from '@/hooks/camps';
 import { keepReveal } from '@/hooks/reveal';
-import { useRideNotices } from '@/hooks/travel';
+import { useRideNotices } from '@/hooks/rideNotices';
 import { useBackgroundSync } from '@/hooks/useBackgroundSync';
 import { useLiveEvent } from '@/hooks/useLiveEvent';
 import { showNotice } from '@/stores/notice';
