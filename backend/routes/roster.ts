@@ -1,9 +1,10 @@
 import * as roster from '../controllers/roster';
+import { gateStaff } from '../middlewares/gateGuards';
 import { campOrganizer } from '../middlewares/guards';
 import { type Route, route } from './route';
 
 export const rosterRoutes: Route[] = [
-  route('get', '/camps/:id/arrivals', campOrganizer(), roster.arrivals),
+  route('get', '/camps/:id/arrivals', gateStaff(), roster.arrivals),
   route('get', '/camps/:id/roster', campOrganizer(), roster.page),
   route('get', '/camps/:id/roster/counts', campOrganizer(), roster.groupCounts),
   route('get', '/camps/:id/roster.csv', campOrganizer(), roster.file('csv')),

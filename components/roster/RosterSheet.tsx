@@ -7,6 +7,7 @@ import { PersonSheet } from '@/components/gate/PersonSheet';
 import { CareEditor } from '@/components/registrations/CareEditor';
 import { RegistrationActions } from '@/components/registrations/RegistrationActions';
 import { TicketLinkSheet } from '@/components/tickets/TicketLinkSheet';
+import { PersonRides } from '@/components/travel/PersonRides';
 import { ActionRow } from '@/components/ui/ActionRow';
 import { CallRow } from '@/components/ui/CallRow';
 import { MenuRow } from '@/components/ui/MenuRow';
@@ -131,6 +132,7 @@ export function RosterSheet(props: Props): ReactNode {
           <MenuRow icon="document-text-outline" label={t('care.title')} onPress={() => setInner('care')} />
           <MenuRow icon="create-outline" label={t('desk.correct')} onPress={() => setInner('details')} />
           <MenuRow icon="person-add-outline" label={t('desk.add.toHousehold')} onPress={onAddToHousehold} />
+          <PersonRides camp={camp} person={entry} />
           {!entry.hasAccount && (
             <MenuRow icon="link-outline" label={t('ticketLink.title')} onPress={() => setInner('link')} />
           )}

@@ -32,3 +32,14 @@ export async function createDesk(server, details) {
   const names = async (query) => (await roster(query)).items.map(({ personName }) => personName);
   return { ...scene, add, addCrowd, roster, names, exported };
 }
+
+/** For `inBrowser`: a desk whose `open` shows its roster. */
+export async function deskInBrowser(server, open, details) {
+  const desk = await createDesk(server, details);
+  return {
+    ...desk,
+    open: (options) => open({ as: desk.organizer, at: `camps/${desk.camp.id}/roster`, ...options }),
+  };
+}
+
+export const SEARCH = 'Name, phone or ticket number';
