@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { crashGuard } from '@/components/ui/CrashGuard';
 import { Icon } from '@/components/ui/Icon';
+import { useNoticeCount } from '@/hooks/rideNotices';
 import { colors, fonts, TOUCH_SIZE } from '@/theme/tokens';
 import type { TabParams } from '@/types/navigation';
 import { rowsOf, tabScreens } from './screens';
@@ -22,6 +23,7 @@ const ICONS = {
 export function TabNavigator(): ReactNode {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
+  const notices = useNoticeCount();
   return (
     <Tabs.Navigator
       backBehavior="history"
@@ -32,6 +34,8 @@ export function TabNavigator(): ReactNode {
         tabBarIcon: ({ focused, color }) => (
           <Icon name={focused ? ICONS[name] : `${ICONS[name]}-outline`} size={24} color={color} />
         ),
+        tabBarBadge: name === 'Camps' && notices > 0 ? notices : undefined,
+        tabBarBadgeStyle: { backgroundColor: colors.danger, fontFamily: fonts.strong },
         tabBarActiveTintColor: colors.action,
         tabBarInactiveTintColor: colors.secondary,
         tabBarLabelPosition: 'below-icon',

@@ -12,7 +12,7 @@ export interface PickedFile {
 }
 
 // React Native's FormData takes a description of a file where a browser's takes the file.
-const toPicked = (
+export const toPicked = (
   name: string,
   size = 0,
   { uri, file, mimeType }: { uri: string; file?: File; mimeType?: string },

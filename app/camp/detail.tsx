@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { CampScreen } from '@/components/camps/CampScreen';
 import { CampSections } from '@/components/camps/CampSections';
 import { CampTags } from '@/components/camps/CampTags';
-import { STATUS_TONES } from '@/components/tickets/TicketCard';
 import { Button } from '@/components/ui/Button';
 import { Fact } from '@/components/ui/Note';
 import { Pill } from '@/components/ui/Pill';
@@ -13,9 +12,11 @@ import { Scroller } from '@/components/ui/Scroller';
 import { SectionTitle, Text } from '@/components/ui/Text';
 import { useCamp, usePlaces } from '@/hooks/camps';
 import { useTicketWords } from '@/hooks/useTicketWords';
+import { useWatchedCamp } from '@/hooks/useWatchedCamp';
 import { useLanguage } from '@/stores/preferences';
 import type { ScreenProps } from '@/types/navigation';
 import { formatDays } from '@/utils/campTime';
+import { STATUS_TONES } from '@/utils/ticketWords';
 
 export function CampDetailScreen({ route: { params } }: ScreenProps<'Camp'>): ReactNode {
   const { t } = useTranslation();
@@ -25,6 +26,7 @@ export function CampDetailScreen({ route: { params } }: ScreenProps<'Camp'>): Re
   const wordsOf = useTicketWords();
   const known = useCamp(campId).data;
   const places = usePlaces(campId).data ?? [];
+  useWatchedCamp(campId);
   const showTickets = (): void =>
     navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Tickets', params: { camp: campId } }));
 

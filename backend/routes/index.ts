@@ -2,6 +2,7 @@ import { accountRoutes } from './accounts';
 import { campRoutes } from './camps';
 import { communityRoutes } from './community';
 import { gateRoutes } from './gate';
+import { importRoutes } from './imports';
 import { operationsRoutes } from './operations';
 import { programmeRoutes } from './programme';
 import { registrationRoutes } from './registrations';
@@ -18,6 +19,7 @@ export const routes: Route[] = [
   ...registrationRoutes,
   ...ticketRoutes,
   ...rosterRoutes,
+  ...importRoutes,
   ...travelRoutes,
   ...programmeRoutes,
   ...communityRoutes,

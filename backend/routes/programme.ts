@@ -3,7 +3,7 @@ import * as announcements from '../controllers/announcements';
 import * as photos from '../controllers/photos';
 import * as schedule from '../controllers/schedule';
 import * as songs from '../controllers/songs';
-import { campCreator, campMember, campOrganizer, campViewer, signedIn } from '../middlewares/guards';
+import { campCreator, campMember, campOrganizer, campViewer, joined, signedIn } from '../middlewares/guards';
 import { albumViewer, songEditor, songViewer, songViewerOrLink } from '../middlewares/mediaGuards';
 import { campContentRoutes } from './campContent';
 import { type Route, route } from './route';
@@ -24,7 +24,7 @@ export const programmeRoutes: Route[] = [
   route('get', '/songs/:id/audio/:file', songViewerOrLink, songs.audio),
 
   ...campContentRoutes('albums', albumViewer('camps'), albums),
-  route('get', '/memories', signedIn, albums.memories),
+  route('get', '/memories', joined(signedIn), albums.memories),
   route('get', '/albums/:id/photos', albumViewer('albums'), photos.list),
   route('post', '/albums/:id/photos', campOrganizer('albums'), photos.upload),
   route('get', '/photos/:id/full', albumViewer('photos'), photos.full),

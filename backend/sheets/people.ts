@@ -183,5 +183,11 @@ export function readPeople(tables: Table[], choices: ImportChoices, today: strin
         .map((row) => readingsOf(row.values('birthDate')[0] ?? '', today))
         .filter(({ dmy, mdy }) => dmy !== mdy),
     );
-  return { ...reading, people: rows.map((row) => readPerson(row, dateOrder, today, reading.problems)) };
+  const childRows = new Set(choices.childRows);
+  for (const row of rows) {
+    const person = readPerson(row, dateOrder, today, reading.problems);
+    if (childRows.has(row.number)) person.isChild ??= true;
+    if (person.personName) reading.people.push(person);
+  }
+  return reading;
 }

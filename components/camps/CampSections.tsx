@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { SectionTitle } from '@/components/ui/Text';
+import { useNoticeCount } from '@/hooks/rideNotices';
 
 const SECTIONS = [
   { screen: 'Schedule', icon: 'calendar-outline', label: 'schedule.title' },
@@ -16,6 +17,7 @@ const SECTIONS = [
 export function CampSections({ campId, title }: { campId: string; title: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const notices = useNoticeCount(campId);
   return (
     <>
       <SectionTitle>{title}</SectionTitle>
@@ -24,6 +26,7 @@ export function CampSections({ campId, title }: { campId: string; title: string 
           key={screen}
           icon={icon}
           label={t(label)}
+          badge={screen === 'Travel' ? notices : undefined}
           onPress={() => navigation.navigate(screen, { campId })}
         />
       ))}

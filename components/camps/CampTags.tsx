@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NoticeTag } from '@/components/travel/RideNotices';
 import { Pill } from '@/components/ui/Pill';
 import type { Camp } from '@/types/camps';
 
-export function CampTags({ camp: { status, placesLeft, role, mine } }: { camp: Camp }): ReactNode {
+export function CampTags({ camp: { id, status, placesLeft, role, mine } }: { camp: Camp }): ReactNode {
   const { t } = useTranslation();
   return (
     <>
@@ -11,6 +12,7 @@ export function CampTags({ camp: { status, placesLeft, role, mine } }: { camp: C
       {status === 'open' && placesLeft > 0 && <Pill label={t('camp.placesLeft', { count: placesLeft })} />}
       {status === 'open' && placesLeft <= 0 && <Pill tone="danger" label={t('camp.full')} />}
       {mine && <Pill tone={role === 'visitor' ? 'warning' : 'success'} label={t(`camp.roles.${role}`)} />}
+      <NoticeTag campId={id} />
     </>
   );
 }

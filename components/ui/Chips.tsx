@@ -8,7 +8,8 @@ export interface ChoiceProps<Value> {
   label: string;
   options: readonly Value[];
   labelOf(option: Value): string;
-  value: Value;
+  /** Undefined while nothing is chosen. */
+  value: Value | undefined;
   onChange(value: NoInfer<Value>): void;
 }
 

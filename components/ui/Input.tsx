@@ -38,7 +38,7 @@ export function Input({ label, icon, onChange, error, ...props }: InputProps): R
   );
 }
 
-export function SearchBox(props: Pick<InputProps, 'label' | 'value' | 'onChange'>): ReactNode {
+export function SearchBox(props: Pick<InputProps, 'label' | 'value' | 'onChange' | 'autoFocus'>): ReactNode {
   return (
     <Input
       icon="search"

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ReadOnlyBanner } from '@/components/operations/ReadOnlyBanner';
 import { useSession } from '@/stores/session';
 import { colors } from '@/theme/tokens';
 import { type Command, IconButton } from './Button';
@@ -64,6 +65,7 @@ export function Screen({
         </View>
       </LinearGradient>
       <OfflineBanner />
+      <ReadOnlyBanner />
       <View
         role="main"
         className={`w-full flex-1 self-center ${isWide ? 'max-w-screen-2xl' : 'max-w-2xl'}`}

@@ -5,6 +5,7 @@ import common from './common.json';
 import community from './community.json';
 import files from './files.json';
 import gate from './gate.json';
+import imports from './imports.json';
 import operations from './operations.json';
 import programme from './programme.json';
 import registrations from './registrations.json';
@@ -21,6 +22,7 @@ export const en = joinSubjects(
   community,
   files,
   gate,
+  imports,
   operations,
   programme,
   registrations,

@@ -10,6 +10,7 @@ import { rideNotices } from './009-ride-notices';
 import { tickets } from './010-tickets';
 import { roster } from './011-roster';
 import { attempts } from './012-attempts';
+import { imports } from './013-imports';
 import type { Migration } from './columns';
 
 /** A database's version is the count of these that it has run. Add to the end; never edit a released one. */
@@ -26,4 +27,5 @@ export const migrations: Migration[] = [
   tickets,
   roster,
   attempts,
+  imports,
 ];

@@ -1,11 +1,11 @@
 import type { Album, Photo } from '@/types/programme';
-import { hasEnded } from '@/utils/campTime';
 import type { Backend, Reader, Work } from '../../context';
 import { albums, type AlbumView, listAlbumViews, listPhotos, photos } from '../../models/albums';
 import { newOrderedId } from '../../models/ids';
 import type { Tables } from '../../models/tables';
 import { developPhoto } from '../../photos/develop';
 import { found } from '../../refusal';
+import { showsMemories } from '../camps/camps';
 import { keepMedia, removeMedia } from '../shared/media';
 
 export type PhotoSize = 'full' | 'thumb';
@@ -36,11 +36,8 @@ export const getAlbums = async ({ db }: Reader, campId: string): Promise<Album[]
 export const getPhotos = async ({ db }: Reader, albumId: string): Promise<Photo[]> =>
   (await listPhotos(db, albumId)).map(toPhoto);
 
-/** By the camp's dates and not its status, so that marking a camp Past opens no album. */
 export const getMemories = async ({ db, now }: Reader): Promise<Album[]> =>
-  (await listAlbumViews(db, {}))
-    .filter((album) => album.coverId && album.status !== 'draft' && hasEnded(album, now()))
-    .map(toAlbum);
+  (await listAlbumViews(db, {})).filter((album) => album.coverId && showsMemories(album, now())).map(toAlbum);
 
 const refreshAlbums = (work: Work, campId: string): void =>
   work.afterCommit((live) => live.refreshSoon('albums', campId));
