@@ -6,5 +6,7 @@ export const fetchOrganizers = (campId: string): Promise<List<Organizer>> =>
   get(`/camps/${campId}/organizers`);
 export const addOrganizer = (campId: string, email: string): Promise<Organizer> =>
   post(`/camps/${campId}/organizers`, { email });
-export const removeOrganizer = (campId: string, email: string): Promise<unknown> =>
-  remove(`/camps/${campId}/organizers/${encodeURIComponent(email)}`);
+export const removeOrganizer = (campId: string, id: string): Promise<unknown> =>
+  remove(`/camps/${campId}/organizers/${id}`);
+
+export const deleteCamp = (campId: string): Promise<unknown> => remove(`/camps/${campId}`);

@@ -1,21 +1,21 @@
-import {
-  createNavigationContainerRef,
-  DefaultTheme,
-  type LinkingOptions,
-  NavigationContainer,
-} from '@react-navigation/native';
+import { createNavigationContainerRef, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { crashGuard } from '@/components/ui/CrashGuard';
 import { LiveProvider } from '@/contexts/LiveConnection';
-import { LINK_BASE } from '@/device/page';
+import { handedLink } from '@/device/handedLink';
+import { useWipeIfDeleted } from '@/hooks/account';
+import { useOpenedLink } from '@/stores/openedLink';
 import { useSession } from '@/stores/session';
 import { colors } from '@/theme/tokens';
 import type { StackParams } from '@/types/navigation';
+import { JoinScreen } from './auth/join';
+import { LinkScreen } from './auth/link';
 import { ProfileSetupScreen } from './auth/profile-setup';
 import { SignInScreen } from './auth/sign-in';
-import { pathsOf, rowsOf, stackScreens, tabScreens } from './screens';
+import { linking } from './linking';
+import { rowsOf, stackScreens } from './screens';
 import { SessionTasks } from './session-tasks';
 import { TabNavigator } from './tab-navigator';
 
@@ -28,35 +28,27 @@ const theme = {
 
 export const navigationRef = createNavigationContainerRef<StackParams>();
 
-const linking: LinkingOptions<StackParams> = {
-  prefixes: [],
-  config: {
-    path: LINK_BASE,
-    // Puts the tabs under a screen that is opened by its address, so that its back arrow leads somewhere.
-    initialRouteName: 'Tabs',
-    screens: {
-      SignIn: 'sign-in',
-      ProfileSetup: 'profile',
-      Tabs: { screens: pathsOf(tabScreens) },
-      ...pathsOf(stackScreens),
-    },
-  },
-};
-
 function SignedInStack(): ReactNode {
+  // A profile that an earlier release stored does not say, and must open offline.
+  const isStranger = useSession(({ user }) => user?.hasJoined === false);
   const isProfileComplete = useSession(({ user }) => user?.profileComplete);
+  const screens = isProfileComplete ? (
+    <>
+      <Stack.Screen
+        name="Tabs"
+        component={TabNavigator}
+        initialParams={handedLink() ? { screen: 'Tickets' } : undefined}
+      />
+      {rowsOf(stackScreens).map(([name, { component }]) => (
+        <Stack.Screen key={name} name={name} component={component} />
+      ))}
+    </>
+  ) : (
+    <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
+  );
   return (
     <Stack.Navigator screenOptions={WITHOUT_HEADER} screenLayout={crashGuard}>
-      {isProfileComplete ? (
-        <>
-          <Stack.Screen name="Tabs" component={TabNavigator} />
-          {rowsOf(stackScreens).map(([name, { component }]) => (
-            <Stack.Screen key={name} name={name} component={component} />
-          ))}
-        </>
-      ) : (
-        <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
-      )}
+      {isStranger ? <Stack.Screen name="Join" component={JoinScreen} /> : screens}
     </Stack.Navigator>
   );
 }
@@ -64,6 +56,9 @@ function SignedInStack(): ReactNode {
 export function RootNavigator(): ReactNode {
   const { t } = useTranslation();
   const token = useSession((session) => session.token);
+  const { code } = useOpenedLink();
+  useWipeIfDeleted();
+  if (code) return <LinkScreen key={code} code={code} />;
   return (
     <NavigationContainer
       ref={navigationRef}

@@ -10,9 +10,14 @@ import { ScheduleScreen } from './camp/schedule';
 import { SongScreen } from './camp/song';
 import { SongbookScreen } from './camp/songbook';
 import { TeamsScreen } from './camp/teams';
+import { BadgesScreen } from './gate/badges';
+import { GatePassesScreen } from './gate/passes';
+import { RollCallScreen } from './gate/roll-call';
+import { RollCallsScreen } from './gate/roll-calls';
 import { RosterScreen } from './gate/roster';
 import { ScanLogScreen } from './gate/scan-log';
 import { ScannerScreen } from './gate/scanner';
+import { AccountsScreen } from './organizer/accounts';
 import { ConsoleScreen } from './organizer/console';
 import { OrganizersScreen } from './organizer/organizers';
 import { CampsScreen } from './tabs/camps';
@@ -25,9 +30,11 @@ import { RideScreen } from './travel/ride';
 import { TravelScreen } from './travel/travel';
 
 /** `path` is the screen's address on the web. */
-type ScreenTable<Names extends keyof (StackParams & TabParams)> = {
-  [Name in Names]: { path: string; component: ComponentType<ScreenProps<Name>> };
+type ScreenTable<Names extends keyof (StackParams & TabParams), More = unknown> = {
+  [Name in Names]: { path: string; component: ComponentType<ScreenProps<Name>> } & More;
 };
+
+type Stacked = Exclude<keyof StackParams, 'SignIn' | 'Join' | 'ProfileSetup' | 'Tabs' | 'Import'>;
 
 export const tabScreens: ScreenTable<keyof TabParams> = {
   Home: { path: 'home', component: HomeScreen },
@@ -37,30 +44,31 @@ export const tabScreens: ScreenTable<keyof TabParams> = {
   Settings: { path: 'settings', component: SettingsScreen },
 };
 
-export const stackScreens: ScreenTable<
-  Exclude<
-    keyof StackParams,
-    'SignIn' | 'ProfileSetup' | 'Tabs' | 'GatePasses' | 'RollCalls' | 'RollCall' | 'Import' | 'Badges'
-  >
-> = {
-  Camp: { path: 'camps/:campId', component: CampDetailScreen },
-  Registration: { path: 'camps/:campId/register', component: RegistrationScreen },
-  Console: { path: 'camps/:campId/console', component: ConsoleScreen },
-  Organizers: { path: 'camps/:campId/organizers', component: OrganizersScreen },
-  Scanner: { path: 'camps/:campId/scanner', component: ScannerScreen },
-  Roster: { path: 'camps/:campId/roster', component: RosterScreen },
-  ScanLog: { path: 'camps/:campId/scans', component: ScanLogScreen },
-  Travel: { path: 'camps/:campId/travel', component: TravelScreen },
-  Ride: { path: 'camps/:campId/rides/:id', component: RideScreen },
-  Boarding: { path: 'camps/:campId/rides/:id/boarding', component: BoardingScreen },
-  Schedule: { path: 'camps/:campId/schedule', component: ScheduleScreen },
-  Songbook: { path: 'camps/:campId/songs', component: SongbookScreen },
-  Song: { path: 'camps/:campId/songs/:id', component: SongScreen },
-  Albums: { path: 'camps/:campId/albums', component: AlbumsScreen },
-  Album: { path: 'camps/:campId/albums/:id', component: AlbumScreen },
-  Community: { path: 'camps/:campId/community', component: CommunityScreen },
-  Teams: { path: 'camps/:campId/teams', component: TeamsScreen },
-  Reveal: { path: 'camps/:campId/reveal', component: RevealScreen },
+/** `parent` is where the back arrow leads after a reload. */
+export const stackScreens: ScreenTable<Stacked, { parent: Stacked | keyof TabParams }> = {
+  Camp: { path: 'camps/:campId', parent: 'Camps', component: CampDetailScreen },
+  Registration: { path: 'camps/:campId/register', parent: 'Camp', component: RegistrationScreen },
+  Console: { path: 'camps/:campId/console', parent: 'Camp', component: ConsoleScreen },
+  Organizers: { path: 'camps/:campId/organizers', parent: 'Console', component: OrganizersScreen },
+  Scanner: { path: 'camps/:campId/scanner', parent: 'Console', component: ScannerScreen },
+  Roster: { path: 'camps/:campId/roster', parent: 'Console', component: RosterScreen },
+  ScanLog: { path: 'camps/:campId/scans', parent: 'Console', component: ScanLogScreen },
+  GatePasses: { path: 'camps/:campId/passes', parent: 'Console', component: GatePassesScreen },
+  RollCalls: { path: 'camps/:campId/roll-calls', parent: 'Console', component: RollCallsScreen },
+  RollCall: { path: 'camps/:campId/roll-calls/:id', parent: 'RollCalls', component: RollCallScreen },
+  Badges: { path: 'camps/:campId/badges', parent: 'Console', component: BadgesScreen },
+  Accounts: { path: 'accounts', parent: 'Settings', component: AccountsScreen },
+  Travel: { path: 'camps/:campId/travel', parent: 'Camp', component: TravelScreen },
+  Ride: { path: 'camps/:campId/rides/:id', parent: 'Travel', component: RideScreen },
+  Boarding: { path: 'camps/:campId/rides/:id/boarding', parent: 'Ride', component: BoardingScreen },
+  Schedule: { path: 'camps/:campId/schedule', parent: 'Camp', component: ScheduleScreen },
+  Songbook: { path: 'camps/:campId/songs', parent: 'Camp', component: SongbookScreen },
+  Song: { path: 'camps/:campId/songs/:id', parent: 'Songbook', component: SongScreen },
+  Albums: { path: 'camps/:campId/albums', parent: 'Camp', component: AlbumsScreen },
+  Album: { path: 'camps/:campId/albums/:id', parent: 'Albums', component: AlbumScreen },
+  Community: { path: 'camps/:campId/community', parent: 'Camp', component: CommunityScreen },
+  Teams: { path: 'camps/:campId/teams', parent: 'Camp', component: TeamsScreen },
+  Reveal: { path: 'camps/:campId/reveal', parent: 'Teams', component: RevealScreen },
 };
 
 /** A table's rows for a navigator, which hands each screen its own route. */

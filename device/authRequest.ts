@@ -1,14 +1,19 @@
-import { AuthRequest, exchangeCodeAsync, Prompt } from 'expo-auth-session';
-import type { ProviderConfig } from '@/types/accounts';
+import { AuthRequest, exchangeCodeAsync, type Prompt } from 'expo-auth-session';
+import { exchangeCode } from '@/api/accounts';
+import type { CodeGrant, ProviderConfig } from '@/types/accounts';
 
-/** An authorization-code request with PKCE. It always asks who is signing in, since gate phones are shared. */
-export const createAuthRequest = ({ clientId }: ProviderConfig, redirectUri: string): AuthRequest =>
-  new AuthRequest({ clientId, redirectUri, scopes: ['openid', 'email', 'profile'], prompt: Prompt.Login });
+/** An authorization-code request with PKCE. */
+export const createAuthRequest = ({ clientId, prompt }: ProviderConfig, redirectUri: string): AuthRequest =>
+  new AuthRequest({
+    clientId,
+    redirectUri,
+    scopes: ['openid', 'email', 'profile'],
+    prompt: prompt as Prompt,
+  });
 
-export async function redeemCode(
-  provider: ProviderConfig,
-  { code, verifier, redirectUri }: Record<'code' | 'verifier' | 'redirectUri', string>,
-): Promise<string> {
+export async function redeemCode(provider: ProviderConfig, grant: CodeGrant): Promise<string> {
+  if (provider.exchangesOnServer) return (await exchangeCode(grant)).idToken;
+  const { code, verifier, redirectUri } = grant;
   const request = {
     clientId: provider.clientId,
     code,

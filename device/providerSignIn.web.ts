@@ -1,5 +1,6 @@
 import type { ProviderConfig } from '@/types/accounts';
 import { createAuthRequest, redeemCode } from './authRequest';
+import { keepCodeForReturn } from './linkAddress.web';
 import { LINK_BASE } from './page';
 
 // The whole page goes to the provider and back, because phone browsers block pop-ups.
@@ -21,6 +22,7 @@ export async function obtainIdToken(provider: ProviderConfig): Promise<string | 
   const request = createAuthRequest(provider, redirectUri);
   const url = await request.makeAuthUrlAsync(provider);
   sessionStorage.setItem(verifierKey(request.state), request.codeVerifier ?? '');
+  keepCodeForReturn();
   window.location.assign(url);
   return null;
 }

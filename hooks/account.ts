@@ -1,15 +1,16 @@
-import { useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery } from '@tanstack/react-query';
 import { Image } from 'expo-image';
-import { createSession, deleteMe, fetchSignInConfig, revokeSession, saveProfile } from '@/api/accounts';
+import { checkAccount, createSession, deleteMe, revokeSession, saveProfile } from '@/api/accounts';
 import { fetchFamily } from '@/api/family';
 import { clearDocuments } from '@/device/documents';
 import { keepOnDevice, wipeCache } from '@/stores/cache';
 import { clearDownloads } from '@/stores/downloads';
+import { clearKeptRosters } from '@/stores/keptRosters';
 import { usePreferences } from '@/stores/preferences';
 import { changeReminders } from '@/stores/reminders';
 import { beginSession, dropToken, forgetUser, rememberUser, useSession } from '@/stores/session';
 import { useUncountedVotes } from '@/stores/votes';
-import type { FamilyMember, SignInConfig } from '@/types/accounts';
+import type { FamilyMember } from '@/types/accounts';
 import { listQuery, type Loadable } from './lists';
 import { type Form, useForm } from './useForm';
 
@@ -19,6 +20,7 @@ async function wipeDevice(): Promise<void> {
   await Promise.all([
     wipeCache(),
     clearDownloads(),
+    clearKeptRosters(),
     clearDocuments(),
     changeReminders(() => []),
     Image.clearDiskCache(),
@@ -35,8 +37,8 @@ export async function signIn(idToken: string, isDemo: boolean): Promise<void> {
 }
 
 export async function signOut(): Promise<void> {
-  // With no server the token is still erased here, and it is stored nowhere else.
-  await revokeSession().catch(() => undefined);
+  // The server may never answer. The token is erased here all the same, and it is stored nowhere else.
+  revokeSession().catch(() => undefined);
   await wipeDevice();
 }
 
@@ -45,8 +47,20 @@ export async function deleteAccount(): Promise<void> {
   await wipeDevice();
 }
 
-export const useSignInConfig = (): Loadable<SignInConfig> =>
-  useQuery({ queryKey: ['signIn'], queryFn: fetchSignInConfig });
+async function wipeIfDeleted(userId: string): Promise<boolean> {
+  const { exists } = await checkAccount(userId);
+  if (!exists && useSession.getState().user?.id === userId) await wipeDevice();
+  return exists;
+}
+
+/** What a device stored outlasts its session, but not its account, wherever and whenever that was deleted. */
+export function useWipeIfDeleted(): void {
+  const ownerId = useSession(({ token, user }) => (token ? undefined : user?.id));
+  useQuery({
+    queryKey: ['signIn', 'owner', ownerId],
+    queryFn: ownerId ? () => wipeIfDeleted(ownerId) : skipToken,
+  });
+}
 
 export const useFamily = (): Loadable<FamilyMember[]> =>
   useQuery(listQuery(['family'], fetchFamily, keepOnDevice));
@@ -57,9 +71,12 @@ export type ProfileForm = Form<Record<'name' | 'phone' | 'church', string>>;
 
 export function useProfileForm(onDone?: () => void): ProfileForm {
   const user = useSession((session) => session.user);
-  const initial = { name: user?.name ?? '', phone: user?.phone ?? '', church: user?.church ?? '' };
-  return useForm(initial, async (values) => rememberUser(await saveProfile(values)), {
-    refresh: ['me'],
-    onDone,
-  });
+  const isSetUp = user?.profileComplete;
+  // Until then a built-in account goes by part of its address, which belongs on no ticket.
+  const name = isSetUp || !user?.hasPassword ? user?.name : '';
+  return useForm(
+    { name: name ?? '', phone: user?.phone ?? '', church: user?.church ?? '' },
+    async (values, { changes }) => rememberUser(await saveProfile(isSetUp ? changes : values)),
+    { refresh: ['me'], onDone },
+  );
 }

@@ -18,8 +18,10 @@ export type TabParams = {
 
 export type StackParams = {
   SignIn: undefined;
+  Join: undefined;
   ProfileSetup: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Accounts: undefined;
   Camp: InCamp;
   Registration: InCamp;
   Console: InCamp;

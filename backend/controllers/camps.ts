@@ -3,6 +3,7 @@ import { type Camp, CAMP_STATUSES, type CampInput } from '@/types/camps';
 import type { List } from '@/types/lists';
 import { LIMITS } from '@/utils/limits';
 import { changeCamp, createCamp, getCamp, getCamps } from '../services/camps/camps';
+import { deleteCamp } from '../services/camps/deletion';
 import { wholeList } from '../services/shared/lists';
 import type { CampCall, UserCall } from './call';
 import * as field from './fields';
@@ -41,6 +42,8 @@ export function update({ backend, request, userId, campId }: CampCall): Promise<
   const changes = readChanges(request.body);
   return backend.write((work) => changeCamp(work, userId, campId, changes));
 }
+
+export const remove = ({ backend, userId, id }: UserCall): Promise<void> => deleteCamp(backend, userId, id);
 
 /** A phone's JavaScript engine cannot list the zones itself. */
 export const timeZones = async ({ backend }: UserCall): Promise<List<{ id: string }>> =>

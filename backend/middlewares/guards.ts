@@ -8,6 +8,7 @@ import { forbidden, found, notFound, Refusal } from '../refusal';
 import { isStaff } from '../services/accounts/directory';
 import { checkJoined, getUser } from '../services/accounts/profile';
 import { resumeSession } from '../services/accounts/sessions';
+import { bearerToken } from './bearer';
 
 /** Lets a call through, with what it learned about the caller, or throws a refusal. */
 export type Guard<Passed extends Call> = (call: Call) => Promise<Passed>;
@@ -15,8 +16,7 @@ export type Guard<Passed extends Call> = (call: Call) => Promise<Passed>;
 export const anyone: Guard<Call> = async (call) => call;
 
 export const signedIn: Guard<UserCall> = async (call) => {
-  const token = /^Bearer +(\S+)$/i.exec(call.request.headers.authorization ?? '')?.[1];
-  const session = await resumeSession(call.backend, token);
+  const session = await resumeSession(call.backend, bearerToken(call));
   if (!session) throw new Refusal(401, { reason: 'no_session' });
   return Object.assign(call, session);
 };

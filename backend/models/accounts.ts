@@ -1,4 +1,4 @@
-import { expressionBuilder, type ExpressionWrapper, type SqlBool, sql } from 'kysely';
+import { type Expression, expressionBuilder, type SqlBool, sql } from 'kysely';
 import type { Db, Tables } from './tables';
 import type { UserRow } from './tables/accounts';
 
@@ -12,7 +12,7 @@ export interface AccountFilter {
 
 const { exists, not, selectFrom } = expressionBuilder<Tables, 'users'>();
 
-const isInCareOf = (organizerId: string): ExpressionWrapper<Tables, 'users', SqlBool> =>
+const isInCareOf = (organizerId: string): Expression<SqlBool> =>
   exists(
     selectFrom('registrations')
       .innerJoin('campOrganizers', 'campOrganizers.campId', 'registrations.campId')

@@ -8,6 +8,7 @@ export const campRoutes: Route[] = [
   route('post', '/camps', campCreator, camps.create),
   route('get', '/camps/:id', campViewer(), camps.show),
   route('patch', '/camps/:id', campOrganizer(), camps.update),
+  route('delete', '/camps/:id', campCreator, camps.remove),
   route('get', '/time-zones', signedIn, camps.timeZones),
   route('get', '/camps/:id/organizers', campOrganizer(), organizers.list),
   route('post', '/camps/:id/organizers', campOrganizer(), organizers.add),

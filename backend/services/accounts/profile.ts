@@ -10,8 +10,6 @@ import { BUILT_IN_ISSUER } from './builtInTokens';
 import type { Identity } from './identity';
 import { canCreateCamps, hasJoined } from './standing';
 
-export { DEMO_ORGANIZER } from './standing';
-
 /** The id of the user with this identity, who is created on first sight. */
 export async function ensureUser({ db, now }: Work, identity: Identity, language: Language): Promise<string> {
   const emailVerified = Number(identity.emailVerified);
