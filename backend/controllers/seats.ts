@@ -1,7 +1,6 @@
 import Joi from 'joi';
 import { type Passenger, PASSENGER_TYPES, type Seat, type Seating } from '@/types/travel';
 import type { Work } from '../context';
-import { undoBoarding } from '../services/gate/boarding';
 import { getSeat } from '../services/travel/rideViews';
 import { acceptSeat, addSeat, declineSeat, reissueSeat, seatPassenger } from '../services/travel/seats';
 import type { CampCall } from './call';
@@ -50,4 +49,3 @@ const answerSeatAfter =
 export const accept = answerSeatAfter(acceptSeat);
 export const decline = answerSeatAfter(declineSeat);
 export const reissue = answerSeatAfter((work, _userId, id) => reissueSeat(work, id));
-export const undo = answerSeatAfter(undoBoarding);

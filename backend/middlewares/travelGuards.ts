@@ -21,9 +21,3 @@ export const passengerOrStaff: Guard<CampCall> = recordGuard(
   ({ ownerId, driverId }) => [ownerId, driverId],
   'organizer',
 );
-
-export const driverOrOrganizer: Guard<CampCall> = recordGuard(
-  findSeatView,
-  ({ driverId }) => [driverId],
-  'organizer',
-);

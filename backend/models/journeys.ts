@@ -23,25 +23,31 @@ const driversOfRides = query
 
 const driverRegistration = sql<string>`coalesce(driver."mergedIntoId", driver.id)`.as('registrationId');
 
-const departures = (campId: string) =>
-  seatsOnRides
+/** Given `people`, it starts from them and not from all of the camp's rides. */
+function departures(campId: string, people?: string[]) {
+  const isToCamp = sql<SqlBool>`${people ? sql`rides."campId" || ''` : sql.ref('rides.campId')} = ${campId}
+    and rides.direction = 'toCamp'`;
+  const passengers = seatsOnRides
     .select(['seats.registrationId', 'rides.id', 'seats.boardedAt', sql.lit<number>(0).as('isDriver')])
-    .where('rides.campId', '=', campId)
-    .where('rides.direction', '=', 'toCamp')
-    .where('seats.status', '=', 'boarded')
+    .where(isToCamp)
+    .where('seats.status', '=', 'boarded');
+  const drivers = driversOfRides
+    .select([
+      driverRegistration,
+      'rides.id',
+      'rides.departedAt as boardedAt',
+      sql.lit<number>(1).as('isDriver'),
+    ])
+    .where(isToCamp)
+    .where('rides.state', '=', 'departed');
+  if (!people) return passengers.unionAll(drivers).as('journey');
+  return passengers
+    .where('seats.registrationId', 'in', people)
     .unionAll(
-      driversOfRides
-        .select([
-          driverRegistration,
-          'rides.id',
-          'rides.departedAt as boardedAt',
-          sql.lit<number>(1).as('isDriver'),
-        ])
-        .where('rides.campId', '=', campId)
-        .where('rides.direction', '=', 'toCamp')
-        .where('rides.state', '=', 'departed'),
+      drivers.where((where) => where('driver.id', 'in', people).or('driver.mergedIntoId', 'in', people)),
     )
     .as('journey');
+}
 
 /** Has boarded for the camp, or drives a car that has departed for it, and is not checked in. */
 export const isOnTheWay = (campId: string): Expression<SqlBool> =>
@@ -97,13 +103,12 @@ export interface JourneyRow {
 export async function listJourneys(db: Db, campId: string, registrationIds: string[]): Promise<JourneyRow[]> {
   if (registrationIds.length === 0) return [];
   const rows = await db
-    .selectFrom(departures(campId))
+    .selectFrom(departures(campId, registrationIds))
     .innerJoin('registrations', 'registrations.id', 'journey.registrationId')
     .innerJoin('rides', 'rides.id', 'journey.id')
     .leftJoin('users', 'users.id', 'rides.driverId')
     .selectAll('journey')
     .select(['town', 'users.name as driverName', 'users.phone as driverPhone'])
-    .where('journey.registrationId', 'in', registrationIds)
     .where(isAwaited)
     .orderBy('journey.boardedAt')
     .$narrowType<{ boardedAt: string }>()

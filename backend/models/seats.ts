@@ -104,9 +104,3 @@ export const countSeats = (db: Db, filter: RideFilter): Promise<SeatCount[]> =>
     .where((where) => where.and(filter))
     .groupBy(['rideId', 'status'])
     .execute();
-
-export const endedSeat = (endedBy: SeatRow['endedBy']): Partial<SeatRow> => ({
-  status: 'declined',
-  endedBy,
-  ...NOT_BOARDED,
-});

@@ -1,8 +1,12 @@
 import { expect, test } from 'vitest';
+import { MOST_RIDES } from '@/backend/services/travel/rides';
+import { MOST_VEHICLES } from '@/backend/services/travel/vehicles';
 import { inParallel, listen, tally, times } from '../support/client';
-import { childOf, createRide, rideInput, SELF } from '../support/rides';
-import { createUser, inDays, registeredFamily } from '../support/scenes';
+import { childOf, createRide, hoursAfter, rideInput, SELF } from '../support/rides';
+import { createCamp, createUser, inDays, register, registeredFamily } from '../support/scenes';
 import { onBothDatabases } from '../support/server';
+
+const CAR = { model: 'Red car', plate: 'XYZ9A87', seats: 4 };
 
 onBothDatabases((server) => {
   test('of many who race for the last seat, by request or invitation, one wins', async () => {
@@ -122,6 +126,74 @@ onBothDatabases((server) => {
       pickupLabel: 'Rua Secreta 12',
       seats: [{ personName: 'Ines' }],
     });
+  });
+
+  test('one vehicle is on one ride at a time, in any camp', async () => {
+    const { driver, vehicle, ride, path } = await createRide(server);
+    const offer = (departAt) => driver.call('post', `${path}/rides`, rideInput(vehicle, { departAt }));
+    expect((await offer(hoursAfter(ride, 0.25))).body).toEqual({ reason: 'vehicle_busy', field: 'departAt' });
+    const twins = await Promise.all(times(2).map(() => offer(hoursAfter(ride, 1))));
+    expect(tally(twins.map(({ status }) => status))).toEqual({ 200: 1, 409: 1 });
+    const move = () => driver.outcome('patch', `/rides/${ride.id}`, { departAt: hoursAfter(ride, 1) });
+    expect(await move()).toBe('409 vehicle_busy');
+    await driver.post(`/rides/${twins.find(({ status }) => status === 200).body.id}/cancel`);
+    expect(await move()).toBe('200');
+
+    const other = await createCamp(server);
+    await register(driver, other.camp);
+    const input = rideInput(vehicle, { departAt: hoursAfter(ride, 1) });
+    expect(await driver.outcome('post', `${other.path}/rides`, input)).toBe('409 vehicle_busy');
+  });
+
+  test('nobody drives one car while seated in another', async () => {
+    const scene = await createRide(server);
+    const [seated, invited] = [await scene.passenger(), await registeredFamily(server, scene.camp)];
+    const invitation = await scene.invite(invited);
+    const offerBy = async (user) =>
+      user.outcome('post', `${scene.path}/rides`, rideInput(await user.post('/vehicles', CAR)));
+    expect([await offerBy(seated), await offerBy(invited)]).toEqual(['409 driver_seated', '200']);
+    expect(await invited.outcome('post', `/seats/${invitation.id}/accept`)).toBe('409 passenger_drives');
+    const { driver } = await createRide(server, { scene });
+    expect(await driver.outcome('post', scene.seatsPath, SELF)).toBe('409 passenger_drives');
+    expect(await driver.outcome('post', scene.seatsPath, childOf(driver))).toBe('200');
+  });
+
+  test('vehicles and rides have a limit', async () => {
+    const { driver, vehicle, ride, path } = await createRide(server);
+    const vehicles = await inParallel(4, times(MOST_VEHICLES), () =>
+      driver.outcome('post', '/vehicles', CAR),
+    );
+    expect(tally(vehicles)).toEqual({ 200: MOST_VEHICLES - 1, '409 too_many_vehicles': 1 });
+    const rides = await inParallel(4, times(MOST_RIDES), (index) =>
+      driver.outcome('post', `${path}/rides`, rideInput(vehicle, { departAt: hoursAfter(ride, index + 1) })),
+    );
+    expect(tally(rides)).toEqual({ 200: MOST_RIDES - 1, '409 too_many_rides': 1 });
+  });
+
+  test('a vehicle that is added as its owner is deleted is saved first, or refused', async () => {
+    for (let round = 0; round < 6; round++) {
+      const user = await createUser(server, 'Sam');
+      const [, ...added] = await Promise.all([
+        user.delete('/me'),
+        ...times(3).map(() => user.outcome('post', '/vehicles', CAR)),
+      ]);
+      for (const outcome of added)
+        expect(['200', '401 no_session', '401 account_deleted']).toContain(outcome);
+    }
+  });
+
+  test('the shared list of rides follows a driver’s name and a vehicle’s seats', async () => {
+    const { camp, driver, vehicle, seenBy, path } = await createRide(server);
+    const member = await registeredFamily(server, camp);
+    expect(await seenBy(member)).toMatchObject({ driverName: 'Dora Driver', seatsFree: 3 });
+    await driver.patch(`/vehicles/${vehicle.id}`, { seats: 7 });
+    expect((await seenBy(member)).seatsFree).toBe(6);
+    await driver.patch('/me', { name: 'Dora Dias', church: 'Hill Church' });
+    expect((await seenBy(member)).driverName).toBe('Dora Dias');
+    expect(await member.items(`${path}/members?q=dias`)).toEqual([
+      { id: driver.id, name: 'Dora Dias', church: 'Hill Church' },
+    ]);
+    expect(await member.items(`${path}/members?q=5550`)).toEqual([]);
   });
 
   test('the member list pages through every account holder once', async () => {

@@ -47,3 +47,6 @@ export const boardingTicket = async (member) =>
 
 export const childOf = (family) => ({ passengerType: 'family', familyMemberId: family.children[0].id });
 export const SELF = { passengerType: 'member' };
+
+export const hoursAfter = ({ departAt }, hours) =>
+  new Date(Date.parse(departAt) + hours * 3_600_000).toISOString();

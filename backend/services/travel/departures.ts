@@ -4,6 +4,7 @@ import { takesPart } from '../../models/members';
 import { rides } from '../../models/rides';
 import { listSeatsOfPeople, type SeatView } from '../../models/seats';
 import { brokenRule } from '../../refusal';
+import { driveHome, undoDriveHome } from '../gate/drivers';
 import type { Actor } from '../moves/actor';
 import { moveSeat } from '../moves/seats';
 import { announceRide } from './announcements';
@@ -30,6 +31,7 @@ export async function markDeparted(work: Work, id: string, actor: Actor): Promis
   if (ride.state === 'departed') return;
   await rides.update(work.db, id, { state: 'departed', departedAt: work.now() });
   for (const seat of seats) if (seat.status === 'confirmed') await endSeat(work, seat, 'departure', actor);
+  await driveHome(work, ride, actor);
   await announceRide(work, ride, seats);
 }
 
@@ -54,5 +56,6 @@ export async function undoDeparture(work: Work, id: string, actor: Actor): Promi
     await notify(work, seat, 'departure_undone', actor);
   }
   if (seatsLeft(ride.vehicleSeats, seats) < 0) throw brokenRule('seat_limit');
+  await undoDriveHome(work, ride, actor);
   await announceRide(work, ride, seats);
 }

@@ -1,1 +1,0 @@
-export { announceSeat } from './announcements';
