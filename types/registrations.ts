@@ -149,5 +149,6 @@ export type RegistrationRefusal =
   | 'merge_other_way'
   | 'ask_the_desk'
   | 'household_has_account'
+  | 'household_too_large'
   | 'birth_date_needed'
   | 'enrolment_in_use';

@@ -9,7 +9,7 @@ import type {
 import { LIMITS } from '@/utils/limits';
 import { byUser } from '../services/moves/actor';
 import { addPeople, addToHousehold, changeHousehold } from '../services/registrations/desk';
-import { previewEnrolment } from '../services/registrations/enrolment';
+import { HOUSEHOLD_SIZE, previewEnrolment } from '../services/registrations/enrolment';
 import type { CampCall } from './call';
 import * as field from './fields';
 import { inputReader } from './input';
@@ -25,7 +25,7 @@ const readEntry = inputReader(
     people: Joi.array()
       .items(Joi.object({ ...personFields, name: name.required() }))
       .min(1)
-      .max(LIMITS.familySize)
+      .max(HOUSEHOLD_SIZE)
       .required(),
     checkIn: Joi.boolean(),
   }),

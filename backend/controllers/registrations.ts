@@ -16,6 +16,7 @@ import { byUser } from '../services/moves/actor';
 import { cancelRegistration } from '../services/registrations/cancellation';
 import { changeDetails, getDetails } from '../services/registrations/details';
 import { listDuplicates, markNotDuplicate } from '../services/registrations/duplicates';
+import { HOUSEHOLD_SIZE } from '../services/registrations/enrolment';
 import { setGroup } from '../services/registrations/groups';
 import { type HoldAction, setHold, setHolds } from '../services/registrations/holds';
 import { mergeRegistration } from '../services/registrations/merging';
@@ -43,11 +44,7 @@ const selection = { ids: Joi.array().items(field.id).min(1).required(), wholeHou
 
 const readSignUp = inputReader(
   Joi.object<SignUp>({
-    people: Joi.array()
-      .items(person)
-      .min(1)
-      .max(LIMITS.familySize + 1)
-      .required(),
+    people: Joi.array().items(person).min(1).max(HOUSEHOLD_SIZE).required(),
     phone: field.phone,
   }),
 );

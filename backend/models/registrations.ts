@@ -2,7 +2,6 @@ import type { NewPerson } from '@/types/registrations';
 import { foldText } from '@/utils/searchText';
 import { inBatches } from './batches';
 import { newId, newOrderedId, newToken } from './ids';
-import { prepared } from './prepared';
 import { rowsOf } from './rows';
 import type { Db } from './tables';
 import type { HouseholdRow, NameColumns, PhoneColumns, RegistrationRow } from './tables/registrations';
@@ -66,16 +65,6 @@ export const newRegistration = (household: HouseholdRow, person: Enrollee): Regi
   organizerOnly: 0,
   organizerOnlyLocked: 0,
 });
-
-/** One account's registrations for one camp, the cancelled too, in the order they were made. */
-export const listHousehold = prepared((db, { userId, campId }: { userId: string; campId: string }) =>
-  db
-    .selectFrom('registrations')
-    .select(['id', 'personId', 'personName', 'status', 'birthDate', 'notes'])
-    .where('userId', '=', userId)
-    .where('campId', '=', campId)
-    .orderBy('sequence'),
-);
 
 export async function insertRegistrations(db: Db, rows: RegistrationRow[]): Promise<void> {
   await inBatches(rows, (batch) => db.insertInto('registrations').values(batch).execute());

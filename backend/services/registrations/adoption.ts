@@ -10,7 +10,7 @@ import { brokenRule, found, Refusal } from '../../refusal';
 import { addFamilyMember } from '../accounts/family';
 import { settleMembership } from '../camps/membership';
 import { readAccountPeople } from './accountPeople';
-import { ensureAccountHousehold } from './enrolment';
+import { ensureAccountHousehold, refuseHugeHouseholds } from './enrolment';
 import { changeRegistration, changeRegistrations, hasPlace, isDeleted } from './registrationChanges';
 
 export interface Adoption {
@@ -54,6 +54,7 @@ export async function adoptHousehold(
   if (names.length > 0) throw new Refusal(409, { reason: 'birth_date_needed', names });
 
   const own = await ensureAccountHousehold(db, user, camp.id);
+  await refuseHugeHouseholds(db, [{ id: own.id, people }]);
   await changeRegistrations(work, everyone, { householdId: own.id, userId });
   if (linked.hold) await households.update(db, own.id, { hold: 1, holdReason: linked.holdReason });
   await households.remove(db, householdId);

@@ -9,6 +9,7 @@ import { nameColumns, phoneColumns, type PlainChanges, registrations } from '../
 import type { RegistrationRow } from '../../models/tables/registrations';
 import { brokenRule, forbidden, found } from '../../refusal';
 import { checkBirthDate } from '../accounts/family';
+import { collectorsOf } from '../gate/collectors';
 import type { Caller } from './cancellation';
 import { toHousehold } from './desk';
 import { groupSpeller } from './groups';
@@ -29,7 +30,7 @@ export async function getDetails(
     isChild: isChild(row, today),
     phone: row.phone,
     household: toHousehold(found(await households.find(db, row.householdId))),
-    collectors: row.mergedIntoId ? [] : (JSON.parse(row.collectors ?? '[]') as string[]),
+    collectors: row.mergedIntoId ? [] : await collectorsOf(db, row, today),
     organizerOnly: row.organizerOnly === 1,
     organizerOnlyLocked: row.organizerOnlyLocked === 1 && role !== 'organizer',
   };

@@ -2,6 +2,8 @@ import type { Origin } from '@/types/moves';
 import type { EnrolledHousehold, EnrolmentPreview, HouseholdContact, NewPerson } from '@/types/registrations';
 import { dayInZone } from '@/utils/campTime';
 import { isChild } from '@/utils/children';
+import { groupBy } from '@/utils/groupBy';
+import { LIMITS } from '@/utils/limits';
 import type { Reader, Work } from '../../context';
 import { camps } from '../../models/camps';
 import {
@@ -16,6 +18,7 @@ import {
   countPlacesTaken,
   type Enrollee,
   insertRegistrations,
+  listRegistrations,
   newRegistration,
 } from '../../models/registrations';
 import type { Db } from '../../models/tables';
@@ -27,7 +30,9 @@ import type { Cause } from '../moves/cause';
 import { recordNewRegistrations } from '../moves/registrations';
 import { findNamesakes } from './duplicates';
 import { groupSpeller } from './groups';
-import { announceRegistration, toRegistration } from './registrationChanges';
+import { announceRegistration, hasPlace, toRegistration } from './registrationChanges';
+
+export const HOUSEHOLD_SIZE = LIMITS.familySize + 1;
 
 export interface Party extends HouseholdContact {
   /** A household of the camp that these people join. Without it they form a new one. */
@@ -59,6 +64,21 @@ export async function previewEnrolment(
   };
 }
 
+/** A scan reads its ticket's whole household, so none may outgrow an account holder with the largest family. */
+export async function refuseHugeHouseholds(
+  db: Db,
+  parties: { id?: string; people: unknown[] }[],
+): Promise<void> {
+  const earlier = await listRegistrations(
+    db,
+    'householdId',
+    parties.flatMap(({ id }) => id ?? []),
+  );
+  const members = groupBy(earlier.filter(hasPlace), ({ householdId }): string | undefined => householdId);
+  if (parties.some(({ id, people }) => (members.get(id)?.length ?? 0) + people.length > HOUSEHOLD_SIZE))
+    throw brokenRule('household_too_large', undefined, HOUSEHOLD_SIZE);
+}
+
 /**
  * The one way into a camp: all of these people get a place, or none does. The answer keeps their order.
  * A `camp_full` refusal has as its `limit` the capacity that would hold them.
@@ -74,6 +94,7 @@ export async function enrol(
   const newcomers = parties.reduce((count, { people }) => count + people.length, 0);
   const needed = (await countPlacesTaken(db, campId)) + newcomers;
   if (newcomers > 0 && needed > camp.capacity) throw brokenRule('camp_full', undefined, needed);
+  await refuseHugeHouseholds(db, parties);
 
   const today = dayInZone(work.now(), camp.timeZone);
   const spell = await groupSpeller(db, campId);

@@ -15,6 +15,7 @@ import {
 } from '../../models/registrations';
 import { lockSeatsOfPeople } from '../../models/seats';
 import type { RegistrationRow } from '../../models/tables/registrations';
+import { collectorsOf } from '../gate/collectors';
 import { type Actor, BY_SYSTEM } from '../moves/actor';
 import { moveRegistrations } from '../moves/registrations';
 import { listBoardings, releaseUnusedSeats } from '../travel/cascades';
@@ -94,7 +95,10 @@ async function defer(work: Work, rows: RegistrationRow[], actor: Actor): Promise
   await releaseUnusedSeats(work, idsOf(rows), actor);
   const today = dayInZone(work.now(), 'UTC');
   for (const row of rows) {
-    const changes = { birthDate: null, isChild: Number(isChild(row, today)), erasureAskedAt: work.now() };
+    const isMinor = isChild(row, today);
+    // The adults whom the list takes by default may be erased in this same step.
+    const collectors = isMinor ? JSON.stringify(await collectorsOf(work.db, row, today)) : null;
+    const changes = { birthDate: null, isChild: Number(isMinor), collectors, erasureAskedAt: work.now() };
     await changeRegistrations(work, [row], { ...accountColumns(null), ...changes });
   }
 }

@@ -67,7 +67,7 @@ export async function changeRegistration(
   return toRegistration(row);
 }
 
-function announceEachHousehold(work: Work, rows: RegistrationRow[]): void {
+export function announceEachHousehold(work: Work, rows: RegistrationRow[]): void {
   for (const row of new Map(rows.map((each) => [`${each.householdId} ${each.userId}`, each])).values())
     announceRegistration(work, row);
 }
