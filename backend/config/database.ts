@@ -1,7 +1,7 @@
-import path from 'node:path';
 import type { Db } from '../models/tables';
+import { sqliteFile } from './paths';
 import { openPostgres } from './postgres';
-import { IN_MEMORY, type Settings } from './settings';
+import { postgresUrl, type Settings } from './settings';
 import { openSqlite } from './sqlite';
 
 export interface Database {
@@ -15,9 +15,7 @@ export interface Database {
   scrub(): Promise<void>;
 }
 
-export const SQLITE_FILE = 'camp.sqlite';
-
-export function openDatabase({ databaseUrl, dataDir }: Settings): Database {
-  if (databaseUrl && databaseUrl !== IN_MEMORY) return openPostgres(databaseUrl);
-  return openSqlite(databaseUrl ?? path.join(dataDir, SQLITE_FILE));
+export function openDatabase(settings: Settings): Database {
+  const url = postgresUrl(settings);
+  return url ? openPostgres(url) : openSqlite(settings.databaseUrl ?? sqliteFile(settings));
 }

@@ -1,6 +1,7 @@
 import { expressionBuilder, type SqlBool, sql } from 'kysely';
 import { didNotBoard } from './journeys';
 import { prepared } from './prepared';
+import { listRegistrations } from './registrations';
 import type { Db, Tables } from './tables';
 import type { RegistrationRow } from './tables/registrations';
 
@@ -34,7 +35,9 @@ const COLUMNS = [
 ] as const;
 
 export interface PersonAtGate extends Pick<RegistrationRow, (typeof COLUMNS)[number]> {
-  mergedNotes: string | null;
+  hasTwins: SqlBool;
+  /** The registrations that were merged into this one. They are rare, so `addTwins` reads them afterwards. */
+  twins?: RegistrationRow[];
 }
 
 export interface MemberAtGate extends PersonAtGate {
@@ -43,12 +46,17 @@ export interface MemberAtGate extends PersonAtGate {
 
 const person = expressionBuilder<Tables, 'registrations'>();
 
-const mergedNotes = person
-  .selectFrom('registrations as merged')
-  .select(sql<string | null>`string_agg(merged.notes, ${sql.lit('\n')})`.as('notes'))
-  .whereRef('merged.mergedIntoId', '=', 'registrations.id')
-  .where('merged.notes', '!=', sql.lit(''))
-  .whereRef('merged.notes', '!=', 'registrations.notes');
+const hasTwins = person.exists(
+  person
+    .selectFrom('registrations as twin')
+    .select('mergedIntoId')
+    .whereRef('twin.mergedIntoId', '=', 'registrations.id'),
+);
+
+export async function addTwins(db: Db, found: PersonAtGate[]): Promise<void> {
+  for (const kept of found)
+    if (kept.hasTwins) kept.twins = await listRegistrations(db, 'mergedIntoId', [kept.id]);
+}
 
 const holderName = person
   .selectFrom('households')
@@ -56,7 +64,7 @@ const holderName = person
   .whereRef('households.id', '=', 'registrations.householdId')
   .where('households.userId', 'is not', null);
 
-const people = (db: Db) => db.selectFrom('registrations').select([...COLUMNS, mergedNotes.as('mergedNotes')]);
+const people = (db: Db) => db.selectFrom('registrations').select([...COLUMNS, hasTwins.as('hasTwins')]);
 
 const householdOf = (db: Db, id: string) =>
   people(db)

@@ -94,17 +94,6 @@ export const moveUnchangedSeat = preparedChange(
   },
 );
 
-export const lockMovingRegistrations = (db: Db, ids: string[]): Promise<RegistrationRow[]> =>
-  inBatches(ids, (batch) =>
-    db
-      .selectFrom('registrations')
-      .selectAll()
-      .where('id', 'in', batch)
-      .orderBy('id')
-      .forNoKeyUpdate()
-      .execute(),
-  );
-
 export const lockMovingSeats = (db: Db, ids: string[]): Promise<MovingSeat[]> =>
   inBatches(ids, (batch) =>
     db

@@ -1,7 +1,7 @@
 import { type Expression, expressionBuilder, type SqlBool, sql } from 'kysely';
 import type { RollCallCounts } from '@/types/rollCalls';
 import { prepared, preparedChange } from './prepared';
-import { passesFilter } from './rosterFilters';
+import { isChildOn } from './rosterFilters';
 import { rowsOf } from './rows';
 import { scanEntryOf } from './scans';
 import type { Db, Tables } from './tables';
@@ -62,11 +62,7 @@ function isCounted({ rollCall, today }: Count): Expression<SqlBool> {
   const hasMark = row('rollCallId', 'is not', null);
   if (rollCall.endedAt) return hasMark;
   const isOnSite = row('presence', '=', 'onSite');
-  return hasMark.or(
-    rollCall.childrenOnly
-      ? isOnSite.and(passesFilter({ campId: rollCall.campId, today }, { only: ['children'] }))
-      : isOnSite,
-  );
+  return hasMark.or(rollCall.childrenOnly ? isOnSite.and(isChildOn(today)) : isOnSite);
 }
 
 const counted = (db: Db, count: Count) =>

@@ -1,6 +1,8 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { tally, times } from '../support/client';
 import { boardingTicket, childOf, createRide, rideInput } from '../support/rides';
+import { inDays } from '../support/scenes';
 import { onBothDatabases } from '../support/server';
 
 onBothDatabases((server) => {
@@ -38,7 +40,10 @@ onBothDatabases((server) => {
       await passenger(),
       await passenger(),
     ];
-    const home = await driver.post(`${path}/rides`, rideInput(vehicle, { direction: 'fromCamp' }));
+    const home = await driver.post(
+      `${path}/rides`,
+      rideInput(vehicle, { direction: 'fromCamp', departAt: `${inDays(14)}T17:00:00Z` }),
+    );
     await leaver.post(`/seats/${leaver.seat.id}/decline`);
     await reissuer.post(`/seats/${reissuer.seat.id}/reissue`);
     await cancelled.post(`/registrations/${cancelled.tickets[0].id}/cancel`);
@@ -56,6 +61,7 @@ onBothDatabases((server) => {
     await leaver.post(`/seats/${(await invite(leaver)).id}/accept`);
     expect((await board(leaver.ticket.code)).reason).toBe('replaced');
     expect((await board((await boardingTicket(leaver)).code)).result).toBe('ok');
+    await driver.post(`/seats/${leaver.seat.id}/undo-boarding`);
     await driver.post(`/rides/${ride.id}/cancel`);
     expect((await board(plain.ticket.code)).reason).toBe('ride_cancelled');
   });
@@ -90,11 +96,51 @@ onBothDatabases((server) => {
     ]);
   });
 
-  test('a child who is deleted while aboard stays in the count, unnamed', async () => {
-    const { driver, seatsPath, seenBy, organizer, path } = await createRide(server);
-    await driver.post(`/seats/${(await driver.post(seatsPath, childOf(driver))).id}/board`);
+  test('a hold is met at the car, before the journey', async () => {
+    const { passenger, organizer, board } = await createRide(server);
+    const { ticket, tickets } = await passenger();
+    await organizer.post(`/registrations/${tickets[0].id}/hold`, { reason: 'Unpaid' });
+    const verdict = await board(ticket.code);
+    expect([verdict.reason, verdict.holdReason]).toEqual(['pending', undefined]);
+  });
+
+  test('whoever did not board is marked in the gate’s household list, and is red at the car', async () => {
+    const { driver, seatsPath, ride, scan } = await createRide(server);
+    const seat = await driver.post(seatsPath, childOf(driver));
+    await driver.post(`/rides/${ride.id}/depart`);
+    expect((await scan(driver.tickets[0].code)).household).toMatchObject([{ didNotBoard: true }]);
+    expect(await driver.outcome('post', `/seats/${seat.id}/board`)).toBe('409 ride_departed');
+  });
+
+  test('a child who is deleted while aboard stays named; once the boarding is undone, their code is red', async () => {
+    const { driver, seatsPath, organizer, path, scan } = await createRide(server);
+    const seat = await driver.post(seatsPath, childOf(driver));
+    await driver.post(`/seats/${seat.id}/board`);
     await driver.delete(`/family/${driver.children[0].id}`);
-    expect((await seenBy()).seats).toMatchObject([{ personName: '', status: 'boarded' }]);
-    expect(await organizer.items(`${path}/roster?status=onTheWay`)).toMatchObject([{ personName: '' }]);
+    expect(await organizer.items(`${path}/roster?status=onTheWay`)).toMatchObject([
+      { personName: 'Dino Driver' },
+    ]);
+    await driver.post(`/seats/${seat.id}/undo-boarding`);
+    expect(await scan(driver.tickets[1].code)).toMatchObject({ reason: 'cancelled', personName: '' });
+    const { seats } = await organizer.get(`/registrations/${driver.tickets[1].id}/history`);
+    expect(seats.map(({ to }) => to)).toEqual(['confirmed', 'boarded', 'confirmed', 'declined']);
+  });
+
+  test('a deletion that races a boarding scan comes before it or after it', async () => {
+    const scene = await createRide(server);
+    for (const delayMs of times(8)) {
+      const { driver, seatsPath, board, seenBy } = await createRide(server, { scene });
+      await driver.post(seatsPath, childOf(driver));
+      const { code } = await boardingTicket(driver);
+      const [{ result }] = await Promise.all([
+        sleep(delayMs).then(() => board(code)),
+        driver.delete(`/family/${driver.children[0].id}`),
+      ]);
+      const aboard = (await seenBy()).seats.filter(({ status }) => status === 'boarded');
+      expect([['ok', 'Dino Driver'], ['invalid']]).toContainEqual([
+        result,
+        ...aboard.map(({ personName }) => personName),
+      ]);
+    }
   });
 });

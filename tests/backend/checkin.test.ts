@@ -1,17 +1,11 @@
 import { expect, test } from 'vitest';
 import { tally, times } from '../support/client';
+import { gateWithFamily } from '../support/gate';
 import { onAzerty } from '../support/keyboards';
-import { coOrganizer, createCamp, createFamily, register, registeredFamily } from '../support/scenes';
+import { coOrganizer, createCamp, createFamily, register } from '../support/scenes';
 import { onBothDatabases } from '../support/server';
 
 onBothDatabases((server) => {
-  async function gateWithFamily(...names) {
-    const scene = await createCamp(server);
-    const family = await registeredFamily(server, scene.camp, ...names);
-    const log = async () => (await scene.organizer.items(`${scene.path}/scans`)).reverse();
-    return { ...scene, family, ticket: family.tickets[0], log };
-  }
-
   test('green gives name, age, note and the rest of the household, less the cancelled', async () => {
     const { camp, organizer, scan } = await createCamp(server);
     const family = await createFamily(server, 'Ana', 'Bia', 'Caio', 'Davi');
@@ -35,7 +29,7 @@ onBothDatabases((server) => {
   });
 
   test('32 scans of one ticket at once, from two scanners, give exactly one green', async () => {
-    const scene = await gateWithFamily();
+    const scene = await gateWithFamily(server);
     const scanners = [scene.organizer, await coOrganizer(server, scene)];
     const outcomes = await Promise.all(
       times(32).map((index) =>
@@ -49,14 +43,14 @@ onBothDatabases((server) => {
   });
 
   test('retries of one attempt, even at once, repeat its green and leave one record', async () => {
-    const { scan, ticket, log } = await gateWithFamily();
+    const { scan, ticket, log } = await gateWithFamily(server);
     const verdicts = await Promise.all(times(8).map(() => scan(ticket.code, { attemptId: 'once' })));
     expect(verdicts).toEqual(times(8).map(() => ({ ...verdicts[0], result: 'ok' })));
     expect(await log()).toHaveLength(1);
   });
 
   test('an attempt id vouches for no other code, caller, or check-in', async () => {
-    const scene = await gateWithFamily();
+    const scene = await gateWithFamily(server);
     const { scan, ticket, organizer } = scene;
     const attempt = { attemptId: 'same' };
     await scan(ticket.code, attempt);
@@ -73,13 +67,13 @@ onBothDatabases((server) => {
   });
 
   test('each red has its reason, and changes nothing', async () => {
-    const { camp, organizer, scan, family, path } = await gateWithFamily('Ana', 'Bia', 'Caio');
+    const { camp, organizer, scan, family, path } = await gateWithFamily(server, 'Ana', 'Bia', 'Caio');
     const [cancelled, held, reissued] = family.tickets;
     await family.post(`/registrations/${cancelled.id}/cancel`);
     await register(family, camp, [{ personType: 'self' }]);
     await organizer.post(`/registrations/${held.id}/hold`);
     await organizer.post(`/registrations/${reissued.id}/reissue`);
-    const elsewhere = await gateWithFamily();
+    const elsewhere = await gateWithFamily(server);
     const cases = [
       ['not_a_ticket', 'https://example.org'],
       ['not_a_ticket', held.id],
@@ -97,7 +91,7 @@ onBothDatabases((server) => {
   });
 
   test('a code is read as people and readers type it', async () => {
-    const { scan, family } = await gateWithFamily('Ana', 'Bia');
+    const { scan, family } = await gateWithFamily(server, 'Ana', 'Bia');
     const [first, second] = family.tickets.map(({ code }) => code);
     expect(
       await scan(` ${first.toLowerCase().replaceAll(':', ' - ').replaceAll('0', 'o')}\r\n`),
@@ -106,7 +100,7 @@ onBothDatabases((server) => {
   });
 
   test('the log has the wrong sibling, the undo and the new scan, with no token or scanned text', async () => {
-    const { scan, ticket, organizer, log } = await gateWithFamily('Ana');
+    const { scan, ticket, organizer, log } = await gateWithFamily(server, 'Ana');
     await scan(ticket.code, { method: 'camera', attemptId: 'a' });
     await organizer.post(`/registrations/${ticket.id}/undo-checkin`);
     expect(await scan(ticket.code, { method: 'typed' })).toMatchObject({ result: 'ok' });
@@ -117,12 +111,13 @@ onBothDatabases((server) => {
       { result: 'ok', method: 'typed' },
       { result: 'invalid', reason: 'not_a_ticket', personName: null },
     ]);
-    const stored = JSON.stringify(await server.backend.db.selectFrom('scans').selectAll().execute());
+    const rows = ['scans', 'moves'].map((table) => server.backend.db.selectFrom(table).selectAll().execute());
+    const stored = JSON.stringify(await Promise.all(rows));
     expect(stored).not.toMatch(new RegExp(`hunter2|${ticket.code.slice(18)}`));
   });
 
   test('a token is in no answer but the owner’s tickets', async () => {
-    const { scan, family, organizer, path, ticket } = await gateWithFamily('Ana', 'Bia');
+    const { scan, family, organizer, path, ticket } = await gateWithFamily(server, 'Ana', 'Bia');
     const answers = [
       await organizer.post(`/registrations/${ticket.id}/reissue`),
       await scan(family.tickets[1].code),

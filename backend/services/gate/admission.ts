@@ -1,10 +1,9 @@
 import type { ScanMethod, ScanRequest, Verdict } from '@/types/gate';
 import { type CodeReading, formatCode, readCode } from '@/utils/ticketCode';
-import type { Backend, Reader, Work } from '../../context';
+import type { Backend, Reader } from '../../context';
 import { fingerprint } from '../../models/ids';
 import { forbidden, found, notFound } from '../../refusal';
 import { Overtaken } from '../moves/cause';
-import { moveRegistration } from '../moves/registrations';
 import { identify, type Presented } from './codes';
 import { type Gate, type GateTicket, red, type Scan } from './gate';
 import { logRefusal } from './log';
@@ -56,11 +55,11 @@ async function settle<Ticket extends GateTicket>(
   const verdict = fault ?? (await judge(backend, gate, ticket, scan));
   if (verdict) {
     if (verdict.result !== 'ok')
-      await backend.write(/*once*/ (work) => logRefusal(work, gate, scan, verdict, ticket));
+      await backend.writeOnce((work) => logRefusal(work, gate, scan, verdict, ticket));
     return verdict;
   }
   const passing = found(ticket);
-  const write = gate.needsTransaction?.(passing) ? backend.write : backend.write; /*once*/
+  const write = gate.needsTransaction?.(passing) ? backend.write : backend.writeOnce;
   try {
     return await write((work) => gate.record(work, passing, scan));
   } catch (error) {
@@ -119,13 +118,3 @@ export function scanByName<Ticket extends GateTicket>(
     return { ticket };
   });
 }
-
-export const admitByName = (
-  work: Work,
-  _gate: unknown,
-  { userId, ticketId }: { userId: string; ticketId: string },
-): Promise<unknown> =>
-  moveRegistration(work, { id: ticketId }, 'checkedIn', {
-    actor: { kind: 'user', id: userId },
-    why: 'arrived',
-  });

@@ -98,5 +98,3 @@ export const boardingGate: Gate<SeatTicket> = {
     return green(seat);
   },
 };
-
-export { undoBoarding } from './undoing';

@@ -40,7 +40,7 @@ export const rollCallGate = (rollCall: RollCallRow): Gate<PersonTicket<Counted>>
   rollCallId: rollCall.id,
 
   read: (db, ticketId) =>
-    readPersonTicket(ticketId, (id) => findPersonToCount(db, { id, rollCallId: rollCall.id })),
+    readPersonTicket(db, ticketId, (id) => findPersonToCount(db, { id, rollCallId: rollCall.id })),
 
   obstacle(ticket, { station }) {
     const reason = whyNotCounted(ticket.person, rollCall, station);

@@ -42,7 +42,7 @@ export async function resumePass(backend: Backend, token: string): Promise<Activ
   const { id, name, group, campId, title, startDate, endDate, timeZone } = row;
   if (Date.parse(now) - Date.parse(row.lastSeenAt) > CONTACT_STEP_MS) {
     await backend
-      .write(/*once*/ ({ db }) => passes.update(db, id, { lastSeenAt: now }))
+      .writeOnce(({ db }) => passes.update(db, id, { lastSeenAt: now }))
       .catch(
         (err: unknown) =>
           err instanceof Refusal || logger.warn({ err }, "A pass's last contact could not be saved"),

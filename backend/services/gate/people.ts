@@ -2,6 +2,7 @@ import type { GatePerson, HouseholdMember, InvalidVerdict, Whereabouts } from '@
 import { ageOn } from '@/utils/campTime';
 import { isChild } from '@/utils/children';
 import {
+  addTwins,
   listArrivingHousehold,
   listMembers,
   type MemberAtGate,
@@ -28,6 +29,7 @@ export interface HouseholdTicket<Member = MemberAtGate> extends PersonTicket<Mem
 
 /** A merged registration's own token stands for the one that was kept. */
 export async function readPersonTicket<Person extends PersonAtGate>(
+  db: Db,
   ticketId: string,
   read: (id: string) => Promise<Person[]>,
 ): Promise<(PersonTicket<Person> & { ownHousehold: Person[]; shownWith: Person[] }) | undefined> {
@@ -37,6 +39,7 @@ export async function readPersonTicket<Person extends PersonAtGate>(
   const keptId = shown.erasedAt ? null : shown.mergedIntoId;
   const ownHousehold = keptId ? await read(keptId) : shownWith;
   const person = ownHousehold.find(({ id }) => id === keptId) ?? shown;
+  await addTwins(db, [person]);
   const { id, campId, personName } = person;
   return {
     id,
@@ -59,7 +62,7 @@ export async function readHouseholdTicket<Member extends MemberAtGate>(
   ticketId: string,
   read: (id: string) => Promise<Member[]>,
 ): Promise<HouseholdTicket<Member> | undefined> {
-  const ticket = await readPersonTicket(ticketId, read);
+  const ticket = await readPersonTicket(db, ticketId, read);
   if (!ticket) return undefined;
   const { shownWith } = ticket;
   const keptElsewhere = shownWith.flatMap(({ mergedIntoId, erasedAt }) =>
@@ -67,16 +70,19 @@ export async function readHouseholdTicket<Member extends MemberAtGate>(
   );
   const members =
     keptElsewhere.length > 0 ? [...shownWith, ...(await listMembers(db, keptElsewhere))] : shownWith;
-  return Object.assign(ticket, {
-    companions: members.filter((member) => member.id !== ticket.id && !hasNoPlace(member)),
-  });
+  const companions = members.filter((member) => member.id !== ticket.id && !hasNoPlace(member));
+  await addTwins(db, companions);
+  return Object.assign(ticket, { companions });
 }
 
 export const readArrivingTicket = (db: Db, ticketId: string): Promise<HouseholdTicket | undefined> =>
   readHouseholdTicket(db, ticketId, (id) => listArrivingHousehold(db, { id }));
 
+const notesOn = ({ notes, twins }: PersonAtGate): string =>
+  twins ? [...new Set([notes, ...twins.map((twin) => twin.notes)])].filter(Boolean).join('\n') : notes;
+
 export function showPerson(person: PersonAtGate, { today, isOrganizer }: Station): GatePerson {
-  const notes = person.mergedNotes ? `${person.notes}\n${person.mergedNotes}`.trim() : person.notes;
+  const notes = notesOn(person);
   return {
     id: person.id,
     personName: person.personName,

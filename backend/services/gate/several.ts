@@ -1,6 +1,6 @@
 import type { GroupArrival, GroupDeparture, GroupOutcome } from '@/types/gate';
 import type { Work } from '../../context';
-import { lockMovingRegistrations } from '../../models/moves';
+import { lockRegistrations } from '../../models/registrations';
 import { badInput, notFound } from '../../refusal';
 import { judge } from './admission';
 import { checkinGate } from './checkin';
@@ -22,7 +22,7 @@ async function passSeveral<Ticket extends PersonTicket>(
   { ids, ...choices }: { ids: string[] } & Scan['choices'],
   excuse?: (ticket: Ticket) => SkipReason | undefined,
 ): Promise<GroupOutcome> {
-  const rows = await lockMovingRegistrations(work.db, ids);
+  const rows = await lockRegistrations(work.db, ids);
   const scan: Scan = { station, method: 'name', attemptKey: null, choices };
   const outcome: GroupOutcome = { changed: 0, skipped: [] };
   if (rows.some(({ campId }) => campId !== station.campId)) throw notFound();

@@ -6,15 +6,15 @@ import type { Reader, Work } from '../../context';
 import {
   insertMoves,
   type JudgedRegistration,
-  lockMovingRegistrations,
   moveUnchangedRegistration,
   type Standing,
   updateMovingRegistrations,
 } from '../../models/moves';
+import { listRegistrations, lockRegistrations } from '../../models/registrations';
 import type { MoveRow } from '../../models/tables/gate';
 import type { RegistrationRow } from '../../models/tables/registrations';
 import { brokenRule, found } from '../../refusal';
-import { announceRegistration } from '../registrations/registrationChanges';
+import { announceEachHousehold, announceRegistration } from '../registrations/registrationChanges';
 import { mayMoveRegistration } from './allowed';
 import { announceLog, carryOut, type Cause, newEntry, Overtaken, type Plan } from './cause';
 
@@ -88,12 +88,11 @@ export async function moveRegistrations(
   cause: RegistrationCause,
 ): Promise<RegistrationRow[]> {
   const ids = [...new Set(rows.map(({ id }) => id))];
-  const locked = new Map((await lockMovingRegistrations(work.db, ids)).map((row) => [row.id, row]));
+  const locked = new Map((await lockRegistrations(work.db, ids)).map((row) => [row.id, row]));
   const plans = ids.map((id) => plan(work, found(locked.get(id)), to, cause));
   await carryOut(work, plans, updateMovingRegistrations);
   const before = [...locked.values()];
-  for (const row of new Map(before.map((each) => [`${each.householdId} ${each.userId}`, each])).values())
-    announceRegistration(work, row);
+  announceEachHousehold(work, [...before, ...(await listRegistrations(work.db, 'mergedIntoId', ids))]);
   announcePlaces(
     work,
     before.filter(({ status }) => (status === 'cancelled') !== (to === 'cancelled')),
@@ -111,7 +110,7 @@ export const moveRegistration = async (
 /** The same move for a scan, which takes no lock and needs no transaction. It brings `row` up to date. */
 export async function moveJudgedRegistration(
   work: Work,
-  row: JudgedRegistration,
+  row: JudgedRegistration & { twins?: RegistrationRow[] },
   to: RegistrationStatus,
   cause: Cause<RegistrationWhy, Standing>,
 ): Promise<MoveRow> {
@@ -121,6 +120,7 @@ export async function moveJudgedRegistration(
   if (!entry || !(await moveUnchangedRegistration(work.db, row, after, entry))) throw new Overtaken();
   announceLog(work, entry.campId);
   announceRegistration(work, Object.assign(row, changes));
+  for (const twin of row.twins ?? []) announceRegistration(work, twin);
   return entry;
 }
 
