@@ -19,6 +19,7 @@ import { ScanLogScreen } from './gate/scan-log';
 import { ScannerScreen } from './gate/scanner';
 import { AccountsScreen } from './organizer/accounts';
 import { ConsoleScreen } from './organizer/console';
+import { ImportScreen } from './organizer/import';
 import { OrganizersScreen } from './organizer/organizers';
 import { CampsScreen } from './tabs/camps';
 import { FamilyScreen } from './tabs/family';
@@ -34,7 +35,7 @@ type ScreenTable<Names extends keyof (StackParams & TabParams), More = unknown> 
   [Name in Names]: { path: string; component: ComponentType<ScreenProps<Name>> } & More;
 };
 
-type Stacked = Exclude<keyof StackParams, 'SignIn' | 'Join' | 'ProfileSetup' | 'Tabs' | 'Import'>;
+type Stacked = Exclude<keyof StackParams, 'SignIn' | 'Join' | 'ProfileSetup' | 'Tabs'>;
 
 export const tabScreens: ScreenTable<keyof TabParams> = {
   Home: { path: 'home', component: HomeScreen },
@@ -56,6 +57,7 @@ export const stackScreens: ScreenTable<Stacked, { parent: Stacked | keyof TabPar
   GatePasses: { path: 'camps/:campId/passes', parent: 'Console', component: GatePassesScreen },
   RollCalls: { path: 'camps/:campId/roll-calls', parent: 'Console', component: RollCallsScreen },
   RollCall: { path: 'camps/:campId/roll-calls/:id', parent: 'RollCalls', component: RollCallScreen },
+  Import: { path: 'camps/:campId/import', parent: 'Console', component: ImportScreen },
   Badges: { path: 'camps/:campId/badges', parent: 'Console', component: BadgesScreen },
   Accounts: { path: 'accounts', parent: 'Settings', component: AccountsScreen },
   Travel: { path: 'camps/:campId/travel', parent: 'Camp', component: TravelScreen },

@@ -44,7 +44,7 @@ export function ConsoleScreen({ route: { params } }: ScreenProps<'Console'>): Re
             {rowTo('ScanLog', 'time-outline', t('scanLog.title'))}
             <SectionTitle>{t('console.people')}</SectionTitle>
             {rowTo('Roster', 'list-outline', t('roster.title'))}
-            {rowTo('Import', 'document-attach-outline', t('console.import'))}
+            {rowTo('Import', 'document-attach-outline', t('imports.title'))}
             {rowTo('Badges', 'print-outline', t('badges.title'))}
             <ChurchRows />
             <SectionTitle>{t('camp.title')}</SectionTitle>

@@ -1,5 +1,6 @@
 import { generateKeyPair, UnsecuredJWT } from 'jose';
 import { describe, expect, test } from 'vitest';
+import { runTimedJobs } from '@/backend/services/operations/timedJobs';
 import { caller, signIn } from '../support/client';
 import { serverWithProvider } from '../support/provider';
 import { inDays } from '../support/scenes';
@@ -46,13 +47,15 @@ onBothDatabases((server) => {
     ]);
   });
 
-  test('a session lasts 90 days from its last use', async () => {
+  test('a session lasts 90 days from its last use, and is then purged', async () => {
     const user = await signIn(server);
     const outcomes = [];
     for (const day of [89, 178, 269]) {
       server.setClock(inDays(day));
       outcomes.push(await user.outcome('get', '/me'));
+      await runTimedJobs(server.backend);
     }
     expect(outcomes).toEqual(['200', '200', '401 no_session']);
+    expect(await server.backend.db.selectFrom('sessions').selectAll().execute()).toEqual([]);
   });
 });
