@@ -25,7 +25,8 @@ export const saveVehicle = (
 ): Promise<Vehicle> => saveRecord(['/vehicles'], id, input, submission);
 export const deleteVehicle = (id: string): Promise<unknown> => remove(`/vehicles/${id}`);
 
-export const fetchRides = (campId: string): Promise<List<Ride>> => get(`/camps/${campId}/rides`);
+export const fetchRides = (campId: string, updatedSince?: string): Promise<List<Ride>> =>
+  get(`/camps/${campId}/rides`, { updatedSince });
 export const saveRide = (
   campId: string,
   id: string | undefined,

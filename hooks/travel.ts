@@ -15,7 +15,7 @@ import { type ListQuery, listQuery, type Loadable, type Paged, usePages } from '
 export const SEAT_TOPICS: Topic[] = ['rides', 'tickets', 'gate'];
 
 export const ridesQuery = (campId: string): ListQuery<Ride> =>
-  listQuery(['rides', campId], () => fetchRides(campId), keepOnDevice);
+  listQuery(['rides', campId], (updatedSince) => fetchRides(campId, updatedSince), keepOnDevice);
 
 /** A household on hold keeps its own rides, so only the server's refusal closes these screens. */
 export const useTravelAudience = (campId: string): 'members' | undefined =>
@@ -64,5 +64,3 @@ export function useRefreshAtDeparture(campId: string, rides: Ride[]): void {
     return () => clearTimeout(timer);
   }, [campId, next]);
 }
-
-export { useRideNotices } from './rideNotices';

@@ -9,6 +9,7 @@ import { useReachability } from '@/stores/reachability';
 import { syncAlarms } from '@/stores/reminders';
 import { rememberUser } from '@/stores/session';
 import { sendWaitingVotes } from '@/stores/votes';
+import type { Change } from '@/types/events';
 import { campsQuery, ticketsQuery } from './camps';
 import { useLiveEvent } from './useLiveEvent';
 
@@ -23,6 +24,21 @@ function useFreshProfile(): void {
       return user;
     },
   });
+}
+
+/** The lists that are being fetched for an event, and whether they have changed again since. */
+const following = new Map<string, boolean>();
+
+/** A fetch under way is left to finish, or on a slow link a stream of events would restart it for ever. */
+async function followChange({ topic, campId }: Change): Promise<void> {
+  const list = campId ? [topic, campId] : [topic];
+  const name = list.join();
+  if (following.has(name)) return void following.set(name, true);
+  do {
+    following.set(name, false);
+    await refetchLists(list);
+  } while (following.get(name));
+  following.delete(name);
 }
 
 /** Keeps the cache fresh for the whole session, whichever screens are opened. */
@@ -54,5 +70,5 @@ export function useBackgroundSync(): void {
     return () => foreground.remove();
   }, []);
 
-  useLiveEvent('changed', ({ topic, campId }) => void refetchLists(campId ? [topic, campId] : [topic]));
+  useLiveEvent('changed', (change) => void followChange(change));
 }

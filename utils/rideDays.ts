@@ -1,4 +1,4 @@
-import type { Direction } from '@/types/travel';
+import type { Direction, Ride } from '@/types/travel';
 import { addDays } from './campTime';
 
 type CampDays = Record<'startDate' | 'endDate', string>;
@@ -21,3 +21,8 @@ export function oddityOfDay(
   if (day < (direction === 'toCamp' ? addDays(startDate, -MARGIN_DAYS) : startDate)) return 'before';
   return day > (direction === 'toCamp' ? endDate : addDays(endDate, MARGIN_DAYS)) ? 'after' : undefined;
 }
+
+type Listed = Pick<Ride, 'id' | 'departAt'>;
+
+export const byDeparture = (a: Listed, b: Listed): number =>
+  (a.departAt === b.departAt ? a.id < b.id : a.departAt < b.departAt) ? -1 : 1;

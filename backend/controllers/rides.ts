@@ -7,10 +7,10 @@ import { type Actor, byUser } from '../services/moves/actor';
 import { cancelRide, markDeparted, undoDeparture } from '../services/travel/departures';
 import { changeRide, createRide } from '../services/travel/rides';
 import { getRide, getRides } from '../services/travel/rideViews';
-import { wholeList } from '../services/shared/lists';
 import type { CampCall } from './call';
 import * as field from './fields';
 import { inputReader, patchReader } from './input';
+import { readUpdatedSince } from './listQueries';
 
 const schema = Joi.object<RideInput>({
   vehicleId: field.id.required(),
@@ -23,8 +23,8 @@ const schema = Joi.object<RideInput>({
 const readRide = inputReader(schema);
 const readChanges = patchReader(schema);
 
-export const list = async (call: CampCall): Promise<List<Ride>> =>
-  wholeList(call.backend, await getRides(call.backend, call, call.campId));
+export const list = (call: CampCall): Promise<List<Ride>> =>
+  getRides(call.backend, call, call.campId, readUpdatedSince(call.request.query).updatedSince);
 
 export async function create(call: CampCall): Promise<Ride> {
   const input = readRide(call.request.body);

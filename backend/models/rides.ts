@@ -1,5 +1,6 @@
+import { type Expression, expressionBuilder, type SqlBool } from 'kysely';
 import { rowsOf } from './rows';
-import type { Db } from './tables';
+import type { Db, Tables } from './tables';
 import type { RideRow } from './tables/travel';
 
 export const rides = rowsOf('rides');
@@ -12,9 +13,15 @@ export interface RideView extends RideRow {
   driverPhone: string | null;
 }
 
+/** `since` keeps the rides that were stamped later. */
 export type RideFilter = Partial<
-  Record<'rides.id' | 'rides.campId' | 'rides.driverId' | 'rides.vehicleId', string>
+  Record<'rides.id' | 'rides.campId' | 'rides.driverId' | 'rides.vehicleId' | 'since', string>
 >;
+
+const ride = expressionBuilder<Tables, 'rides'>();
+
+export const passesRideFilter = ({ since, ...columns }: RideFilter): Expression<SqlBool> =>
+  since ? ride.and(columns).and('rides.updatedAt', '>', since) : ride.and(columns);
 
 export const listRideViews = (db: Db, filter: RideFilter): Promise<RideView[]> =>
   db
@@ -29,7 +36,7 @@ export const listRideViews = (db: Db, filter: RideFilter): Promise<RideView[]> =
       'name as driverName',
       'phone as driverPhone',
     ])
-    .where((where) => where.and(filter))
+    .where(passesRideFilter(filter))
     .orderBy('campId')
     .orderBy('departAt')
     .orderBy('rides.id')

@@ -3,7 +3,7 @@ import type { CampStatus } from '@/types/camps';
 import type { PersonType, RegistrationStatus } from '@/types/registrations';
 import { inBatches } from './batches';
 import { prepared } from './prepared';
-import type { RideFilter } from './rides';
+import { passesRideFilter, type RideFilter } from './rides';
 import { rowsOf } from './rows';
 import type { Db, Tables } from './tables';
 import type { RideRow, SeatRow } from './tables/travel';
@@ -52,7 +52,8 @@ const seatViews = (db: Db) =>
     .orderBy('departAt')
     .orderBy('booking.sequence');
 
-type SeatFilter = RideFilter & Partial<Record<'seats.id' | 'registrationId' | 'userId', string>>;
+type SeatFilter = Omit<RideFilter, 'since'> &
+  Partial<Record<'seats.id' | 'registrationId' | 'userId', string>>;
 
 export const listSeatViews = (db: Db, { userId, ...filter }: SeatFilter): Promise<SeatView[]> =>
   seatViews(db)
@@ -101,6 +102,6 @@ export const countSeats = (db: Db, filter: RideFilter): Promise<SeatCount[]> =>
     .selectFrom('rides')
     .innerJoin('seats', 'seats.rideId', 'rides.id')
     .select(({ fn }) => ['rideId', 'status', fn.countAll<number | string>().as('count')])
-    .where((where) => where.and(filter))
+    .where(passesRideFilter(filter))
     .groupBy(['rideId', 'status'])
     .execute();

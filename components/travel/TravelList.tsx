@@ -11,6 +11,7 @@ import { useEditor } from '@/hooks/useEditor';
 import type { Camp } from '@/types/camps';
 import type { Ride, Vehicle } from '@/types/travel';
 import { joinDetails } from '@/utils/joinDetails';
+import { byDeparture } from '@/utils/rideDays';
 import { RideNotices } from './RideNotices';
 import { RideRow } from './RideRow';
 import { VehicleEditor } from './VehicleEditor';
@@ -40,7 +41,7 @@ export function TravelList({ rides, vehicles, camp: { id: campId, timeZone }, of
     driverId === myId ? 0 : 1 + Number(status === 'departed');
   const listed = rides
     .filter(({ status }) => status !== 'cancelled')
-    .sort((a, b) => lateness(a) - lateness(b));
+    .sort((a, b) => lateness(a) - lateness(b) || byDeparture(a, b));
 
   return (
     <>

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { inBrowser } from '../support/browser';
 import { control, goOffline, holdUp, press, see, seeVerdict, type } from '../support/pages';
-import { childOf, createRide, rideInput } from '../support/rides';
+import { childOf, createRide, hoursAfter, rideInput } from '../support/rides';
 import { createCamp, registeredFamily } from '../support/scenes';
 
 inBrowser('travel', (server, open) => {
@@ -46,7 +46,8 @@ inBrowser('travel', (server, open) => {
     const driver = await open({ as: scene.driver, at: `camps/${camp.id}/rides/${ride.id}` });
     await press(driver, 'Invite member');
     await type(driver, 'Search members', 'helene');
-    await press(driver, 'Hélène Roy');
+    await press(driver, /^Hélène Roy/);
+    await press(driver, 'Invite member');
     await see(member, 'You are invited to a ride');
     await press(member, 'Open');
     await see(driver, /^Full$/);
@@ -79,7 +80,10 @@ inBrowser('travel', (server, open) => {
   test('a passenger boards from the QR on their own screen, once, and on that ride alone', async () => {
     const { camp, ride, path, vehicle, seatsPath, ...scene } = await createRide(server);
     await scene.driver.post(seatsPath, childOf(scene.driver));
-    const home = await scene.driver.post(`${path}/rides`, rideInput(vehicle, { direction: 'fromCamp' }));
+    const home = await scene.driver.post(
+      `${path}/rides`,
+      rideInput(vehicle, { direction: 'fromCamp', departAt: hoursAfter(ride, 72) }),
+    );
     const passenger = await open({ as: await scene.passenger('Ana Lima'), at: 'tickets' });
     await see(passenger, '1 of 2');
     await goOffline(passenger);

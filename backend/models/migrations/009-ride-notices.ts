@@ -4,6 +4,11 @@ import { key, type Migration, ownedBy, required } from './columns';
 export const rideNotices: Migration = async (db) => {
   const { schema } = db;
   await schema.alterTable('rides').addColumn('departedAt', 'text').execute();
+  await schema
+    .alterTable('rides')
+    .addColumn('updatedAt', 'text', (column) => column.notNull().defaultTo(''))
+    .execute();
+  await sql`update rides set "updatedAt" = ${new Date().toISOString()}`.execute(db);
   await sql`update rides set "departedAt" = "departAt" where state = 'departed'`.execute(db);
 
   await schema.alterTable('seats').addColumn('bookingId', 'text').execute();

@@ -15,6 +15,8 @@ export interface RideRow {
   state: 'planned' | 'departed' | 'cancelled';
   /** When the driver said so. */
   departedAt: string | null;
+  /** The stamp of its last change that every member can see. */
+  updatedAt: string;
 }
 
 export interface SeatRow {

@@ -3,11 +3,11 @@ import type { Work } from '../../context';
 import { listRideViews } from '../../models/rides';
 import { listSeatViews, type SeatView } from '../../models/seats';
 import type { RideRow } from '../../models/tables/travel';
-import { outdateBoard } from './rideBoard';
+import { stampRide } from './rideBoard';
 
 /** For a change that every member can see. The event carries no details, so each fetches only what they may. */
-export async function announceRides(work: Work, campId: string): Promise<void> {
-  await outdateBoard(work, campId);
+export async function announceToCamp(work: Work, campId: string, rideId: string): Promise<void> {
+  await stampRide(work, campId, rideId);
   work.afterCommit((live) => live.refreshSoon('rides', campId));
 }
 
@@ -30,13 +30,13 @@ export async function announceDriver(work: Work, driverId: string): Promise<void
   const filter = { 'rides.driverId': driverId };
   const driven = await listRideViews(work.db, filter);
   if (driven.length === 0) return;
-  for (const campId of new Set(driven.map((ride) => ride.campId))) await announceRides(work, campId);
+  for (const { id, campId } of driven) await announceToCamp(work, campId, id);
   for (const seat of await listSeatViews(work.db, filter)) announceSeat(work, seat);
 }
 
 /** For a change to one ride. Its driver and passengers are told by name, since a held household is in no camp's room. */
 export async function announceRide(work: Work, ride: RideRow, seats: SeatView[]): Promise<void> {
-  await announceRides(work, ride.campId);
+  await announceToCamp(work, ride.campId, ride.id);
   const owners = seats.filter(isActiveSeat).map(({ ownerId }) => ownerId);
   for (const ownerId of new Set([ride.driverId, ...owners])) announceSeat(work, { ...ride, ownerId });
 }

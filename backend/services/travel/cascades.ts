@@ -4,7 +4,7 @@ import { listRideViews } from '../../models/rides';
 import { listSeatsOfPeople, lockSeatsOfPeople, type SeatView } from '../../models/seats';
 import type { Actor } from '../moves/actor';
 import { moveSeat } from '../moves/seats';
-import { announceRides } from './announcements';
+import { announceToCamp } from './announcements';
 import { cancelRide } from './departures';
 import { lockRide } from './rideLocks';
 import { haveAllReachedCamp, isAboard, isUpcoming, mayStillLeave } from './rideStages';
@@ -41,8 +41,11 @@ export async function releaseUnusedSeats(
   actor: Actor,
 ): Promise<Boarding[]> {
   const seats = await lockSeatsOfPeople(work.db, registrationIds);
-  for (const seat of seats.filter(isActiveSeat))
-    if (seat.status !== 'boarded') await endSeat(work, seat, 'registration', actor);
+  for (const seat of seats) {
+    if (isActiveSeat(seat) && seat.status !== 'boarded') await endSeat(work, seat, 'registration', actor);
+    // The family's devices still hold the ride with this name in it.
+    else await announceToCamp(work, seat.campId, seat.rideId);
+  }
   return toBoardings(seats, work.now());
 }
 
@@ -66,7 +69,7 @@ export async function withdrawDriver(
       await cancelRide(work, ride.id, actor);
   }
   // Past rides stay, but may lose their vehicle or their driver's name.
-  for (const camp of new Set(driven.map((ride) => ride.campId))) await announceRides(work, camp);
+  for (const ride of driven) await announceToCamp(work, ride.campId, ride.id);
 }
 
 const progress = (seat: SeatView): number => Number(hasTicket(seat)) + Number(seat.status === 'boarded');

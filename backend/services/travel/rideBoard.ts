@@ -1,10 +1,12 @@
 import { LRUCache } from 'lru-cache';
 import { groupBy } from '@/utils/groupBy';
+import { byDeparture } from '@/utils/rideDays';
 import { hasTicket } from '@/utils/seats';
 import type { Reader, Work } from '../../context';
-import { listRideViews, type RideFilter, type RideView } from '../../models/rides';
+import { listRideViews, type RideFilter, rides, type RideView } from '../../models/rides';
 import { countSeats, type SeatCount } from '../../models/seats';
-import { raiseStamp, readStamp } from '../../models/sync';
+import { raiseStamp } from '../../models/sync';
+import { readSyncPoint, type SyncPoint } from '../shared/syncPoints';
 
 /** A ride with all that is the same for every caller. */
 export interface PostedRide extends RideView {
@@ -24,18 +26,26 @@ export async function listPostedRides({ db }: Reader, filter: RideFilter): Promi
 }
 
 const scopeOf = (campId: string): string => `rides ${campId}`;
-const boards = new LRUCache<string, { stamp: string; rides: PostedRide[] }>({ max: 8 });
+const boards = new LRUCache<string, { syncedAt: string; rides: PostedRide[] }>({ max: 8 });
 
-export const outdateBoard = ({ db, now }: Work, campId: string): Promise<unknown> =>
-  raiseStamp(db, scopeOf(campId), now());
+export async function stampRide({ db, now }: Work, campId: string, id: string): Promise<void> {
+  await rides.update(db, id, { updatedAt: await raiseStamp(db, scopeOf(campId), now()) });
+}
 
-/** A camp's rides, read once for all who ask. The stamp is in the database, so any server can tell that they changed. */
-export async function readBoard(reader: Reader, campId: string): Promise<PostedRide[]> {
-  // Read first: a change that lands during the other reads then outdates them.
-  const stamp = await readStamp(reader.db, scopeOf(campId));
+export interface Board extends SyncPoint {
+  rides: PostedRide[];
+}
+
+/** A camp's rides, each read once for all who ask. Stamps are in the database, so any server can tell what changed. */
+export async function readBoard(reader: Reader, campId: string): Promise<Board> {
+  const point = await readSyncPoint(reader, scopeOf(campId));
   const known = boards.get(campId);
-  if (known?.stamp === stamp) return known.rides;
-  const rides = await listPostedRides(reader, { 'rides.campId': campId });
-  boards.set(campId, { stamp, rides });
-  return rides;
+  if (known?.syncedAt === point.syncedAt) return { ...point, rides: known.rides };
+
+  const since = point.trust(known?.syncedAt);
+  const changed = await listPostedRides(reader, { 'rides.campId': campId, since });
+  const byId = new Map([...(since && known ? known.rides : []), ...changed].map((ride) => [ride.id, ride]));
+  const board = { ...point, rides: [...byId.values()].sort(byDeparture) };
+  boards.set(campId, board);
+  return board;
 }

@@ -19,6 +19,13 @@ export const isUpcoming = ({ state, departAt }: Timing, now: string): boolean =>
 export const mayStillLeave = ({ state, departAt }: Timing, now: string): boolean =>
   state === 'planned' && isWithinADayOf(departAt, now);
 
+/** Whether the clock may have moved a ride on to its next stage between two moments. */
+export function hasAged({ state, departAt }: Timing, sinceMs: number, now: string): boolean {
+  if (state !== 'planned' || departAt > now) return false;
+  const dueMs = Date.parse(departAt);
+  return dueMs > sinceMs || (dueMs + DAY_MS > sinceMs && !isWithinADayOf(departAt, now));
+}
+
 export const hasReachedCamp = ({ direction, registrationStatus }: SeatView): boolean =>
   direction === 'toCamp' && registrationStatus === 'checkedIn';
 

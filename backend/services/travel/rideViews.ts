@@ -1,4 +1,5 @@
 import type { CampRole } from '@/types/camps';
+import type { List } from '@/types/lists';
 import type { Ride, Seat } from '@/types/travel';
 import { groupBy } from '@/utils/groupBy';
 import { isActiveSeat, takesRoom } from '@/utils/seats';
@@ -7,7 +8,7 @@ import { findSeatView, listAccountSeats, listSeatsOfRides, type SeatView } from 
 import { forbidden, found } from '../../refusal';
 import { giveWay } from '../../rightOfWay';
 import { listPostedRides, type PostedRide, readBoard } from './rideBoard';
-import { hasLapsed, isLate, isUpcoming } from './rideStages';
+import { hasAged, hasLapsed, isLate, isUpcoming } from './rideStages';
 
 export interface Viewer {
   userId: string;
@@ -15,6 +16,11 @@ export interface Viewer {
 }
 
 const RIDES_PER_STEP = 40;
+const NEVER = new Date(0).toISOString();
+/** Stamps that follow each other closely run ahead of the clock. */
+const STAMP_LEAD_MS = 60_000;
+
+const byRide = (seats: SeatView[]): Map<string, SeatView[]> => groupBy(seats, ({ rideId }) => rideId);
 
 /** Staff keep seeing whom the car left behind, so that they can phone. */
 const isListed = (seat: SeatView): boolean => isActiveSeat(seat) || seat.endedBy === 'departure';
@@ -90,12 +96,27 @@ function keepOwn(board: PostedRide[], ownSeats: Map<string, SeatView[]>, userId:
   return own;
 }
 
-export async function getRides(backend: Backend, viewer: Viewer, campId: string): Promise<Ride[]> {
+/** A member is sent their own rides, and of the others only those that changed after `updatedSince`. */
+export async function getRides(
+  backend: Backend,
+  viewer: Viewer,
+  campId: string,
+  updatedSince?: string,
+): Promise<List<Ride>> {
   const { db } = backend;
-  const byRide = (seats: SeatView[]): Map<string, SeatView[]> => groupBy(seats, ({ rideId }) => rideId);
+  const { userId, role } = viewer;
   const board = await readBoard(backend, campId);
   const seats = byRide(await listAccountSeats(db, viewer));
-  const rides = viewer.role === 'visitor' ? keepOwn(board, seats, viewer.userId) : board;
+  const now = backend.now();
+  const since = role === 'member' && updatedSince !== NEVER ? board.trust(updatedSince) : '';
+  const sinceMs = Date.parse(since) - STAMP_LEAD_MS;
+  const isNews = (ride: PostedRide): boolean =>
+    !since ||
+    ride.updatedAt > since ||
+    ride.driverId === userId ||
+    seats.has(ride.id) ||
+    hasAged(ride, sinceMs, now);
+  const rides = role === 'visitor' ? keepOwn(board.rides, seats, userId) : board.rides.filter(isNews);
 
   const staffed = rides.filter((ride) => isStaff(ride, viewer)).map(({ id }) => id);
   while (staffed.length > 0) {
@@ -103,8 +124,9 @@ export async function getRides(backend: Backend, viewer: Viewer, campId: string)
     byRide(step).forEach((ofRide, id) => seats.set(id, ofRide));
     if (staffed.length > 0) await giveWay();
   }
-  const now = backend.now();
-  return rides.map((ride) => toRide(ride, seats.get(ride.id) ?? [], viewer, now));
+  const items = rides.map((ride) => toRide(ride, seats.get(ride.id) ?? [], viewer, now));
+  // What another role saw is nothing to build on.
+  return { items, removedIds: [], syncedAt: role === 'member' ? board.syncedAt : NEVER, whole: !since };
 }
 
 export async function getRide(reader: Reader, viewer: Viewer, id: string): Promise<Ride> {

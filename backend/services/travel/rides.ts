@@ -39,7 +39,11 @@ export async function createRide(
     throw brokenRule('too_many_rides', undefined, MOST_RIDES);
   const ride = { ...input, id: newId(), campId, driverId, town: townNear(input.pickupLat, input.pickupLng) };
   await refuseBusyDriver(work, driverId, ride);
-  await announceRide(work, await rides.insert(db, { ...ride, state: 'planned', departedAt: null }), []);
+  await announceRide(
+    work,
+    await rides.insert(db, { ...ride, state: 'planned', departedAt: null, updatedAt: work.now() }),
+    [],
+  );
   return ride.id;
 }
 

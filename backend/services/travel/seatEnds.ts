@@ -6,7 +6,7 @@ import { findSeatView, type SeatView } from '../../models/seats';
 import { found, Refusal } from '../../refusal';
 import { type Actor, BY_SYSTEM } from '../moves/actor';
 import { moveSeat } from '../moves/seats';
-import { announceRides } from './announcements';
+import { announceToCamp } from './announcements';
 import { notify, notifyDriver } from './notices';
 import { hasLapsed, hasReachedCamp, isAboard } from './rideStages';
 
@@ -37,7 +37,7 @@ export async function endSeat(work: Work, seat: SeatView, endedBy: Ending, actor
   if (hasLapsed(seat, work.now())) return void (await expireOffers(work, [seat]));
   const [why, kind] = ENDINGS[endedBy];
   await moveSeat(work, seat, 'declined', { actor, why, changes: { endedBy } });
-  await announceRides(work, seat.campId);
+  await announceToCamp(work, seat.campId, seat.rideId);
   const isOldNews = seat.status === 'boarded' || (endedBy === 'departure' && hasReachedCamp(seat));
   if (!isOldNews) await (endedBy === 'registration' ? notifyDriver : notify)(work, seat, kind, actor);
 }

@@ -11,7 +11,7 @@ import type { SeatRow } from '../../models/tables/travel';
 import { brokenRule, forbidden, found } from '../../refusal';
 import { type Actor, BY_SYSTEM, byUser } from '../moves/actor';
 import { moveSeat, recordNewSeats } from '../moves/seats';
-import { announceRides, announceSeat } from './announcements';
+import { announceSeat, announceToCamp } from './announcements';
 import { refuseDrivingPassenger } from './clashes';
 import { notify } from './notices';
 import { type LockedRide, lockRide, lockSeat, refuseEndedRide } from './rideLocks';
@@ -105,7 +105,7 @@ async function place(
     await recordNewSeats(work, [{ ...row, campId }], { actor, why: start });
     announceSeat(work, { ...locked.ride, ownerId: booking.userId });
   }
-  await announceRides(work, campId);
+  await announceToCamp(work, campId, rideId);
   return found(await findSeatView(work.db, id));
 }
 
@@ -163,7 +163,7 @@ export async function acceptSeat(work: Work, userId: string, id: string): Promis
     await refuseDrivingPassenger(work, seat, locked.ride);
     changes.ticketToken = await renewToken(work, seat);
     await notify(work, seat, 'confirmed', actor);
-    await announceRides(work, seat.campId);
+    await announceToCamp(work, seat.campId, seat.rideId);
   }
   await moveSeat(work, seat, hasTicket(seat) ? seat.status : 'confirmed', {
     actor,
