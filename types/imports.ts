@@ -22,9 +22,14 @@ export type ColumnUse = ImportField | 'ignored';
 export const DATE_ORDERS = ['dmy', 'mdy'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
+/** What Excel's CSV types for Windows, Macintosh and MS-DOS write where our three languages are spoken. */
+export const OLD_ENCODINGS = ['Windows-1252', 'MacRoman', 'cp850'] as const;
+export type OldEncoding = (typeof OLD_ENCODINGS)[number];
+
 /** What the organizer says about a file. */
 export interface ImportChoices {
   dateOrder?: DateOrder;
+  encoding?: OldEncoding;
   /** The use of each column, in place of what its heading suggests. */
   columns?: ColumnUse[];
   /** Which of the rows with no age are children. */
@@ -69,6 +74,8 @@ export interface ImportReport {
   problems: RowProblem[];
   /** The workbook's other sheets that hold something, and were not read. */
   otherSheets: string[];
+  /** Set for a file that is not Unicode. In a short list it is a guess, which the organizer can correct. */
+  encoding?: OldEncoding;
 }
 
 /** An import that was saved. */

@@ -5,6 +5,7 @@ import {
   IMPORT_LIMITS,
   type ImportChoices,
   type ImportReport,
+  OLD_ENCODINGS,
   type RosterImport,
 } from '@/types/imports';
 import type { List } from '@/types/lists';
@@ -32,6 +33,7 @@ const readChoices = inputReader(
   Joi.object<ImportChoices & { preview?: boolean }>({
     preview: Joi.boolean().empty(''),
     dateOrder: field.oneOf(DATE_ORDERS).empty(''),
+    encoding: field.oneOf(OLD_ENCODINGS).empty(''),
     columns: commaList([...IMPORT_FIELDS, 'ignored'].join('|'), String),
     childRows: commaList('\\d+', Number),
   }),

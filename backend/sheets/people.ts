@@ -124,8 +124,8 @@ function readPerson(
 /** Reads the people of the sheet that looks most like a list of them. */
 export function readPeople(tables: Table[], choices: ImportChoices, today: string): SheetReading {
   const [sheet, ...others] = tables
-    .map(({ name, rows }) => ({
-      name,
+    .map(({ rows, ...table }) => ({
+      ...table,
       header: findHeader(rows),
       filled: rows.flatMap((cells, index) =>
         cells.some(tidy) ? { index, cells: cells.slice(0, IMPORT_LIMITS.columns).map(tidy) } : [],
@@ -155,6 +155,7 @@ export function readPeople(tables: Table[], choices: ImportChoices, today: strin
     columns,
     people: [],
     problems: [],
+    encoding: sheet.encoding,
     otherSheets: others.map(({ name }) => name),
   };
   if (!namesPeople(uses))

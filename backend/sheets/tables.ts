@@ -4,7 +4,7 @@ import { fileTypeFromBuffer } from 'file-type';
 import iconv from 'iconv-lite';
 import { detect } from 'jschardet';
 import Papa from 'papaparse';
-import { IMPORT_LIMITS } from '@/types/imports';
+import { IMPORT_LIMITS, OLD_ENCODINGS, type OldEncoding } from '@/types/imports';
 import { MEGABYTE } from '@/utils/limits';
 import { badInput, Refusal } from '../refusal';
 import { dayOfSerial } from './dates';
@@ -13,34 +13,23 @@ export interface Table {
   name: string;
   /** Each cell as text, a date cell as `YYYY-MM-DD`. Blank rows stay, so that rows keep their numbers. */
   rows: string[][];
+  encoding?: OldEncoding;
 }
 
-// What Excel's "Save as" writes where our three languages are spoken.
-const ENCODINGS = [
-  'utf-8',
-  'utf-8-sig',
-  'utf-16',
-  'utf-16-le',
-  'utf-16-be',
-  'cp1252',
-  'mac-roman',
-  'cp850',
-  'ascii',
-];
+const ENCODINGS = ['ascii', 'utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'utf-16-be', ...OLD_ENCODINGS];
 
 export const tooLarge = (reason: 'sheet_too_large' | 'too_many_rows', limit: number): Refusal =>
   new Refusal(413, { reason, field: 'file', limit });
 
-function readText(bytes: Buffer): Table {
-  const text = iconv
-    .decode(bytes, detect(bytes, { detectEncodings: ENCODINGS }).encoding ?? '')
-    .replace(/\r\n?/g, '\n');
+function readText(bytes: Buffer, chosen: OldEncoding | undefined): Table {
+  const encoding = chosen ?? detect(bytes, { detectEncodings: ENCODINGS }).encoding ?? '';
+  const text = iconv.decode(bytes, encoding.replace('-SIG', '')).replace(/\r\n?/g, '\n');
   // Blank lines would mislead the guess.
   const { delimiter } = Papa.parse(text, { preview: 1, skipEmptyLines: 'greedy' }).meta;
   const { data, errors } = Papa.parse<string[]>(text, { delimiter });
   const swallowed = errors.find(({ code }) => code === 'MissingQuotes');
   if (swallowed) throw badInput('unclosed_quote', 'file', (swallowed.row ?? 0) + 1);
-  return { name: '', rows: data };
+  return { name: '', rows: data, encoding: OLD_ENCODINGS.find((name) => name === encoding) };
 }
 
 /** Unpacks no more than each part declares, and hands on that very content. */
@@ -75,8 +64,8 @@ function readWorkbook(bytes: Uint8Array): Table[] {
 }
 
 /** The sheets of a workbook, or the one table of a CSV file or of pasted cells. */
-export async function readTables(bytes: Buffer): Promise<Table[]> {
+export async function readTables(bytes: Buffer, encoding?: OldEncoding): Promise<Table[]> {
   const kind = (await fileTypeFromBuffer(bytes))?.ext ?? '';
   if (['xlsx', 'xlsm', 'ods', 'zip'].includes(kind)) return readWorkbook(repackWithinLimit(bytes));
-  return kind === 'cfb' ? readWorkbook(bytes) : [readText(bytes)];
+  return kind === 'cfb' ? readWorkbook(bytes) : [readText(bytes, encoding)];
 }

@@ -5,10 +5,11 @@ import { ChoiceField } from '@/components/ui/Fields';
 import { Note } from '@/components/ui/Note';
 import type { ListImport } from '@/hooks/imports';
 import { useFailureText } from '@/hooks/useFailureText';
-import { DATE_ORDERS, type ImportReport, type RowProblem } from '@/types/imports';
+import { DATE_ORDERS, type ImportReport, OLD_ENCODINGS, type RowProblem } from '@/types/imports';
 import { joinDetails } from '@/utils/joinDetails';
 
 const MOST_PROBLEMS_SHOWN = 200;
+const SYSTEMS = { 'Windows-1252': 'Windows', MacRoman: 'Mac', cp850: 'MS-DOS' };
 
 /** What the file leaves open, and what must be corrected in it. */
 export function ImportQuestions({ report, list }: { report: ImportReport; list: ListImport }): ReactNode {
@@ -28,6 +29,17 @@ export function ImportQuestions({ report, list }: { report: ImportReport; list: 
     <>
       {report.otherSheets.length > 0 && (
         <Note tone="warning" text={t('imports.otherSheets', { names: report.otherSheets.join(', ') })} />
+      )}
+      {report.encoding && (
+        <ChoiceField
+          label={t('imports.encoding', {
+            name: report.people.find(({ personName }) => /[^ -~]/.test(personName))?.personName ?? '',
+          })}
+          options={OLD_ENCODINGS}
+          labelOf={(encoding) => SYSTEMS[encoding]}
+          value={report.encoding}
+          onChange={(encoding) => choose({ encoding })}
+        />
       )}
       {(ambiguous ?? choices.dateOrder) && (
         <ChoiceField

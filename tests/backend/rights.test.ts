@@ -1,30 +1,62 @@
 import { expect, test } from 'vitest';
 import { routes } from '@/backend/routes';
-import { caller, signIn } from '../support/client';
-import { CALLERS, RIGHTS, sceneForRoute } from '../support/routeTable';
-import { coOrganizer, createCamp, createUser, registeredFamily } from '../support/scenes';
-import { onBothDatabases } from '../support/server';
+import { CALLERS, createRouteScene, pathIn, withEveryCaller } from '../support/routeScenes';
+import { ANYONE, PASSES, RIGHTS } from '../support/routeTable';
 
-test('the table holds every route', () => {
+test('the table holds every route and every caller', () => {
   expect(Object.keys(RIGHTS).sort()).toEqual(routes.map(({ method, path }) => `${method} ${path}`).sort());
+  expect(Object.keys(CALLERS).sort()).toEqual(ANYONE.toSorted());
 });
 
-onBothDatabases((server) => {
-  test.each(Object.entries(RIGHTS))('%s', async (route, [allowed, bodyFor]) => {
-    const { method, path, scene } = await sceneForRoute(server, route);
-    const users = {
-      nobody: caller(server.url),
-      stranger: await createUser(server, 'Stranger'),
-      otherOrganizer: await coOrganizer(server, await createCamp(server)),
-      member: await registeredFamily(server, scene.camp),
-      organizer: await signIn(server, 'organizer'),
-    };
+const guarded = Object.entries(RIGHTS).filter(([, [allowed]]) => allowed !== ANYONE);
+const open = Object.keys(RIGHTS).filter((route) => RIGHTS[route][0] === ANYONE);
+const methodOf = (route) => route.split(' ')[0];
 
-    for (const name of CALLERS) {
-      const { status } = await users[name].call(method, path, await bodyFor?.(scene, users[name]));
+function refusalsFor(name) {
+  if (['nobody', 'revokedPass', 'expiredPass'].includes(name)) return [401];
+  return PASSES.includes(name) ? [401, 403] : [403, 404];
+}
+
+withEveryCaller((server) => {
+  // A refused call changes nothing, so all of them share one scene.
+  let shared;
+  async function sharedScene() {
+    if (shared) return shared;
+    shared = { ...(await createRouteScene(server)), callers: {} };
+    for (const name of ANYONE) shared.callers[name] = await CALLERS[name](shared);
+    return shared;
+  }
+
+  test.each(open)('%s asks for no right', async (route) => {
+    const scene = await sharedScene();
+    const path = await pathIn(scene, route);
+    for (const [name, user] of Object.entries(scene.callers))
+      expect([200, 400, 404], `as ${name}`).toContain((await user.call(methodOf(route), path)).status);
+  });
+
+  test.each(guarded)('%s refuses all others', async (route, [allowed, bodyFor]) => {
+    const scene = await sharedScene();
+    const path = await pathIn(scene, route);
+    for (const name of ANYONE.filter((other) => !allowed.includes(other))) {
+      const user = scene.callers[name];
+      const { status } = await user.call(methodOf(route), path, await bodyFor?.(scene, user));
+      expect(refusalsFor(name), `as ${name}`).toContain(status);
+    }
+  });
+
+  test.each(guarded)('%s admits its own', async (route, [allowed, bodyFor]) => {
+    const usesUpItsRecord = /^delete .*:id|adopt$/.test(route);
+    let scene;
+    for (const name of allowed) {
+      if (!scene || usesUpItsRecord) scene = await createRouteScene(server);
+      const user = await CALLERS[name](scene);
+      const { status, body } = await user.call(
+        methodOf(route),
+        await pathIn(scene, route),
+        await bodyFor?.(scene, user),
+      );
       // A 409 is a rule's answer, which only someone with the right gets to hear.
-      const expected = allowed.includes(name) ? [200, 409] : name === 'nobody' ? [401] : [403, 404];
-      expect(expected, `as ${name}`).toContain(status);
+      expect([200, 409], `as ${name}: ${body.reason} ${body.field}`).toContain(status);
     }
   });
 });

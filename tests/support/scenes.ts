@@ -17,6 +17,7 @@ export const campInput = (details) => ({
 
 export async function createUser(server, name, idToken) {
   const user = await signIn(server, idToken);
+  if (server.joinCode) await user.post('/me/join', { code: server.joinCode });
   return { ...user, user: await user.patch('/me', { name }) };
 }
 
