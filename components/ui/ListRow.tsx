@@ -18,8 +18,12 @@ export function ListRow({ title, detail, leading, trailing, tags, onPress }: Pro
   const Body = onPress ? Touchable : View;
   return (
     <View className="bg-surface">
-      <View className="flex-row items-center">
-        <Body onPress={onPress} className="flex-1 flex-row items-center gap-3 py-2.5 pl-4 pr-3">
+      {/* With large text the trailing part takes a line of its own, so that no word is broken. */}
+      <View className="flex-row flex-wrap items-center justify-end">
+        <Body
+          onPress={onPress}
+          className="shrink grow basis-40 web:basis-[min-content] flex-row items-center gap-3 py-2.5 pl-4 pr-3"
+        >
           {leading}
           <View className="min-h-10 flex-1 justify-center">
             <Text variant="strong">{title}</Text>

@@ -42,13 +42,15 @@ export function Screen({
   return (
     <KeyboardAvoidingView behavior="padding" className={`flex-1 bg-page ${isCovered ? 'invisible' : ''}`}>
       <LinearGradient colors={[colors.headerTop, colors.headerBottom]} style={{ paddingTop: top }}>
-        <View className="min-h-14 flex-row items-center gap-1 px-2">
+        <View className="min-h-14 flex-row flex-wrap items-center gap-1 px-2">
           {isTab ? (
-            <View className="w-16 items-start">{demoLabel}</View>
+            <View className="min-w-[64px] items-start">{demoLabel}</View>
           ) : (
             <IconButton icon="arrow-back" label={t('common.back')} onPress={onBack ?? navigation.goBack} />
           )}
-          <View className={`flex-1 py-1 ${isTab ? 'items-center' : ''}`}>
+          <View
+            className={`shrink grow basis-20 web:basis-[min-content] py-1 ${isTab ? 'items-center' : ''}`}
+          >
             <Text role="heading" variant={isTab ? 'title' : 'heading'} numberOfLines={2}>
               {title}
             </Text>
@@ -59,7 +61,7 @@ export function Screen({
             ) : null}
           </View>
           {!isTab && demoLabel}
-          <View className={isTab ? 'w-16 items-end' : ''}>
+          <View className={isTab ? 'min-w-[64px] items-end' : ''}>
             {command && <IconButton color={colors.action} {...command} />}
           </View>
         </View>

@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import sharp from 'sharp';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { MEGABYTE } from '@/utils/limits';
 import { caller } from '../support/client';
 import { add, formWith, PHOTO, TUNE } from '../support/content';
@@ -8,6 +8,14 @@ import { createCamp, createUser, inDays } from '../support/scenes';
 import { onBothDatabases } from '../support/server';
 
 const padded = (bytes, size) => Buffer.concat([bytes], size);
+
+/** The fixture with other sizes in its header, which is all that is read before the refusal. */
+function heicOfSize(width, height) {
+  const heic = readFileSync('tests/fixtures/photo.heic');
+  heic.writeUInt32BE(width, heic.indexOf('ispe') + 8);
+  heic.writeUInt32BE(height, heic.indexOf('ispe') + 12);
+  return heic;
+}
 
 onBothDatabases((server) => {
   const storedFiles = () => readdirSync(server.backend.settings.dataDir, { recursive: true }).sort();
@@ -57,11 +65,26 @@ onBothDatabases((server) => {
       [photos, '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>', '400 unreadable_photo'],
       [photos, '', '400 unreadable_photo'],
       [audio, PHOTO, '400 unreadable_audio'],
+      [photos, heicOfSize(12_000, 9000), '413 too_many_pixels'],
+      [audio, TUNE.subarray(0, 12), '400 unreadable_audio'],
+      [audio, padded(Buffer.from('fffb9000', 'hex'), 12), '400 unreadable_audio'],
       [audio, 'ID3', '400 unreadable_audio'],
     ];
     for (const [path, bytes, refusal] of cases)
       expect(await organizer.outcome('post', path, formWith(bytes, 'a.mp3'))).toBe(refusal);
     expect(storedFiles()).toEqual(before);
+  });
+
+  test('a photo whose commit was never answered keeps its files', async () => {
+    const { organizer, photos } = await campWithMedia();
+    const { write } = server.backend;
+    vi.spyOn(server.backend, 'write').mockImplementationOnce(async (job) => {
+      await write(job);
+      throw new Error('Connection terminated unexpectedly');
+    });
+    expect(await organizer.outcome('post', photos, formWith(PHOTO))).toBe('503 storage_unavailable');
+    const [{ url }] = await organizer.items(photos);
+    expect(await organizer.outcome('get', url)).toBe('200');
   });
 
   test('replacing audio, and deleting a song, a photo or an album, removes the files', async () => {

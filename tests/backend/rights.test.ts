@@ -45,7 +45,7 @@ withEveryCaller((server) => {
   });
 
   test.each(guarded)('%s admits its own', async (route, [allowed, bodyFor]) => {
-    const usesUpItsRecord = /^delete .*:id|adopt$/.test(route);
+    const usesUpItsRecord = /^delete .*:id/.test(route);
     let scene;
     for (const name of allowed) {
       if (!scene || usesUpItsRecord) scene = await createRouteScene(server);

@@ -29,6 +29,57 @@ inBrowser('albums', (server, open) => {
       .toBe(1200);
   });
 
+  test('uploads go on when the album is left, and those that failed are named and sent again', async () => {
+    const scene = await createCamp(server);
+    const album = await add(scene, 'albums');
+    const page = await open({ as: scene.organizer, at: `camps/${scene.camp.id}/albums/${album.id}` });
+    const held = [];
+    await page.route('**/photos', (route) =>
+      route.request().method() === 'POST' && held.length < 2 ? held.push(route) : route.fallback(),
+    );
+    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, /^Upload photos/)]);
+    const photos = ['a.jpg', 'b.jpg', 'c.jpg'].map((name) => ({
+      name,
+      mimeType: 'image/jpeg',
+      buffer: PHOTO,
+    }));
+    await chooser.setFiles([
+      ...photos,
+      { name: 'notes.txt', mimeType: 'text/plain', buffer: Buffer.from('Hi') },
+    ]);
+    await press(page, 'Back');
+    await press(page, /First day/);
+    await see(page, /0 of 4/);
+    for (const index of [0, 1]) {
+      await expect.poll(() => held.length).toBe(index + 1);
+      await held[index].abort();
+    }
+    await see(page, /a.jpg · No answer[^]*b.jpg · No answer[^]*notes.txt · This is not a photo/);
+    await press(page, 'Try again');
+    await control(page, 'Photo 3').waitFor();
+    expect(await scene.organizer.items(`/albums/${album.id}/photos`)).toHaveLength(3);
+  });
+
+  test('a picture that failed to load comes when the signal is back', async () => {
+    const scene = await createCamp(server);
+    const album = await add(scene, 'albums');
+    await scene.organizer.post(`/albums/${album.id}/photos`, formWith(PHOTO));
+    const page = await open({
+      as: scene.organizer,
+      at: `camps/${scene.camp.id}/albums/${album.id}`,
+      before: (opening) => opening.route('**/thumb', (route) => route.abort()),
+    });
+    await page.waitForLoadState('networkidle');
+    await page.unrouteAll();
+    await expect
+      .poll(() =>
+        control(page, 'Photo 1')
+          .locator('img')
+          .evaluate((image) => image.naturalWidth),
+      )
+      .toBe(400);
+  });
+
   test('200 photos of mixed shapes scroll in fixed square cells that never overlap', async () => {
     const scene = await createCamp(server);
     const album = await add(scene, 'albums');

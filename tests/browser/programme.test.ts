@@ -44,7 +44,16 @@ inBrowser('the programme', (server, open) => {
     });
     await see(home, 'Under way: day 2 of 3');
     await see(home, 'Supper is at six.');
-    await expect.poll(() => text(home, /^Item/).allTextContents()).toEqual(['Item 10', 'Item 11', 'Item 12']);
+    await expect
+      .poll(() => text(home, /^Item/).allTextContents())
+      .toEqual(['Item 8', 'Item 10', 'Item 11', 'Item 12']);
+    await press(home, 'Camps', 'tab');
+    await home.getByRole('textbox').fill('past 1');
+    await see(home, 'Past 1');
+
+    await createCamp(own, { featured: true });
+    const { camp } = await createCamp(own, { featured: true, title: 'Our Camp', startDate: inDays(12) });
+    await see(await open({ on: own, as: await registeredFamily(own, camp) }), 'Our Camp');
   });
 
   test('after one sync and a reload offline, schedule, songs, announcements and tickets open, and Send is disabled', async () => {
@@ -152,6 +161,7 @@ inBrowser('the programme', (server, open) => {
     await see(page, /0:0[67] \//);
     await press(page, 'Download audio');
     await see(page, 'Downloaded');
+    await see(page, /0:0[67] \//);
 
     await goOffline(page);
     await page.reload();
@@ -163,6 +173,33 @@ inBrowser('the programme', (server, open) => {
     await see(page, /^0 MB/);
     await page.goto('tickets');
     expect(await control(page, 'QR code of Ana Lima', 'img').boundingBox()).not.toBeNull();
+  });
+
+  test('audio that broke off says so and goes on from its place, and a download does not stop it', async () => {
+    const scene = await createCamp(server);
+    const song = await scene.organizer.post(`/songs/${(await add(scene, 'songs')).id}/audio`, formWith(TUNE));
+    const page = await open({
+      as: scene.organizer,
+      at: `camps/${scene.camp.id}/songs/${song.id}`,
+      before: (opening) =>
+        opening.addInitScript(
+          'window.Audio = class extends Audio { play() { window.sound = this; return super.play(); } }',
+        ),
+    });
+    await press(page, 'Play');
+    await see(page, /0:0[2-6] \//);
+    // What a media element does when its connection is lost.
+    await page.evaluate(
+      'window.broken = sound; sound.pause(); setTimeout(() => sound.dispatchEvent(new Event("error")), 100)',
+    );
+    await see(page, 'The sound broke off');
+    expect(
+      await (await page.waitForFunction('sound !== broken && sound.currentTime')).jsonValue(),
+    ).toBeGreaterThanOrEqual(2);
+    await page.evaluate('sound.loop = true');
+    await press(page, 'Download audio');
+    await see(page, 'Downloaded');
+    expect(await page.evaluate('sound.paused')).toBe(false);
   });
 
   test('a crashed screen is reported without the session, and offers to try again', async () => {

@@ -66,6 +66,15 @@ test('a reminder follows its item when a sync shows that it moved or was deleted
   await waitFor(() => expect(scheduledTimes()).toEqual([]));
 });
 
+test('an item that moves to start within the lead reminds at once', async () => {
+  const { id, campId } = await openSchedule();
+  setPhoneClock('2040-03-25T08:00:00Z');
+  await pressBell();
+  await patch(`/schedule/${id}`, { start: '09:10' });
+  liveEmitter.emit('changed', { topic: 'schedule', campId });
+  await waitFor(() => expect(scheduledTimes()).toEqual(['2040-03-25T08:00:03.000Z']));
+});
+
 test('a bell at 09:50 for 10:00 schedules nothing in the past, and says so', async () => {
   await openSchedule();
   setPhoneClock('2040-03-25T08:50:00Z');

@@ -1,6 +1,8 @@
 import { signIn } from './client';
-import { holdUp, press, see, seeVerdict } from './pages';
+import { holdUp, press, see, seeVerdict, type } from './pages';
 import { drawQr } from './qr';
+
+const LIST = 'Name,Born,Phone\nMarta Reis,,555 0100\nTiago Reis,2017-05-06,555 0100';
 
 /** Every screen and sheet of the demo, by the account that sees it: an address, then what to press there. */
 export async function tourOfDemo(server, words) {
@@ -49,6 +51,11 @@ export async function tourOfDemo(server, words) {
       [`${camp}/scanner`, scanFamily],
       [`${camp}/roster`, /^Davi/],
       [`${camp}/scans`],
+      [`${camp}/passes`],
+      [`${camp}/roll-calls`],
+      [`${camp}/import`, (page) => type(page, words.imports.paste, LIST), words.imports.readPasted],
+      [`${camp}/badges`],
+      ['accounts'],
       [`${camp}/teams`, words.teams.add],
       [`${camp}/reveal`],
       [`${camp}/schedule`, words.schedule.add],
@@ -57,6 +64,13 @@ export async function tourOfDemo(server, words) {
       [`${camp}/community`, tab(words.polls.title), words.polls.edit],
     ],
   };
+}
+
+export async function untilAtRest(page) {
+  await page.getByRole('heading').first().waitFor();
+  await page.waitForFunction(
+    () => !document.querySelector('[role=progressbar]') && document.getAnimations().length === 0,
+  );
 }
 
 /** Walks a tour, and calls `look` at every stop and after every press. */
@@ -70,10 +84,7 @@ export async function walk(server, open, tour, options, look) {
     for (const [address, ...steps] of stops) {
       for (const step of [() => page.goto(address), ...steps]) {
         await (typeof step === 'function' ? step(page) : press(page, step));
-        await page.getByRole('heading').first().waitFor();
-        await page.waitForFunction(
-          () => !document.querySelector('[role=progressbar]') && document.getAnimations().length === 0,
-        );
+        await untilAtRest(page);
         await look(page, `${account} ${address}`);
       }
     }
