@@ -14,15 +14,31 @@ const STILL_WRITTEN = ['meta', 'sessions', 'knownDevices', RELAY_TABLE];
 export const isRefusedWrite = (error: unknown): boolean =>
   error instanceof Error && error.message === REFUSAL;
 
+const listGuardedTables = async (db: Db): Promise<string[]> =>
+  (await listTables(db)).filter((table) => !STILL_WRITTEN.includes(table));
+
 async function listTriggers(db: Db): Promise<{ name: string; table: string; event: string }[]> {
-  const tables = (await listTables(db)).filter((table) => !STILL_WRITTEN.includes(table));
-  return tables.flatMap((table) =>
+  return (await listGuardedTables(db)).flatMap((table) =>
     EVENTS.map((event) => ({ name: `refuse_${event}_${table}`, table, event })),
   );
 }
 
+/** Steps back and tries again whenever a writer is in the way, so that no call is ended as a deadlock. */
+async function waitForWriters(db: Db): Promise<void> {
+  const tables = sql.join((await listGuardedTables(db)).map((table) => sql.table(table)));
+  await sql`do $$ begin
+    set local lock_timeout = '100ms';
+    loop begin
+      lock table ${tables} in share row exclusive mode;
+      exit;
+    exception when lock_not_available then end; end loop;
+    set local lock_timeout to default;
+  end $$`.execute(db);
+}
+
 export async function refuseWrites(db: Db): Promise<void> {
   if (isPostgres(db)) {
+    await waitForWriters(db);
     await sql`create function refuse_write() returns trigger language plpgsql
       as $$ begin raise exception ${sql.lit(REFUSAL)}; end $$`.execute(db);
   }

@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
 import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { sql } from 'kysely';
@@ -7,8 +8,9 @@ import { expect, onTestFinished, test } from 'vitest';
 import { logger } from '@/backend/config/logger';
 import { inParallel, times } from '../support/client';
 import { rushWithKills } from '../support/crashes';
-import { runSql } from '../support/postgres';
+import { freezableLink, runSql } from '../support/postgres';
 import { startProcess } from '../support/process';
+import { stracePath } from '../support/programs';
 import { createCamp, registeredFamily } from '../support/scenes';
 import { hasPostgres, postgresVariables, startTestServer, tempFolder } from '../support/server';
 
@@ -18,6 +20,36 @@ test('a hard kill in mid-rush loses no green and lets nobody in twice', async ()
   const { greens, ...damage } = await rushWithKills(tempFolder(), 4);
   expect(greens).toBeGreaterThan(40);
   expect(damage).toEqual({ lost: 0, inTwice: 0 });
+});
+
+// A kill leaves the system's cache intact, so only the system calls show that a green would outlive a power cut.
+test.skipIf(!stracePath)('a green is synced to disk before its answer is sent', async () => {
+  const trace = `${tempFolder()}/calls`;
+  const options = ['-D', '-y', '-o', trace, '-e', 'trace=pwrite64,fsync,fdatasync,write,writev'];
+  const server = await startProcess(
+    { DATA_DIR: tempFolder() },
+    { command: [stracePath, ...options, process.execPath, 'dist/server/main.js'] },
+  );
+  onTestFinished(() => server.stop());
+  const { camp, scan } = await createCamp(server);
+  const { tickets } = await registeredFamily(server, camp, 'Ana', 'Bia', 'Caio');
+  for (const { code } of tickets) expect(await scan(code)).toMatchObject({ result: 'ok' });
+  await server.stop('SIGKILL');
+
+  const kinds = {
+    written: /^pwrite64\(.*sqlite-wal>/,
+    synced: /^f(data)?sync\(.*sqlite-wal>/,
+    answered: /"HTTP\/1.1 200/,
+  };
+  const steps = readFileSync(trace, 'utf8')
+    .split('\n')
+    .flatMap((line) => Object.keys(kinds).filter((kind) => kinds[kind].test(line)))
+    .filter((kind, index, all) => kind !== all[index - 1]);
+  const beforeGreens = steps
+    .join(' ')
+    .split('answered')
+    .slice(-1 - tickets.length, -1);
+  expect(beforeGreens).toEqual(tickets.map(() => expect.stringMatching(/written synced $/)));
 });
 
 /** Scans a crowd while storage fails, then again once it is back. */
@@ -71,6 +103,30 @@ test.skipIf(!hasPostgres)('dropped PostgreSQL connections do the same', async ()
     mend: () => expect.poll(async () => (await fetch(`${server.url}/health`)).status).toBe(200),
   });
 });
+
+test.skipIf(!hasPostgres)(
+  'a frozen PostgreSQL gives 503s, service resumes, and SIGTERM still ends the server',
+  async () => {
+    const link = await freezableLink((await postgresVariables()).DATABASE_URL);
+    onTestFinished(link.close);
+    const server = await startProcess({ DATA_DIR: tempFolder(), DATABASE_URL: link.url });
+    onTestFinished(() => server.stop('SIGKILL'));
+    const { camp, organizer } = await createCamp(server);
+    const [{ id, code }] = (await registeredFamily(server, camp)).tickets;
+    const scanAndCheck = () =>
+      Promise.all([
+        organizer.outcome('post', '/checkin', { code, attemptId: id }),
+        organizer.outcome('get', '/health'),
+      ]);
+
+    link.setFrozen(true);
+    expect(await scanAndCheck()).toEqual(['503 storage_unavailable', '503 storage_unavailable']);
+    link.setFrozen(false);
+    await expect.poll(scanAndCheck).toEqual(['200', '200']);
+    link.setFrozen(true);
+    expect((await server.stop()).code).toBe(0);
+  },
+);
 
 test('SIGTERM finishes a scan that is in flight, and then ends cleanly', async () => {
   const server = await startProcess({ DATA_DIR: tempFolder() });

@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
 import { chownSync, mkdtempSync, rmSync } from 'node:fs';
-import { createServer } from 'node:net';
+import { connect, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { Client } from 'pg';
@@ -54,4 +54,37 @@ export async function createDatabase(clusterUrl) {
   const name = `camp_${newId().toLowerCase()}`;
   await runSql(`${clusterUrl}/postgres`, `create database ${name}`);
   return `${clusterUrl}/${name}`;
+}
+
+/** A link to a database that can freeze: connections stay open, and nothing passes either way. */
+export async function freezableLink(databaseUrl) {
+  const url = new URL(databaseUrl);
+  const { port } = url;
+  const sockets = new Set();
+  let isFrozen = false;
+  const link = createServer({ allowHalfOpen: true }, (near) => {
+    const far = connect(port, '127.0.0.1');
+    for (const [from, to] of [
+      [near, far],
+      [far, near],
+    ]) {
+      sockets.add(from);
+      from.on('data', (bytes) => to.write(bytes)).on('error', () => to.destroy());
+      from.on('end', () => isFrozen || to.end());
+      if (isFrozen) from.pause();
+    }
+  });
+  await once(link.listen(0, '127.0.0.1'), 'listening');
+  url.port = link.address().port;
+  return {
+    url: url.href,
+    setFrozen(frozen) {
+      isFrozen = frozen;
+      for (const socket of sockets) socket[frozen ? 'pause' : 'resume']();
+    },
+    close() {
+      link.close();
+      for (const socket of sockets) socket.destroy();
+    },
+  };
 }

@@ -26,10 +26,31 @@ export function runServer(
     child.kill(signal);
     return ended;
   }
-  return { pid: child.pid, ready, ended, stop };
+  return { pid: child.pid, ready, ended, stop, output: () => output };
 }
 
 export async function startProcess(variables, options) {
   const running = runServer(variables, options);
   return { ...running, url: await running.ready };
+}
+
+/** Runs a command to its end. */
+export const runCommand = (variables, ...args) => runServer(variables, { args }).ended;
+
+export const lastLine = (output) => output.trim().split('\n').at(-1);
+
+/** The setting for a server whose computer's clock is wrong by that much. */
+export const withClockOff = (shiftMs) => ({
+  NODE_OPTIONS: `--import=data:text/javascript,${encodeURIComponent(`
+    const RightDate = Date;
+    globalThis.Date = class extends RightDate {
+      static now = () => RightDate.now() + ${shiftMs};
+      constructor(...parts) { super(...(parts.length > 0 ? parts : [Date.now()])); }
+    };`)}`,
+});
+
+/** The `camp` command. Its start is printed in one piece, so the first link is there once it is ready. */
+export async function startRealCamp(variables, { args = [], ...options } = {}) {
+  const server = await startProcess(variables, { ...options, args: ['camp', ...args] });
+  return { ...server, firstLink: /^http\S+#\w+$/m.exec(server.output())?.[0] };
 }

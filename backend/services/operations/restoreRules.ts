@@ -24,8 +24,8 @@ export function findObjection(
   if (takeBack) return undefined;
   const advice =
     'Run handover on the other computer and restore its folder. If that computer is lost or was never used, add --take-back.';
+  if (kind !== 'handover') return `This is a backup, so its server may still be letting people in. ${advice}`;
   if (handovers.at(-1) === awaited)
     return `This is the data that left here, without the check-ins made since. ${advice}`;
-  if (kind !== 'handover') return `This is a backup, so its server may still be letting people in. ${advice}`;
   return undefined;
 }
