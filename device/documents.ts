@@ -28,9 +28,6 @@ export async function saveFile(name: string, bytes: ArrayBuffer, mimeType: strin
   await shareAsync(file.uri, { mimeType });
 }
 
-export const saveSpreadsheet = (name: string, bytes: ArrayBuffer): Promise<void> =>
-  saveFile(name, bytes, 'text/csv');
-
 export async function clearDocuments(): Promise<void> {
   if (outbox.exists) outbox.delete();
 }

@@ -23,7 +23,4 @@ export async function saveFile(name: string, bytes: ArrayBuffer, mimeType: strin
   setTimeout(() => URL.revokeObjectURL(href), 60_000);
 }
 
-export const saveSpreadsheet = (name: string, bytes: ArrayBuffer): Promise<void> =>
-  saveFile(name, bytes, 'text/csv');
-
 export const clearDocuments = async (): Promise<void> => document.getElementById(FRAME_ID)?.remove();

@@ -31,12 +31,16 @@ const filesUnder = (entry: string): string[] =>
     ? readdirSync(entry).flatMap((name) => filesUnder(path.join(entry, name)))
     : [entry];
 
+// With no arguments, every part is built.
+const wanted = process.argv.slice(2);
+
 /** Builders load lazily, so that a start with nothing to build stays quick. */
 async function buildIfStale(
   name: string,
   sources: string[],
   loadBuilder: () => Promise<{ buildInto(folder: string): Promise<void> }>,
 ): Promise<void> {
+  if (wanted.length > 0 && !wanted.includes(name)) return;
   const hash = createHash('sha256');
   for (const file of sources.flatMap(filesUnder)) hash.update(file).update(readFileSync(file));
   const folder = `dist/${name}`;

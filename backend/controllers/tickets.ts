@@ -60,6 +60,12 @@ export const openLink = async ({ backend, request }: Call): Promise<List<Ticket>
 export const previewLink = ({ backend, request }: UserCall): Promise<LinkedHousehold> =>
   ticketLinks.previewTicketLink(backend, readLink(request.body).code);
 
+export async function addLink(call: UserCall): Promise<List<Ticket>> {
+  const addition = readAddition(call.request.body);
+  await call.backend.write((work) => ticketLinks.addLinkToAccount(work, call.userId, addition));
+  return list(call);
+}
+
 export const previewBadges = ({ backend, request, campId }: CampCall): Promise<BadgeCounts> =>
   countBadges(backend, campId, readBadgeFilter(request.body));
 

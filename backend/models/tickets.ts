@@ -9,9 +9,7 @@ const listTicketRowsBy = (column: 'own.userId' | 'own.householdId') =>
       .innerJoin('registrations as kept', (join) =>
         join.on('kept.id', '=', ({ fn }) => fn.coalesce('own.mergedIntoId', 'own.id')),
       )
-      .leftJoin('seats', (join) =>
-        join.onRef('registrationId', '=', 'kept.id').on('ticketToken', 'is not', null),
-      )
+      .leftJoin('seats', (join) => join.onRef('bookingId', '=', 'own.id').on('ticketToken', 'is not', null))
       .leftJoin('rides', 'rides.id', 'rideId')
       .leftJoin('vehicles', 'vehicles.id', 'vehicleId')
       .leftJoin('users as drivers', 'drivers.id', 'driverId')

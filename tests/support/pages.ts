@@ -1,41 +1,10 @@
 import { chromium } from 'playwright-core';
+import { stagedCamera } from './camera';
 import { chromiumPath } from './programs';
 
+export { holdUp } from './camera';
+
 export const launchBrowser = (args = []) => chromium.launch({ executablePath: chromiumPath, args });
-
-/** Runs in the page: a camera that shows whatever picture the test holds up. */
-const STAGED_CAMERA = `
-  const canvas = Object.assign(document.createElement('canvas'), { width: 640, height: 480 });
-  const pen = canvas.getContext('2d');
-  let scene = {};
-  function draw() {
-    pen.reset();
-    pen.fillStyle = scene.ground ?? '#999';
-    pen.fillRect(0, 0, 640, 480);
-    if (!scene.image) return;
-    pen.translate(320, 240);
-    pen.rotate(((scene.turn ?? 0) * Math.PI) / 180);
-    pen.transform(1, 0, scene.slant ?? 0, 1 - (scene.slant ?? 0), 0, 0);
-    pen.filter = 'blur(' + (scene.blur ?? 0) + 'px)';
-    pen.drawImage(scene.image, -150, -150, 300, 300);
-  }
-  setInterval(draw, 66);
-  window.cameraStreams = [];
-  navigator.mediaDevices.getUserMedia = async () => cameraStreams[cameraStreams.push(canvas.captureStream()) - 1];
-  window.holdUp = async (source, conditions) => {
-    const image = source && Object.assign(new Image(), { src: source });
-    await image?.decode();
-    scene = { image, ...conditions };
-    window.shownAt = performance.now();
-    draw();
-  };`;
-
-/** Shows a PNG to the staged camera, or nothing when there is none. */
-export const holdUp = (page, png, conditions) =>
-  page.evaluate(
-    ([source, how]) => window.holdUp(source, how),
-    [png && `data:image/png;base64,${png.toString('base64')}`, conditions],
-  );
 
 function storedSession(server, { token, user }) {
   const entries = { 'session-token': token, account: JSON.stringify({ user, isDemo: true }) };
@@ -57,7 +26,7 @@ export async function openPage(
     baseURL: `${server.url}/app/`,
     ...options,
   });
-  if (camera) await context.addInitScript(STAGED_CAMERA);
+  if (camera) await context.addInitScript(stagedCamera(camera));
   const page = Object.assign(await context.newPage(), { faults: [] });
   context.on('request', (request) => {
     const { protocol, origin } = new URL(request.url());

@@ -1,8 +1,6 @@
 import { key, linkedTo, type Migration, ownedBy, required } from './columns';
 
 export const tickets: Migration = async ({ schema }) => {
-  await schema.createIndex('seatsByRegistration').on('seats').column('registrationId').execute();
-
   await schema
     .createTable('handouts')
     .addColumn('id', 'text', key)

@@ -10,6 +10,7 @@ import { listHouseholdTicketRows, type TicketRow } from '../../models/tickets';
 import { users } from '../../models/users';
 import { brokenRule, found, Refusal } from '../../refusal';
 import { lookUpLink, replaceLink, spendLink } from '../links/links';
+import { adoptHousehold } from '../registrations/adoption';
 import { logHandout } from './handouts';
 import { toTickets } from './tickets';
 
@@ -51,4 +52,18 @@ export async function previewTicketLink(backend: Backend, code: string): Promise
     hasBirthDate: row.birthDate !== null,
   }));
   return { campId, campTitle, people };
+}
+
+/** The link is looked up in the write that uses it up, so that a repeat is answered as the first try was. */
+export async function addLinkToAccount(
+  work: Work,
+  userId: string,
+  { code, ...answers }: LinkAddition,
+): Promise<void> {
+  const link = await links.find(work.db, fingerprint(readLinkCode(code)));
+  if (link?.kind !== 'tickets') throw new Refusal(404, { reason: 'link_unknown' });
+  await users.lock(work.db, userId);
+  await camps.lock(work.db, found(link.campId));
+  await spendLink(work, link.id);
+  await adoptHousehold(work, userId, found(link.subject), answers);
 }

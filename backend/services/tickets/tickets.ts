@@ -62,8 +62,9 @@ const departureOf = (ticket: Ticket): number =>
 export function toTickets(rows: TicketRow[]): Ticket[] {
   const ownIds = new Set<string | null>(rows.map(({ id }) => id));
   const slots = new Map<string, Ticket>();
-  for (const row of rows.filter(({ mergedIntoId }) => !ownIds.has(mergedIntoId))) {
-    for (const ticket of [toCampTicket(row), toBoardingTicket(row)]) {
+  for (const row of rows) {
+    const isSecondOfOnePerson = ownIds.has(row.mergedIntoId);
+    for (const ticket of [!isSecondOfOnePerson && toCampTicket(row), toBoardingTicket(row)]) {
       if (!ticket) continue;
       const slot = `${row.campId} ${row.personId ?? row.id} ${ticket.kind === 'boarding' && ticket.direction}`;
       if ((slots.get(slot)?.status ?? 'cancelled') === 'cancelled') slots.set(slot, ticket);
