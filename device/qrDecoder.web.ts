@@ -10,6 +10,8 @@ export type DecoderAnswer = SeenCode[] | 'failed';
 
 // A ticket held close overflows the view, so the picture is cropped a little wider than what is shown.
 const OVERSCAN = 1.5;
+// A browser may refuse a single frame, as Chromium does a stream's first.
+const FAILURES_BORNE = 15;
 
 let worker: Worker | undefined;
 const inTurn = inSingleFile();
@@ -64,10 +66,12 @@ export async function readFrames(
   const nextFrame = (): Promise<unknown> => new Promise((shown) => video.requestVideoFrameCallback(shown));
   let frame = nextFrame();
   await loadQrDecoder();
-  while (!signal.aborted) {
+  for (let failures = 0; !signal.aborted;) {
     await frame;
     frame = nextFrame();
-    const codes = await inTurn(() => readFrame(video));
-    if (!signal.aborted) onCodes(codes);
+    const codes = await inTurn(() => readFrame(video)).catch(() => undefined);
+    failures = codes ? 0 : failures + 1;
+    if (failures > FAILURES_BORNE) throw new Error('No frame can be read');
+    if (codes && !signal.aborted) onCodes(codes);
   }
 }
