@@ -23,6 +23,13 @@ function BuiltInSignIn({ code, providerName }: Props & { providerName?: string }
     (credentials) => (isNew ? createAccount({ ...credentials, code }) : provePassword(credentials)),
     { onDone: isNew ? closeLink : undefined },
   );
+
+  function switchPurpose(): void {
+    setHasAccount(!hasAccount);
+    // What was typed stays, and its marks go.
+    form.change(form.values);
+  }
+
   return (
     <>
       <Credentials form={form} purpose={isNew ? 'signUp' : 'signIn'} />
@@ -36,7 +43,7 @@ function BuiltInSignIn({ code, providerName }: Props & { providerName?: string }
         <Button
           kind="soft"
           label={t(hasAccount ? 'signIn.needAccount' : 'signIn.haveAccount')}
-          onPress={() => setHasAccount(!hasAccount)}
+          onPress={switchPurpose}
         />
       )}
     </>

@@ -7,16 +7,16 @@ import { createRide } from '../support/rides';
 import { createCamp, registeredFamily } from '../support/scenes';
 
 inBrowser('an account on a device', (server, open) => {
-  async function familyOnDevice(options) {
+  async function familyOnDevice() {
     const family = await registeredFamily(server, (await createCamp(server)).camp, 'Ana Lima', 'Bia Lima');
-    const page = await open({ as: family, at: 'family', ...options });
+    const page = await open({ as: family, at: 'family' });
     await expect.poll(() => storedText(page)).toContain(family.tickets[1].code);
     await see(page, 'Bia Lima');
     return { family, page };
   }
 
   test('signing out wipes at once while the server hangs, and the session ends when the call gets through', async () => {
-    const { family, page } = await familyOnDevice({ serviceWorkers: 'block' });
+    const { family, page } = await familyOnDevice();
     const held = new Promise((resolve) => page.route('**/auth/session', resolve));
     await press(page, 'Settings', 'tab');
     await press(page, 'Sign out');

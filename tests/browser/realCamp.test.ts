@@ -32,7 +32,7 @@ inBrowser(
 
     test('a parent types the poster’s code, and signs up once though the reply is lost', async () => {
       const { shortCode } = await getJoinLink(server.backend);
-      const page = await open({ serviceWorkers: 'block' });
+      const page = await open();
       await press(page, 'I have a code or a link');
       await type(page, 'Code or link', 'ABCD-2345');
       await press(page, 'Continue');

@@ -5,6 +5,7 @@ import type { Backend, Work } from '../../context';
 import { fingerprint } from '../../models/ids';
 import { passwords } from '../../models/passwords';
 import { deleteSessionsExcept, findSession, sessions } from '../../models/sessions';
+import type { Tables } from '../../models/tables';
 import { users } from '../../models/users';
 import { type PasswordProof, stampOf } from './builtInTokens';
 import { failedSignIn } from './failedSignIn';
@@ -41,9 +42,16 @@ export async function openSession(backend: Backend, idToken: string, language: L
   return { token, user: await getUser(backend, userId) };
 }
 
-export async function resumeSession(backend: Backend, token: unknown): Promise<ActiveSession | undefined> {
-  if (typeof token !== 'string') return undefined;
-  const session = await findSession(backend.db, fingerprint(token));
+export const resumeSession = async (backend: Backend, token: unknown): Promise<ActiveSession | undefined> =>
+  typeof token === 'string'
+    ? continueSession(backend, await findSession(backend.db, fingerprint(token)))
+    : undefined;
+
+/** For a caller who has read the session's row along with something else. */
+export async function continueSession(
+  backend: Backend,
+  session: Tables['sessions'] | undefined,
+): Promise<ActiveSession | undefined> {
   if (!session) return undefined;
   const now = backend.now();
   const idleMs = Date.parse(now) - Date.parse(session.lastUsedAt);
