@@ -32,7 +32,8 @@ export type SheetReading = Omit<ImportReport, 'people'> & { people: ListedPerson
 type Row = { number: number; values(field: ImportField): string[] };
 
 const RULES = {
-  name: field.text(LIMITS.name),
+  // A total under the list is no person.
+  name: field.text(LIMITS.name).pattern(/\p{L}/u),
   household: field.text(LIMITS.name).allow(''),
   group: field.text(LIMITS.title).allow(''),
   notes: field.text(LIMITS.notes).allow(''),

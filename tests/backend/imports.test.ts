@@ -35,11 +35,12 @@ const FAMILY = [
 onBothDatabases((server) => {
   test('a preview saves nothing, and neither does a list with a problem', async () => {
     const { organizer, route, send, roster } = await campWithImport(server);
-    const faulty = csv(...FAMILY, '', ',2015-01-01,,,,', 'Eva,31/02/2015,call me,,,');
+    const faulty = csv(...FAMILY, '', ',2015-01-01,,,,', 'Eva,31/02/2015,call me,,,', '4');
     const problems = [
       { row: 5, field: 'name', reason: 'required' },
       { row: 6, field: 'birthDate', reason: 'invalid_date' },
       { row: 6, field: 'phone', reason: 'invalid_phone' },
+      { row: 7, field: 'name', reason: 'invalid_value' },
     ];
     expect(await send(faulty, '?preview=true')).toMatchObject({ problems });
     expect(await organizer.call('post', route, formWith(faulty))).toMatchObject({

@@ -115,7 +115,7 @@ inBrowser('forms', (server, open) => {
     await press(page, 'Draft', 'radio');
     await press(page, 'Save');
     await see(page, /1 schedule item will fall outside.*hidden from the 1 person/);
-    await press(page, 'Go back');
+    await press(page, 'No, go back');
     await type(page, 'First day', inDays(-9));
     await type(page, 'Last day', inDays(-5));
     await press(page, 'Save');
@@ -138,7 +138,7 @@ inBrowser('forms', (server, open) => {
       Promise.all(['teams', 'songs', 'polls'].map((list) => add(scene, list))),
     );
     await press(page, 'Add a team');
-    await type(page, 'Name', ' EAGLES');
+    await type(page, 'Team name', ' EAGLES');
     await press(page, 'Save');
     await see(page, 'This is there twice');
 
@@ -152,7 +152,7 @@ inBrowser('forms', (server, open) => {
     await seeNo(page, 'This is there twice');
     await page.getByRole('checkbox').click();
     await type(page, 'Day', inDays(-2));
-    await type(page, 'Time', '10:00');
+    await type(page, /^Time/, '10:00');
     await press(page, 'Save');
     await see(page, 'That time has passed');
     await save(page, 'Yes, save');

@@ -48,7 +48,7 @@ inBrowser('the programme', (server, open) => {
       .poll(() => text(home, /^Item/).allTextContents())
       .toEqual(['Item 8', 'Item 10', 'Item 11', 'Item 12']);
     await press(home, 'Camps', 'tab');
-    await home.getByRole('textbox').fill('past 1');
+    await type(home, 'Search camps', 'past 1');
     await see(home, 'Past 1');
 
     await createCamp(own, { featured: true });
@@ -194,7 +194,9 @@ inBrowser('the programme', (server, open) => {
     );
     await see(page, 'The sound broke off');
     expect(
-      await (await page.waitForFunction('sound !== broken && sound.currentTime')).jsonValue(),
+      await (
+        await page.waitForFunction(() => window.sound !== window.broken && window.sound.currentTime)
+      ).jsonValue(),
     ).toBeGreaterThanOrEqual(2);
     await page.evaluate('sound.loop = true');
     await press(page, 'Download audio');
