@@ -73,6 +73,6 @@ export async function changeHousehold(work: Work, id: string, changes: Household
   const before = await lockLivingHousehold(work, id);
   if (before.userId) throw brokenRule('household_has_account');
   const { name, phone } = { ...before, ...changes };
-  announceRegistration(work, { ...before, householdId: id });
+  announceRegistration(work, before);
   return toHousehold(found(await households.update(work.db, id, contactColumns(name, phone))));
 }

@@ -121,8 +121,8 @@ export async function enrol(
   await insertRegistrations(db, everyone);
   await recordNewRegistrations(work, everyone, cause);
   work.afterCommit((live) => live.recountArrivals(campId));
-  for (const { id, userId } of joined.values()) {
-    announceRegistration(work, { campId, userId, householdId: id });
+  for (const { userId } of joined.values()) {
+    announceRegistration(work, { campId, userId });
     await settleMembership(work, campId, userId);
   }
   return enrolled.map(({ household, rows }) => ({ id: household.id, items: rows.map(toRegistration) }));

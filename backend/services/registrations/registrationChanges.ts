@@ -43,7 +43,7 @@ export const toRegistration = (row: RegistrationRow): Registration => ({
 /** Tells the ticket's owner and the camp's organizers, and nobody else. */
 export function announceRegistration(
   work: Work,
-  { campId, userId }: Pick<Registration, 'campId' | 'userId'> & { householdId?: string },
+  { campId, userId }: Pick<Registration, 'campId' | 'userId'>,
 ): void {
   work.afterCommit((live) => {
     if (userId) live.toUser(userId, 'changed', { topic: 'tickets' });

@@ -74,6 +74,22 @@ function expectNobodyDropped({ camp }, before, after) {
   }
 }
 
+function expectCarsKept({ camp }, before, after) {
+  const isStranded = (state, seatId) => {
+    const seat = state.seats.find(({ id, status }) => id === seatId && status === 'boarded');
+    const ride = state.rides.find(({ id }) => id === seat?.rideId);
+    return Boolean(ride && (ride.state === 'cancelled' || !ride.driverId || !ride.vehicleId));
+  };
+  // A car may go once its passengers have arrived, and undoing an arrival does not bring it back.
+  for (const { id, direction, registrationId } of after.seats)
+    if (
+      direction === 'toCamp' &&
+      isOnTheWay(after, after.person(registrationId)) &&
+      !hasEnded(camp, after.now)
+    )
+      expect(isStranded(after, id) && !isStranded(before, id), 'someone aboard keeps their car').toBe(false);
+}
+
 function expectChildrenCollected({ organizer }, before, after) {
   const known = new Set(before.moves.map(({ id }) => id));
   for (const { byId, registrationId } of after.moves.filter(
@@ -88,7 +104,7 @@ function expectChildrenCollected({ organizer }, before, after) {
   }
 }
 
-function expectSoundRides({ camp }, state, listed) {
+function expectSoundRides(state, listed) {
   const active = state.seats.filter(({ status }) => status !== 'declined');
   const journeys = active.map(({ registrationId, direction }) => `${registrationId} ${direction}`);
   expect(new Set(journeys).size).toBe(journeys.length);
@@ -103,11 +119,6 @@ function expectSoundRides({ camp }, state, listed) {
     ]);
     if (seat.status === 'confirmed')
       expect([ride.state, person.erasedAt], 'a ticket has a car').toEqual(['planned', null]);
-    if (seat.direction === 'toCamp' && isOnTheWay(state, person) && !hasEnded(camp, state.now))
-      expect(
-        [ride.state === 'cancelled', !ride.driverId, !ride.vehicleId],
-        'someone aboard has a car',
-      ).toEqual([false, false, false]);
   }
   for (const ride of listed) {
     const ticketed = (seats) =>
@@ -168,7 +179,8 @@ export async function expectInvariants(world, before, after) {
   expectHistoryToReplay(after);
   expectNobodyDropped(world, before, after);
   expectChildrenCollected(world, before, after);
-  expectSoundRides(world, after, rides);
+  expectCarsKept(world, before, after);
+  expectSoundRides(after, rides);
   expectRosterAndCounts(world, after, roster);
   families.forEach(({ id }, index) => expectTickets(after, id, tickets[index]));
 }
