@@ -1,6 +1,5 @@
-import { focusManager, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { fetchMe, saveProfile } from '@/api/accounts';
 import { useLiveConnection } from '@/contexts/LiveConnection';
 import { refetchLists } from '@/stores/cache';
@@ -30,7 +29,7 @@ function useFreshProfile(): void {
 const following = new Map<string, boolean>();
 
 /** A fetch under way is left to finish, or on a slow link a stream of events would restart it for ever. */
-async function followChange({ topic, campId }: Change): Promise<void> {
+export async function followChange({ topic, campId }: Change): Promise<void> {
   const list = campId ? [topic, campId] : [topic];
   const name = list.join();
   if (following.has(name)) return void following.set(name, true);
@@ -62,13 +61,6 @@ export function useBackgroundSync(): void {
     const joins = memberships.split(',').filter(Boolean).map(connection.join);
     void Promise.allSettled(joins).then(() => refetchLists([]));
   }, [connection, isConnected, memberships]);
-
-  useEffect(() => {
-    const foreground = AppState.addEventListener('change', (state) =>
-      focusManager.setFocused(state === 'active'),
-    );
-    return () => foreground.remove();
-  }, []);
 
   useLiveEvent('changed', (change) => void followChange(change));
 }

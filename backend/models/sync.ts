@@ -1,19 +1,18 @@
 import { sql } from 'kysely';
+import { prepared } from './prepared';
 import type { Db, Tables } from './tables';
 
 export type SyncedTable = 'schedule' | 'announcements' | 'songs';
 
-/** A camp's rows that changed after `since`, with those that belong to no camp. */
-export async function listChangedRows<Name extends SyncedTable>(
-  db: Db,
+/** Makes the query for a camp's rows that changed after `since`, with those that belong to no camp. */
+export const changedRowsOf = <Name extends SyncedTable>(
   table: Name,
-  campId: string | null,
-  since: string,
-): Promise<Tables[Name][]> {
-  const query = sql<Tables[Name]>`select * from ${sql.table(table)}
-    where ("campId" = ${campId} or "campId" is null) and "updatedAt" > ${since}`;
-  return (await query.execute(db)).rows;
-}
+): ((db: Db, values: { campId: string | null; since: string }) => Promise<Tables[Name][]>) =>
+  prepared((db, { campId, since }) => ({
+    compile: () =>
+      sql<Tables[Name]>`select * from ${sql.table(table)}
+        where ("campId" = ${campId} or "campId" is null) and "updatedAt" > ${since}`.compile(db),
+  }));
 
 /** Locks the scope until the transaction ends, and gives a time later than any that it gave before. */
 export async function raiseStamp(db: Db, scope: string, now: string): Promise<string> {
@@ -33,14 +32,13 @@ export async function raiseAllStamps(db: Db, to: string): Promise<void> {
   await db.updateTable('syncScopes').set({ stampMs }).where('stampMs', '<', stampMs).execute();
 }
 
-export async function readStamp(db: Db, scope: string): Promise<string> {
-  const row = await db
-    .selectFrom('syncScopes')
-    .select('stampMs')
-    .where('scope', '=', scope)
-    .executeTakeFirst();
-  return new Date(row?.stampMs ?? 0).toISOString();
-}
+/** A scope's last stamp, and when the database was last restored. */
+export const readSyncTimes = prepared((db, { scope }: { scope: string }) =>
+  db.selectNoFrom([
+    db.selectFrom('syncScopes').select('stampMs').where('scope', '=', scope).as('stampMs'),
+    db.selectFrom('meta').select('value').where('key', '=', 'restoredAt').as('restoredAt'),
+  ]),
+);
 
 export async function insertRemoval(db: Db, scope: string, id: string, removedAt: string): Promise<void> {
   await db.insertInto('removals').values({ scope, id, removedAt }).execute();

@@ -14,7 +14,9 @@ import { type Loadable, mapLoaded, type Paged } from '@/hooks/lists';
 import { SEAT_TOPICS, useMembers, usePeopleWithoutRide } from '@/hooks/travel';
 import { useSettled } from '@/hooks/useSettled';
 import type { Ride } from '@/types/travel';
+import { groupBy } from '@/utils/groupBy';
 import { joinDetails } from '@/utils/joinDetails';
+import { foldText } from '@/utils/searchText';
 import { isActiveSeat } from '@/utils/seats';
 
 interface Props {
@@ -104,18 +106,20 @@ export function MemberPicker(props: Props): ReactNode {
   const [search, setSearch] = useState('');
   const settled = useSettled(search);
   const members = useMembers(props.ride.campId, settled);
-  const people = mapLoaded(members, (all) =>
-    all.map(({ id, name, church }): Candidate => {
+  const people = mapLoaded(members, (all) => {
+    const byName = groupBy(all, ({ name }) => foldText(name));
+    return all.map(({ id, name, church }): Candidate => {
       const detail = church || t('ride.noChurch');
+      const hasNamesake = byName.get(foldText(name))?.length !== 1;
       return {
         id,
         label: name,
         detail,
-        question: t('ride.inviteQuestion', { name, church: detail }),
+        question: hasNamesake ? t('ride.inviteQuestion', { name, church: detail }) : undefined,
         perform: (attemptId) => addSeat(props.ride.id, { passengerType: 'member', userId: id }, attemptId),
       };
-    }),
-  );
+    });
+  });
   return (
     <SearchSheet
       {...props}

@@ -2,18 +2,17 @@ import type { List } from '@/types/lists';
 import { byNumber, byStart, pinnedFirst } from '@/utils/listOrder';
 import type { Reader, Work } from '../../context';
 import { newOrderedId } from '../../models/ids';
-import { readMeta } from '../../models/meta';
 import { rowsOf } from '../../models/rows';
 import {
+  changedRowsOf,
   insertRemoval,
-  listChangedRows,
   listRemovedIds,
   raiseStamp,
-  readStamp,
   type SyncedTable,
 } from '../../models/sync';
 import type { Tables } from '../../models/tables';
 import { found } from '../../refusal';
+import { readSyncPoint } from './syncPoints';
 
 export interface SyncedList<Row> {
   /** Changes whenever the list does. */
@@ -30,6 +29,7 @@ function syncedList<Name extends SyncedTable>(
   order: (a: Tables[Name], b: Tables[Name]) => number,
 ): SyncedList<Tables[Name]> {
   const rows = rowsOf(topic);
+  const listChangedRows = changedRowsOf(topic);
   // A songbook mixes a camp's songs with the shared ones, so all songs share one scope.
   const scopeOf = (campId: string | null): string => (topic === 'songs' ? topic : `${topic} ${campId}`);
 
@@ -39,16 +39,15 @@ function syncedList<Name extends SyncedTable>(
   }
 
   return {
-    version: ({ db }, campId) => readStamp(db, scopeOf(campId)),
-    async changesSince({ db }, campId, updatedSince) {
+    version: async (reader, campId) => (await readSyncPoint(reader, scopeOf(campId))).syncedAt,
+    async changesSince(reader, campId, updatedSince) {
+      const { db } = reader;
       const scope = scopeOf(campId);
-      // Read first: a change that lands during the other reads is then sent twice, and never missed.
-      const syncedAt = await readStamp(db, scope);
-      // A time from before a restore, or later than the scope's own, may cover changes that this database never had.
-      const restoredAt = (await readMeta(db, 'restoredAt')) ?? '';
-      const since =
-        updatedSince && updatedSince >= restoredAt && updatedSince <= syncedAt ? updatedSince : '';
-      const items = (await listChangedRows(db, topic, campId, since)).sort(order);
+      const { syncedAt, trust } = await readSyncPoint(reader, scope);
+      const since = trust(updatedSince);
+      // What nearly every phone hears after a reconnect.
+      if (since === syncedAt) return { items: [], removedIds: [], syncedAt, whole: false };
+      const items = (await listChangedRows(db, { campId, since })).sort(order);
       return {
         items,
         removedIds: since ? await listRemovedIds(db, scope, since) : [],

@@ -1,5 +1,5 @@
 import type { Reader } from '../../context';
-import { readSyncTimes } from '../../models/syncTimes';
+import { readSyncTimes } from '../../models/sync';
 
 export interface SyncPoint {
   syncedAt: string;
