@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { createContext, type ReactNode, useContext, useEffect, useMemo } from 'react';
 import { AppState } from 'react-native';
 import { createLiveConnection, type LiveConnection } from '@/api/socket';
@@ -6,7 +7,7 @@ import { useReachability } from '@/stores/reachability';
 
 const LiveContext = createContext<LiveConnection | null>(null);
 
-/** Holds the one connection of a session. */
+/** Holds the one connection of a session or a gate pass. */
 export function LiveProvider({ token, children }: { token: string; children: ReactNode }): ReactNode {
   const connection = useMemo(() => createLiveConnection(token), [token]);
 
@@ -17,6 +18,7 @@ export function LiveProvider({ token, children }: { token: string; children: Rea
       connection.reopen();
     });
     const foreground = AppState.addEventListener('change', (state) => {
+      focusManager.setFocused(state === 'active');
       if (state === 'active' && useReachability.getState().server === 'unreachable') connection.reopen();
     });
     return () => {

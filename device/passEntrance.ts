@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { BackHandler } from 'react-native';
 
 /** Which of the two apps is in front: the gate pass's or the account's. */
 export interface Entrance {
@@ -8,14 +9,25 @@ export interface Entrance {
 }
 
 const KEY = 'gate-pass-open';
+let isOpenNow = false;
 
-export const readEntrance = async (): Promise<Entrance> => ({
-  isOpen: (await AsyncStorage.getItem(KEY)) !== null,
-});
+export async function readEntrance(): Promise<Entrance> {
+  isOpenNow = (await AsyncStorage.getItem(KEY)) !== null;
+  return { isOpen: isOpenNow };
+}
 
 /** Survives a restart, and forgets the link's code. */
-export const writeEntrance = (isOpen: boolean): Promise<void> =>
-  isOpen ? AsyncStorage.setItem(KEY, 'yes') : AsyncStorage.removeItem(KEY);
+export function writeEntrance(isOpen: boolean): Promise<void> {
+  isOpenNow = isOpen;
+  return isOpen ? AsyncStorage.setItem(KEY, 'yes') : AsyncStorage.removeItem(KEY);
+}
 
-/** On a phone, nothing but the app itself changes it. */
-export function watchEntrance(_onChange: (entrance: Entrance) => void): void {}
+/** Android's Back button, which comes here only once no screen or sheet has taken it. */
+export function watchEntrance(onChange: (entrance: Entrance) => void): void {
+  BackHandler.addEventListener('hardwareBackPress', () => {
+    if (!isOpenNow) return false;
+    void writeEntrance(false);
+    onChange({ isOpen: false });
+    return true;
+  });
+}

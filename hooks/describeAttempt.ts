@@ -88,17 +88,22 @@ function greenWords(t: TFunction, kind: GateKind, verdict: Passage): AttemptWord
   };
 }
 
-export function invalidWords(t: TFunction, { kind, staff }: Station, verdict: InvalidVerdict): AttemptWords {
+function invalidWords(t: TFunction, { kind, staff }: Station, verdict: InvalidVerdict): AttemptWords {
   const { reason, presence, collectors, organizerOnly, notes } = verdict;
   const key = reasonKey(kind, organizerOnly ? 'organizer_only' : reason);
   const words: AttemptWords = {
     signal: 'red',
     headline: t(`${key}.why`),
-    detail: verdict.campTitle ?? verdict.holdReason ?? (presence && t(`scanner.presence.${presence}`)),
+    detail:
+      verdict.campTitle ??
+      verdict.holdReason ??
+      (presence && t(`roster.statuses.${presence === 'expected' ? 'confirmed' : presence}`)),
     note: notes,
     advice: t(`${key}.next`),
   };
   if (reason === 'pending' && staff === 'organizer') return { ...words, advice: t('scanner.holdAdvice') };
+  if (reason === 'wrong_ticket_kind' && staff === 'pass')
+    return { ...words, advice: `${words.advice} ${t('scanner.orChangeMode')}` };
   if (reason !== 'needs_adult') return words;
   if (organizerOnly) return { ...words, advice: t('scanner.collect.yoursToRelease') };
   if (kind === 'checkout' && collectors?.length)

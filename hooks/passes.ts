@@ -5,6 +5,7 @@ import { cache, refetchLists } from '@/stores/cache';
 import { useReachability } from '@/stores/reachability';
 import type { GatePass, OwnPass, PassHome } from '@/types/passes';
 import { listQuery, type Loadable } from './lists';
+import { followChange } from './useBackgroundSync';
 import { useLiveEvent } from './useLiveEvent';
 
 /** How often a pass makes contact, and organizers read when it last did. */
@@ -21,7 +22,7 @@ export function usePassHome({ id, camp }: OwnPass): PassHome | undefined {
   useEffect(() => {
     if (isConnected) void refetchLists([]);
   }, [isConnected]);
-  useLiveEvent('changed', ({ topic }) => void refetchLists([topic, camp.id]));
+  useLiveEvent('changed', (change) => void followChange(change));
   useLiveEvent('gate.count', (counts) =>
     cache.setQueryData<PassHome>(queryKey, (home) => home && { ...home, counts }),
   );

@@ -4,10 +4,11 @@ import { useStore } from 'zustand';
 import { type Cue, giveSignal } from '@/device/signals';
 import { refetchLists } from '@/stores/cache';
 import { usePreferences } from '@/stores/preferences';
-import { type Attempt, createScanDesk, type Request, type ScanDesk, unansweredAt } from '@/stores/scanDesk';
+import { type Attempt, createScanDesk, type Request, type ScanDesk } from '@/stores/scanDesk';
+import { unansweredAt } from '@/stores/scannerMemory';
 import type { CodeMethod, GateKind, ScanChoices } from '@/types/gate';
 import type { Claim, Person, Station } from '@/types/scanner';
-import { isMistypedNumber, readCode } from '@/utils/ticketCode';
+import { looksLikeNumber, readCode } from '@/utils/ticketCode';
 import { type AttemptWords, describeAttempt, personOf } from './describeAttempt';
 
 export interface Desk extends ScanDesk {
@@ -63,7 +64,7 @@ export function useScanDesk(station: Station, { choices, resumes }: Options = {}
     describe,
     shown: desk.attempts.find(({ id }) => id === desk.shownId),
     present(text, method) {
-      const isNumber = readCode(text).type === 'number' || (method === 'typed' && isMistypedNumber(text));
+      const isNumber = readCode(text).type === 'number' || (method === 'typed' && looksLikeNumber(text));
       desk.begin({
         station,
         choices,

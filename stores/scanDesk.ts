@@ -6,10 +6,9 @@ import { newAttemptId } from '@/device/attemptId';
 import type { ScanChoices, Verdict } from '@/types/gate';
 import type { Claim, Station } from '@/types/scanner';
 import { type Finding, findingOn, findingOnSeat } from '@/utils/findings';
-import { isSameMode } from '@/utils/gateModes';
 import { formatCode, readCode } from '@/utils/ticketCode';
 import { useReachability } from './reachability';
-import { scannerMemory } from './scannerMemory';
+import { noteAnswered, noteUnanswered } from './scannerMemory';
 
 export type Outcome =
   | { result: 'waiting' }
@@ -55,7 +54,6 @@ export interface ScanDesk {
 }
 
 const ATTEMPTS_KEPT = 120;
-const UNANSWERED_KEPT_MS = 10 * 60_000;
 // Later than this, or after more people, the same code may be a copy in other hands.
 const RETRY_WITHIN_MS = 30_000;
 const RETRY_WITHIN_SCANS = 3;
@@ -92,31 +90,13 @@ async function findByNumber(station: Station, text: string): Promise<Outcome> {
   return person ? findingOn(station, person) : { result: 'unknown_number' };
 }
 
-const isFresh = ({ at }: Scan): boolean => Date.now() - at < UNANSWERED_KEPT_MS;
-
-function noteUnanswered(scan: Scan, isOpen: boolean): void {
-  scannerMemory(scan.station.staff).setState(({ unanswered }) => ({
-    unanswered: [
-      ...(isOpen ? [scan] : []),
-      ...unanswered.filter((other) => other.id !== scan.id && isFresh(other)),
-    ],
-  }));
-}
-
-/** The scans at this station that a reload, or leaving the screen, cut off from their verdicts. */
-export const unansweredAt = (station: Station): Attempt[] =>
-  scannerMemory(station.staff)
-    .getState()
-    .unanswered.filter(
-      (scan) => isFresh(scan) && scan.station.campId === station.campId && isSameMode(scan.station, station),
-    )
-    .map((scan) => ({
-      ...scan,
-      outcome: { result: 'failed', error: new CallFailure({ reason: 'no_answer' }) },
-    }));
+const asUnanswered = (scan: Scan): Attempt => ({
+  ...scan,
+  outcome: { result: 'failed', error: new CallFailure({ reason: 'no_answer' }) },
+});
 
 /** Each answer lands on the attempt that asked for it, so a slow one can never cover a later one. */
-export const createScanDesk = (resumed: Attempt[]): StoreApi<ScanDesk> =>
+export const createScanDesk = (resumed: Scan[]): StoreApi<ScanDesk> =>
   createStore<ScanDesk>((set, get) => {
     async function send(scan: Scan): Promise<Pick<Attempt, 'outcome' | 'wasSent'>> {
       const { id, station, presented, choices } = scan;
@@ -128,12 +108,12 @@ export const createScanDesk = (resumed: Attempt[]): StoreApi<ScanDesk> =>
         // "Not checked" must be true, so a scan stays here until a server that seemed lost has answered something.
         if (useReachability.getState().server === 'unreachable') await pingServer();
         wasSent = true;
-        noteUnanswered({ ...scan, wasSent }, true);
+        noteUnanswered({ ...scan, wasSent });
         const outcome = await askVerdict(station, presented, { ...choices, attemptId: id });
-        noteUnanswered(scan, false);
+        noteAnswered(scan);
         return { wasSent, outcome };
       } catch (error) {
-        if (!scan.wasSent && !isUnanswered(error)) noteUnanswered(scan, false);
+        if (!scan.wasSent && !isUnanswered(error)) noteAnswered(scan);
         return { wasSent, outcome: { result: 'failed', error } };
       }
     }
@@ -165,7 +145,7 @@ export const createScanDesk = (resumed: Attempt[]): StoreApi<ScanDesk> =>
     }
 
     return {
-      attempts: resumed,
+      attempts: resumed.map(asUnanswered),
       shownId: resumed[0]?.id,
       isReopened: false,
       lastSettled: undefined,

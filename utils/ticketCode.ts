@@ -60,6 +60,6 @@ export function readCode(input: string): CodeReading {
   );
 }
 
-/** Text that `readCode` cannot read, but that is a slip of the finger away from a ticket number. */
-export const isMistypedNumber = (text: string): boolean =>
-  readCode(text).type === 'unreadable' && /^\w{6,9}$/.test(symbolsOf(text.trim().replace(NUMBER_LABEL, '')));
+/** A ticket number, or a slip of the finger away from one. */
+export const looksLikeNumber = (text: string): boolean =>
+  /^\w{6,9}$/.test(symbolsOf(text.trim().replace(NUMBER_LABEL, '')));

@@ -17,7 +17,7 @@ export function PassScannerScreen({ stored }: { stored: OwnPass }): ReactNode {
   return (
     <Screen
       title={pass.camp.title}
-      subtitle={joinDetails(t('pass.title'), pass.name, pass.group)}
+      subtitle={joinDetails(pass.group ?? t('pass.title'), pass.name)}
       command={{ icon: 'id-card-outline', label: t('pass.mine'), onPress: () => setShowingPass(true) }}
       onBack={closeGatePass}
     >

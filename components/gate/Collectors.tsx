@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { CallFailure } from '@/api/failure';
 import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/Fields';
@@ -74,14 +75,14 @@ export function Collectors({ desk, attempt, verdict }: Props): ReactNode {
   const names = kind === 'checkout' ? (verdict.collectors ?? []) : [];
   return (
     <>
-      {names.map((collectedBy) => (
-        <Button
-          key={collectedBy}
-          icon="person"
-          label={collectedBy}
-          onPress={() => desk.answer(attempt, { collectedBy })}
-        />
-      ))}
+      {/* Side by side, so that on a small screen the first name does not pass for the only one. */}
+      <View className="flex-row flex-wrap gap-2">
+        {names.map((collectedBy) => (
+          <View key={collectedBy} className="shrink grow basis-32">
+            <Button label={collectedBy} onPress={() => desk.answer(attempt, { collectedBy })} />
+          </View>
+        ))}
+      </View>
       {staff === 'organizer' && (
         <Button
           kind="soft"

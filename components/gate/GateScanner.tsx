@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { MenuRow } from '@/components/ui/MenuRow';
-import { describeCount, rollCallMode } from '@/hooks/rollCalls';
+import { describeCount, rollCallMode, useRecountOnScan } from '@/hooks/rollCalls';
 import { useNow } from '@/hooks/useNow';
 import { useScanDesk } from '@/hooks/useScanDesk';
 import { useLanguage } from '@/stores/preferences';
@@ -40,6 +40,8 @@ export function GateScanner({ camp, staff, counts, rollCalls, seesNames, rides =
   const { id: campId, timeZone } = camp;
   const mode = useStore(scannerMemory(staff), ({ modes }) => modes[campId]) ?? ARRIVING;
   const [isChoosing, setChoosing] = useState(false);
+  // The event itself holds the gate's counts, but not a roll call's or a car's.
+  useRecountOnScan(campId, mode.id !== undefined);
 
   // A choice lasts for its day, so that Saturday's "coming back" is not Sunday's.
   const today = dayInZone(useNow(), timeZone);

@@ -1,13 +1,14 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactNode, useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type TextInput, View } from 'react-native';
+import { Keyboard, type TextInput, View } from 'react-native';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Input } from '@/components/ui/Input';
 import { onStrayTyping } from '@/device/page';
 import type { Desk } from '@/hooks/useScanDesk';
 import type { Attempt } from '@/stores/scanDesk';
 import { colors } from '@/theme/tokens';
+import { looksLikeNumber } from '@/utils/ticketCode';
 
 interface Props {
   desk: Desk;
@@ -23,7 +24,7 @@ function mistypedText({ presented, outcome }: Attempt): string | undefined {
   return presented.type === 'code' && presented.method === 'typed' && isUnknown ? presented.text : undefined;
 }
 
-/** For a person and for a USB or Bluetooth reader alike: Enter sends, clears and keeps the focus. */
+/** For a person and for a USB or Bluetooth reader alike: Enter sends and clears, and a reader keeps the focus. */
 export function ManualEntry({ desk, autoFocus, onSearch }: Props): ReactNode {
   const { t } = useTranslation();
   const [text, setText] = useState('');
@@ -34,6 +35,8 @@ export function ManualEntry({ desk, autoFocus, onSearch }: Props): ReactNode {
 
   function submit(entered: string): void {
     setText('');
+    // A number comes from a person, whose keyboard would hide the answer.
+    if (looksLikeNumber(entered)) Keyboard.dismiss();
     if (entered.trim()) desk.present(entered, 'typed');
   }
 

@@ -6,7 +6,7 @@ import type { HouseholdMember } from '@/types/gate';
 type Person = Pick<HouseholdMember, 'status' | 'presence' | 'didNotBoard'>;
 
 const TONES = {
-  expected: 'action',
+  confirmed: 'action',
   onSite: 'success',
   away: 'warning',
   gone: 'secondary',
@@ -17,11 +17,12 @@ const TONES = {
 
 function stateOf({ status, presence, didNotBoard }: Person): keyof typeof TONES {
   if (status === 'cancelled' || (status === 'pending' && presence === 'expected')) return status;
-  return presence === 'expected' && didNotBoard ? 'didNotBoard' : presence;
+  if (presence !== 'expected') return presence;
+  return didNotBoard ? 'didNotBoard' : 'confirmed';
 }
 
 export function PersonState({ person }: { person: Person }): ReactNode {
   const { t } = useTranslation();
   const state = stateOf(person);
-  return <Pill tone={TONES[state]} label={t(`scanner.presence.${state}`)} />;
+  return <Pill tone={TONES[state]} label={t(`roster.statuses.${state}`)} />;
 }

@@ -14,7 +14,7 @@ interface Props {
 }
 
 // A longer headline in the largest type would push what to do next off a small screen.
-const SHORT_HEADLINE = 18;
+const SHORT_HEADLINE = 15;
 
 export function VerdictBanner({ words: { signal, headline, name, detail }, onClose }: Props): ReactNode {
   const { t } = useTranslation();
@@ -24,7 +24,7 @@ export function VerdictBanner({ words: { signal, headline, name, detail }, onClo
     <View
       role="alert"
       testID={`verdict-${signal}`}
-      className={`min-h-24 flex-row items-center pl-3 ${ground}`}
+      className={`min-h-20 flex-row items-center pl-3 ${ground}`}
     >
       <Icon name={icon} size={44} color={colors[onGround]} />
       <View className="flex-1 py-2.5 pl-2">

@@ -39,12 +39,12 @@ export function VerdictPanel({ desk, attempt, onClose }: Props): ReactNode {
       ) : (
         <VerdictBanner words={words} onClose={onClose} />
       )}
-      <View className="gap-3 px-4 py-3">
-        {words.advice !== undefined && <Text>{words.advice}</Text>}
-        {words.note ? <Note tone="warning" icon="document-text-outline" text={words.note} /> : null}
+      <View className="gap-2 px-4 py-2.5">
         {outcome.result === 'failed' && (
           <Button icon="refresh" label={t('common.retry')} onPress={() => desk.retry(attempt)} />
         )}
+        {words.advice !== undefined && <Text variant="label">{words.advice}</Text>}
+        {words.note ? <Note tone="warning" icon="document-text-outline" text={words.note} /> : null}
         {outcome.result === 'found' && (
           <Button
             kind={station.kind === 'checkout' ? 'filled' : 'success'}

@@ -14,5 +14,5 @@ export const MODE_STYLES = {
   checkin: { icon: 'enter', ground: 'bg-action', onGround: 'surface' },
   checkout: { icon: 'exit', ground: 'bg-amber-400', onGround: 'ink' },
   rollCall: { icon: 'hand-right', ground: 'bg-ink', onGround: 'surface' },
-  boarding: { icon: 'car', ground: 'bg-warning', onGround: 'surface' },
+  boarding: { icon: 'car', ground: 'bg-secondary', onGround: 'surface' },
 } as const;

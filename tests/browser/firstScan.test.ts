@@ -27,6 +27,7 @@ inBrowser('from sign-in to a green scan', (server, open) => {
       await press(page, 'Save');
       await type(page, `Note for ${name} (optional)`, `${name} is vegetarian`);
     }
+    await type(page, 'Your phone', '+55 11 5550 5678');
     await press(page, 'Submit');
     await see(page, 'Camp full');
     expect(await page.getByLabel('Note for Rui Reis').inputValue()).toBe('Rui Reis is vegetarian');
@@ -47,6 +48,7 @@ inBrowser('from sign-in to a green scan', (server, open) => {
     server.setClock(`${inDays(0)}T17:05:00Z`);
     const { camp, organizer, path } = await createCamp(server, {
       title: 'Gate Camp',
+      startDate: inDays(-1),
       timeZone: 'America/Sao_Paulo',
     });
     const parent = await open({ as: await registeredFamily(server, camp, 'Hélène Roy'), at: 'tickets' });

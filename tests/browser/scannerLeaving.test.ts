@@ -25,14 +25,14 @@ inBrowser('leaving and coming back', (server, open) => {
     await show(child.code);
     await seeVerdict(page, 'green', 'Entrée validée');
 
-    await scanUnder('Départs');
-    await seeVerdict(page, 'amber', 'Qui vient chercher');
+    await scanUnder('Sortie');
+    await seeVerdict(page, 'amber', 'Qui l’emmène');
     expect(await presence()).toMatchObject({ 'Zoé Roy': 'onSite' });
     await press(page, 'Hélène Roy');
     await seeVerdict(page, 'green', 'Sortie validée');
     expect(await presence()).toMatchObject({ 'Zoé Roy': 'away with Hélène Roy' });
 
-    await scanUnder('Arrivées');
+    await scanUnder('Entrée');
     await seeVerdict(page, 'green', 'Bon retour');
 
     await organizer.post(`${path}/roll-calls`, { title: 'Coucher du samedi' });
@@ -40,7 +40,7 @@ inBrowser('leaving and coming back', (server, open) => {
     await seeVerdict(page, 'green', 'Présence notée');
     await see(page, '1 sur 1');
 
-    await scanUnder('Départs');
+    await scanUnder('Sortie');
     await press(page, 'Tante Odile');
     await seeVerdict(page, 'green', 'avec Tante Odile');
     await press(page, 'Départ définitif', 'radio');

@@ -90,7 +90,7 @@ test('a child is ticked at a roll call, a parent is scanned for it, and they lea
   await press(/Leaving/, 'radio');
   await enter(child.id);
   await press('Check out Ivo Zanetti');
-  await press('Vera Zanetti');
+  fireEvent.press(await screen.findByLabelText('Vera Zanetti'));
   await seeVerdict('green', /with Vera Zanetti/);
   await press('Vera Zanetti, Leaves');
   expect(await screen.findByLabelText('Undo for Vera Zanetti')).toBeOnTheScreen();

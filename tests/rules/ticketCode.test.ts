@@ -1,13 +1,7 @@
 import { array, assert, constantFrom, nat, oneof, property, record, string } from 'fast-check';
 import { expect, test } from 'vitest';
 import { createSightings, OUT_OF_VIEW_MS } from '@/utils/sightings';
-import {
-  CODE_ALPHABET,
-  formatCode,
-  formatTicketNumber,
-  isMistypedNumber,
-  readCode,
-} from '@/utils/ticketCode';
+import { CODE_ALPHABET, formatCode, formatTicketNumber, looksLikeNumber, readCode } from '@/utils/ticketCode';
 import { onAzerty } from '../support/keyboards';
 
 const symbols = (length) =>
@@ -51,18 +45,16 @@ test('a code or number reads the same however it is typed', () =>
     }),
   ));
 
-test('a number is read with the label that a ticket prints, and is called mistyped when a character is missing', () =>
+test('a number is read with the label that a ticket prints, and still looks like one when a character is missing', () =>
   assert(
     property(
       symbols(8),
       constantFrom('', 'No. ', 'no.', 'NO ', 'N° ', 'Nº ', 'n.º ', '#'),
       nat(7),
       (ticketId, label, lost) => {
-        const whole = label + formatTicketNumber(ticketId);
-        expect([readCode(whole), isMistypedNumber(whole)]).toEqual([{ type: 'number', ticketId }, false]);
-        expect(
-          isMistypedNumber(label + formatTicketNumber(ticketId.slice(0, lost) + ticketId.slice(lost + 1))),
-        ).toBe(true);
+        expect(readCode(label + formatTicketNumber(ticketId))).toEqual({ type: 'number', ticketId });
+        const short = label + formatTicketNumber(ticketId.slice(0, lost) + ticketId.slice(lost + 1));
+        expect([readCode(short).type, looksLikeNumber(short)]).toEqual(['unreadable', true]);
       },
     ),
   ));
