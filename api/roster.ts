@@ -68,7 +68,3 @@ export const checkOutSeveral = (
 
 export const saveCapacity = (campId: string, capacity: number): Promise<unknown> =>
   patch(`/camps/${campId}`, { capacity });
-
-export const undoLeaving = (id: string): Promise<unknown> => post(`/registrations/${id}/undo-checkout`);
-export const savePlan = (id: string, returning: boolean): Promise<unknown> =>
-  patch(`/registrations/${id}/checkout`, { returning });

@@ -77,7 +77,7 @@ export function useRosterWords(timeZone: string): RosterWords {
         !isDriver && t('travel.driver', { name: driverName || t('common.deletedPerson') }),
         driverPhone,
       ),
-    arrived: ({ arrived, expected }) => t('scanner.checkin.count', { arrived, expected }),
+    arrived: ({ arrived, expected }) => t('roster.arrived', { arrived, expected }),
     whereabouts: (counts) =>
       counts.onTheWay + counts.away + counts.gone === 0
         ? ''

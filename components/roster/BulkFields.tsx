@@ -8,7 +8,7 @@ import { DayField, TimeField } from '@/components/ui/PickerFields';
 import type { BulkTask, BulkValues } from '@/hooks/useBulkChange';
 import type { Form } from '@/hooks/useForm';
 import type { RosterEntry } from '@/types/roster';
-import { GroupField, NameField } from './PersonFields';
+import { FirstField, GroupField, NameField } from './PersonFields';
 
 const MOST_ADULTS_OFFERED = 8;
 
@@ -47,7 +47,7 @@ function LeavingFields({ form, people }: Props): ReactNode {
   const adult = form.field('collectedBy');
   return (
     <>
-      {guarded.length > 0 && (
+      {guarded.length > 0 && people.length > 1 && (
         <Note tone="warning" text={t('desk.several.guarded', { names: guarded.join(', ') })} />
       )}
       {people.some(({ isChild }) => isChild) && (
@@ -80,8 +80,7 @@ export function BulkFields(props: Props): ReactNode {
         <GroupField campId={campId} hint={t('desk.several.groupHint')} {...form.field('group')} />
       )}
       {task === 'hold' && (
-        <TextField
-          autoFocus
+        <FirstField
           label={t('desk.several.reason')}
           hint={t('desk.several.reasonHint')}
           {...form.field('reason')}

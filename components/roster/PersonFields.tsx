@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { Chips } from '@/components/ui/Chips';
 import { ChoiceField, TextField } from '@/components/ui/Fields';
 import type { InputProps } from '@/components/ui/Input';
@@ -13,9 +14,17 @@ const MOST_SUGGESTIONS = 6;
 
 export type PersonField = (name: keyof PersonDraft) => FieldState<string>;
 
+/** Takes the focus after the sheet before this one has handed it back, which `autoFocus` comes too early for. */
+export function FirstField(props: InputProps & { hint?: string }): ReactNode {
+  const input = useRef<TextInput>(null);
+  useEffect(() => input.current?.focus(), []);
+  return <TextField ref={input} {...props} />;
+}
+
 // These are other people's details, so the device must not offer its owner's.
 export function NameField(props: InputProps & { hint?: string }): ReactNode {
-  return <TextField autoCapitalize="words" autoComplete="off" autoCorrect={false} {...props} />;
+  const Field = props.autoFocus ? FirstField : TextField;
+  return <Field autoCapitalize="words" autoComplete="off" autoCorrect={false} {...props} />;
 }
 
 export function PhoneField(props: InputProps): ReactNode {

@@ -20,7 +20,7 @@ function Step({ move, timeZone }: { move: RegistrationMove | SeatMove; timeZone:
       : move.leftWith && t('roster.leftWith', { name: move.leftWith });
   const author =
     byName !== null &&
-    t(byPass ? 'desk.byPass' : 'scanner.by', { name: byName || t('common.deletedPerson') });
+    t(byPass ? 'scanLog.byPass' : 'scanLog.by', { name: byName || t('common.deletedPerson') });
   return (
     <View role="listitem" className="flex-row gap-3 px-4">
       <View className="w-9 items-center">

@@ -20,7 +20,7 @@ import { formatMoment } from '@/utils/campTime';
 import { countEntries } from '@/utils/roster';
 import { AddPeopleSheet } from './AddPeopleSheet';
 import { FilterSheet } from './FilterSheet';
-import { RosterHeader } from './RosterHeader';
+import { RosterHeader, WhereaboutsLine } from './RosterHeader';
 import { RosterRow } from './RosterRow';
 import { RosterSheet } from './RosterSheet';
 import { TABLE_WIDTH, TableHeadings } from './RosterTable';
@@ -54,6 +54,7 @@ export function RosterDesk({ camp, sheet, open }: Props): ReactNode {
 
   const { kept } = roster;
   const { chosen } = selection;
+  const counts = kept ? countEntries(kept.items) : arrivals;
   const isTable = width / fontScale >= TABLE_WIDTH;
   const canTickOff = !kept && !chosen && Boolean(filter.only?.includes('followUp'));
   const isFiltered = Boolean(filter.q ?? filter.status ?? filter.group ?? filter.only?.length);
@@ -88,6 +89,21 @@ export function RosterDesk({ camp, sheet, open }: Props): ReactNode {
     close();
   }
 
+  const preface = (
+    <View>
+      {kept && (
+        <View className="bg-surface px-4 py-2">
+          <Note
+            icon="time-outline"
+            text={t('roster.kept', { time: formatMoment(kept.syncedAt, camp.timeZone, language) })}
+          />
+        </View>
+      )}
+      {!isTable && !isFiltered && (
+        <WhereaboutsLine counts={counts} timeZone={camp.timeZone} className="px-4 py-2" />
+      )}
+    </View>
+  );
   const nobody =
     canTickOff && !filter.q ? (
       <EmptyState icon="checkmark-done-outline" text={t('roster.allFollowedUp')} />
@@ -103,24 +119,17 @@ export function RosterDesk({ camp, sheet, open }: Props): ReactNode {
     <>
       <RosterHeader
         timeZone={camp.timeZone}
-        counts={kept ? countEntries(kept.items) : arrivals}
+        counts={counts}
         choices={choices}
         commands={kept || chosen ? [filtering] : [filtering, selecting, adding]}
         isTable={isTable}
       />
-      {kept && (
-        <View className="bg-surface px-4 pt-2">
-          <Note
-            icon="time-outline"
-            text={t('roster.kept', { time: formatMoment(kept.syncedAt, camp.timeZone, language) })}
-          />
-        </View>
-      )}
       {isTable && <TableHeadings isSelecting={Boolean(chosen)} canTickOff={canTickOff} />}
       <PagedList
         // Each search starts at the top.
         key={JSON.stringify(filter)}
         pages={roster}
+        ListHeaderComponent={preface}
         ListEmptyComponent={nobody}
         renderItem={({ item }) => (
           <RosterRow

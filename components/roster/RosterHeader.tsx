@@ -52,20 +52,36 @@ interface Props {
   isTable: boolean;
 }
 
+/** On a phone it scrolls away with the list, which has little room as it is. */
+export function WhereaboutsLine({
+  counts,
+  timeZone,
+  className,
+}: Pick<Props, 'counts' | 'timeZone'> & { className?: string }): ReactNode {
+  const words = useRosterWords(timeZone);
+  const whereabouts = counts && words.whereabouts(counts);
+  if (!whereabouts) return null;
+  return (
+    <Text variant="small" tone="secondary" className={className}>
+      {whereabouts}
+    </Text>
+  );
+}
+
 export function RosterHeader({ timeZone, counts, choices, commands, isTable }: Props): ReactNode {
   const { t } = useTranslation();
   const words = useRosterWords(timeZone);
   const { status = 'all', group, only = [] } = choices.filter;
   const hasAnyoneLeft = counts !== undefined && counts.away + counts.gone > 0;
-  const whereabouts = counts && words.whereabouts(counts);
   const isMain = (command: Command): boolean => commands.length > 1 && command === commands.at(-1);
 
   return (
     <View className="gap-1 border-b border-line bg-surface pt-2">
       <View className="flex-row flex-wrap items-center justify-end gap-2 px-4">
-        <Text variant="heading" className="min-w-24 flex-1">
-          {counts && words.arrived(counts)}
-        </Text>
+        <View className="min-w-24 flex-1">
+          <Text variant="heading">{counts && words.arrived(counts)}</Text>
+          {isTable && <WhereaboutsLine counts={counts} timeZone={timeZone} />}
+        </View>
         <View className="flex-row gap-2">
           {commands.map((command) =>
             isTable ? (
@@ -81,11 +97,6 @@ export function RosterHeader({ timeZone, counts, choices, commands, isTable }: P
           )}
         </View>
       </View>
-      {whereabouts ? (
-        <Text variant="small" tone="secondary" className="px-4">
-          {whereabouts}
-        </Text>
-      ) : null}
       <View className={isTable ? 'flex-row items-center py-2' : 'pt-1'}>
         <View className={isTable ? 'w-80 pl-4' : 'px-4'}>
           <SearchBox label={t('roster.search')} value={choices.search} onChange={choices.setSearch} />

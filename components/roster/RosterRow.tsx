@@ -22,6 +22,9 @@ interface Props {
   onPress(entry: RosterEntry): void;
 }
 
+/** Cut at a space after a few lines' worth. The sheet has the rest. */
+const shortened = (text: string): string => text.replace(/^([^]{120}\S*)\s[^]+/, '$1…');
+
 function Summary({ entry, timeZone, canTickOff }: Props): ReactNode {
   const { t } = useTranslation();
   const words = useRosterWords(timeZone);
@@ -39,8 +42,8 @@ function Summary({ entry, timeZone, canTickOff }: Props): ReactNode {
         {details.filter(Boolean).join('\n')}
       </Text>
       {remarks !== '' && (
-        <Text variant="small" tone="warning" numberOfLines={canTickOff ? undefined : 2}>
-          {remarks}
+        <Text variant="small" tone="warning">
+          {canTickOff ? remarks : shortened(remarks)}
         </Text>
       )}
       <View className="mt-1 flex-row flex-wrap gap-1">

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { savePlan, undoLeaving } from '@/api/roster';
+import { changeReturning, undoScan } from '@/api/gate';
 import { PersonSheet } from '@/components/gate/PersonSheet';
 import { CareEditor } from '@/components/registrations/CareEditor';
 import { RegistrationActions } from '@/components/registrations/RegistrationActions';
@@ -28,12 +28,22 @@ import { FollowUpCheck } from './FollowUp';
 import { PersonHistory } from './PersonHistory';
 import { RosterTags } from './RosterTags';
 
-const ORGANIZER_ACTIONS: Record<RegistrationStatus, RegistrationAction[]> = {
-  pending: ['release', 'cancel'],
-  confirmed: ['hold', 'reissue', 'cancel'],
-  checkedIn: ['undo-checkin', 'reissue', 'cancel'],
-  cancelled: [],
-};
+const hasLeft = ({ presence }: RosterEntry): boolean => presence === 'away' || presence === 'gone';
+
+function actionsFor(entry: RosterEntry): RegistrationAction[] {
+  const actions: Record<RegistrationStatus, (RegistrationAction | false)[]> = {
+    pending: ['release', 'cancel'],
+    confirmed: ['hold', 'reissue', 'cancel'],
+    checkedIn: [
+      !hasLeft(entry) && 'undo-checkin',
+      entry.holdReason !== null && 'release',
+      'reissue',
+      'cancel',
+    ],
+    cancelled: [],
+  };
+  return actions[entry.status].filter((action) => action !== false);
+}
 
 interface Props {
   camp: Camp;
@@ -73,7 +83,7 @@ function Details({ camp: { timeZone }, entry, isKept }: Props): ReactNode {
   );
 }
 
-function LeavingActions({ entry: { id, presence } }: { entry: RosterEntry }): ReactNode {
+function LeavingActions({ entry: { id, presence }, desk }: Pick<Props, 'entry' | 'desk'>): ReactNode {
   const { t } = useTranslation();
   const isGone = presence === 'gone';
   return (
@@ -81,13 +91,13 @@ function LeavingActions({ entry: { id, presence } }: { entry: RosterEntry }): Re
       <ActionRow
         icon="swap-horizontal-outline"
         label={t(isGone ? 'desk.plans.away' : 'desk.plans.gone')}
-        perform={() => savePlan(id, isGone)}
+        perform={() => changeReturning(id, isGone)}
         refresh={DESK_TOPICS}
       />
       <ActionRow
         icon="arrow-undo-outline"
         label={t('desk.undoLeaving')}
-        perform={() => undoLeaving(id)}
+        perform={(attemptId) => undoScan({ ...desk.station, kind: 'checkout' }, id, attemptId)}
         refresh={DESK_TOPICS}
       />
     </>
@@ -111,8 +121,6 @@ export function RosterSheet(props: Props): ReactNode {
     );
 
   const canChange = !isKept && status !== 'cancelled' && entry.personName !== '';
-  const hasLeft = presence === 'away' || presence === 'gone';
-  const actions = ORGANIZER_ACTIONS[status].filter((action) => !(hasLeft && action === 'undo-checkin'));
   return (
     <PersonSheet
       person={entry}
@@ -128,7 +136,7 @@ export function RosterSheet(props: Props): ReactNode {
       {canChange && (
         <>
           {entry.likelyDuplicate && <Duplicates camp={camp} entry={entry} onDone={onClose} />}
-          {hasLeft && <LeavingActions entry={entry} />}
+          {hasLeft(entry) && <LeavingActions entry={entry} desk={desk} />}
           <MenuRow icon="document-text-outline" label={t('care.title')} onPress={() => setInner('care')} />
           <MenuRow icon="create-outline" label={t('desk.correct')} onPress={() => setInner('details')} />
           <MenuRow icon="person-add-outline" label={t('desk.add.toHousehold')} onPress={onAddToHousehold} />
@@ -143,7 +151,7 @@ export function RosterSheet(props: Props): ReactNode {
           />
         </>
       )}
-      {!isKept && <RegistrationActions person={entry} actions={actions} onDone={onClose} />}
+      {!isKept && <RegistrationActions person={entry} actions={actionsFor(entry)} onDone={onClose} />}
       {!isKept && <PersonHistory camp={camp} id={id} />}
     </PersonSheet>
   );

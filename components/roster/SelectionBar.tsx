@@ -45,7 +45,7 @@ export function SelectionBar({ camp, filter, selection }: Props): ReactNode {
         />
         <Button
           kind="soft"
-          label={t('roster.filters.all')}
+          label={t('desk.several.allShort')}
           spokenLabel={t('desk.several.all')}
           isBusy={selectAll.isBusy}
           onPress={selectAll.run}

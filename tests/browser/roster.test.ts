@@ -23,7 +23,7 @@ inBrowser('the roster', (server, open) => {
     const desk = await deskInBrowser(server, open);
     await registeredFamily(server, desk.camp, 'Hélène Roy');
     await registeredFamily(server, desk.camp, 'Paul Roy', 'Hélène Roy');
-    const page = await desk.open({ serviceWorkers: 'block' });
+    const page = await desk.open();
     await type(page, SEARCH, 'zzz');
     await see(page, 'Nobody matches');
 
@@ -46,7 +46,6 @@ inBrowser('the roster', (server, open) => {
     const desk = await deskInBrowser(server, open);
     const crowd = await desk.addCrowd(450);
     const page = await desk.open({
-      serviceWorkers: 'block',
       viewport: { width: 1366, height: 768 },
       before: (opened) => opened.route(isPage, (route) => pause(600).then(() => route.continue())),
     });
@@ -124,7 +123,7 @@ inBrowser('the roster', (server, open) => {
   });
 
   test('a refused export says why', async () => {
-    const page = await (await deskInBrowser(server, open)).open({ serviceWorkers: 'block' });
+    const page = await (await deskInBrowser(server, open)).open();
     await page.route(/roster\.csv/, (route) =>
       route.fulfill({ status: 429, json: { reason: 'too_many_exports' } }),
     );

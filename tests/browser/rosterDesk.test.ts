@@ -55,7 +55,7 @@ inBrowser('the desk', (server, open) => {
   test('adding again after a lost reply adds one person, to a household that has an account too', async () => {
     const desk = await deskInBrowser(server, open);
     await registeredFamily(server, desk.camp, 'Ana Lima');
-    const page = await desk.open({ serviceWorkers: 'block' });
+    const page = await desk.open();
     await page.route(/\/people$/, (route) => route.fetch().then(() => route.abort()), { times: 1 });
     await press(page, /^Ana Lima/);
     await press(page, 'Add to this household');

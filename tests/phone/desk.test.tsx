@@ -1,4 +1,4 @@
-import { expect, test } from '@jest/globals';
+import { expect, jest, test } from '@jest/globals';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import { get, post } from '@/api/http';
@@ -6,6 +6,8 @@ import { signOut } from '@/hooks/account';
 import { cache } from '@/stores/cache';
 import { launch, setAirplaneMode, signInAs } from './support/app';
 import { disk } from './support/files';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const press = async (name, role = 'button') =>
   fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
