@@ -11,9 +11,16 @@ const LAYERS = [
   ['types'],
 ];
 
-const forbidImports = (folders, forbidden) => ({
+const APP_ONLY = [...LAYERS.slice(0, 4).flat(), 'theme', 'locales'];
+
+const forbidImports = (folders, forbidden, ...patterns) => ({
   files: folders.map((folder) => `${folder}/**/*.{ts,tsx}`),
-  rules: { 'no-restricted-imports': ['error', { patterns: forbidden.map((folder) => `@/${folder}/*`) }] },
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      { patterns: [...forbidden.map((folder) => `@/${folder}/*`), ...patterns] },
+    ],
+  },
 });
 
 const globals = (...names) => Object.fromEntries(names.map((name) => [name, 'readonly']));
@@ -31,6 +38,7 @@ export default defineConfig([
     },
   },
   ...LAYERS.map((folders, row) => forbidImports(folders, ['backend', ...LAYERS.slice(0, row).flat()])),
-  forbidImports(['backend'], [...LAYERS.slice(0, 4).flat(), 'theme', 'locales']),
+  forbidImports(['backend'], APP_ONLY),
+  forbidImports(['backend/controllers'], APP_ONLY, '**/models/**'),
   { files: ['**/*.cjs'], languageOptions: { globals: globals('__dirname') } },
 ]);

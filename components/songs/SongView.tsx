@@ -25,12 +25,12 @@ export function SongView({ song }: { song: Song }): ReactNode {
   return (
     <>
       {key !== undefined && (
-        <View className="flex-row items-center gap-1 border-b border-line bg-surface px-4 py-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2 border-b border-line bg-surface px-4 py-1">
           <Touchable
             role="switch"
             aria-checked={showsChords}
             onPress={() => setShowsChords(!showsChords)}
-            className="flex-1 flex-row items-center gap-2"
+            className="flex-row items-center gap-2"
           >
             <View
               className={`h-6 w-10 justify-center rounded-full px-0.5 ${showsChords ? 'items-end bg-action' : 'items-start bg-secondary'}`}
@@ -39,21 +39,23 @@ export function SongView({ song }: { song: Song }): ReactNode {
             </View>
             <Text variant="label">{t('songs.chords')}</Text>
           </Touchable>
-          <IconButton
-            icon="remove"
-            label={t('songs.lower')}
-            {...stepper}
-            onPress={() => setShift((shift - 1) % 12)}
-          />
-          <Text variant="strong" aria-live="polite" className="min-w-9 text-center">
-            {shift > 0 ? `+${shift}` : shift}
-          </Text>
-          <IconButton
-            icon="add"
-            label={t('songs.raise')}
-            {...stepper}
-            onPress={() => setShift((shift + 1) % 12)}
-          />
+          <View className="flex-row items-center gap-1">
+            <IconButton
+              icon="remove"
+              label={t('songs.lower')}
+              {...stepper}
+              onPress={() => setShift((shift - 1) % 12)}
+            />
+            <Text variant="strong" aria-live="polite" className="min-w-9 text-center">
+              {shift > 0 ? `+${shift}` : shift}
+            </Text>
+            <IconButton
+              icon="add"
+              label={t('songs.raise')}
+              {...stepper}
+              onPress={() => setShift((shift + 1) % 12)}
+            />
+          </View>
         </View>
       )}
       <Scroller className="bg-surface" contentContainerClassName="p-4">

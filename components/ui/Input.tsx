@@ -30,7 +30,7 @@ export function Input({ label, icon, onChange, error, ...props }: InputProps): R
         {...props}
       />
       {icon && (
-        <View className="pointer-events-none absolute left-3.5 top-3.5">
+        <View className="pointer-events-none absolute left-[14px] top-[14px]">
           <Icon name={icon} />
         </View>
       )}

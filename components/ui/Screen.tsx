@@ -42,7 +42,7 @@ export function Screen({
   return (
     <KeyboardAvoidingView behavior="padding" className={`flex-1 bg-page ${isCovered ? 'invisible' : ''}`}>
       <LinearGradient colors={[colors.headerTop, colors.headerBottom]} style={{ paddingTop: top }}>
-        <View className="min-h-14 flex-row flex-wrap items-center gap-1 px-2">
+        <View className="min-h-14 flex-row flex-wrap content-center items-center gap-1 px-2">
           {isTab ? (
             <View className="min-w-[64px] items-start">{demoLabel}</View>
           ) : (

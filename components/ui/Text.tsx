@@ -5,7 +5,7 @@ const VARIANTS = {
   giant: 'font-heavy text-[96px] leading-[120px]',
   hero: 'font-heavy text-2xl',
   title: 'font-heavy text-xl',
-  heading: 'font-strong text-[17px] leading-[22px]',
+  heading: 'font-strong text-[1.0625rem] leading-[1.375rem]',
   strong: 'font-strong text-base',
   body: 'font-plain text-base',
   label: 'font-strong text-sm',
