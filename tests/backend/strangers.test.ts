@@ -46,15 +46,17 @@ describe('someone who signs in through a provider without the join link', () => 
     expect(await neighbour.items('/memories')).toEqual([]);
   });
 
-  test('hears none of a camp’s events', async () => {
+  test('hears nothing of a camp but how many places are left', async () => {
     const { creator, member, camp, path } = await staffedCamp(scene.server);
     const [inside, outside] = [await listen(creator, camp.id), await listen(await arrive('eve'), camp.id)];
+    outside.socket.emit('watch', camp.id);
     const made = {};
     for (const [list, input] of Object.entries(INPUTS))
       made[list] = await creator.post(`${path}/${list}`, input);
     await member.put(`/polls/${made.polls.id}/vote`, { optionIndex: 0 });
     await creator.delete(`/messages/${made.messages.id}`);
     await creator.post(`${path}/reveal`);
+    await creator.patch(path, { capacity: 50 });
     await creator.post('/checkin', { code: (await member.items('/tickets'))[0].code });
 
     await expect
@@ -69,7 +71,9 @@ describe('someone who signs in through a provider without the join link', () => 
           'gate.count',
         ]),
       );
-    expect([outside.joined, await outside.settled()]).toEqual([false, []]);
+    await expect.poll(() => outside.events).not.toEqual([]);
+    expect(await outside.settled()).toEqual([{ name: 'camp.places', campId: camp.id, placesLeft: 49 }]);
+    expect(outside.joined).toBe(false);
     for (const { socket } of [inside, outside]) socket.close();
   });
 
