@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
 import { createServer as createSecureServer } from 'node:https';
 import type { AddressInfo } from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { ownUrls } from './config/address';
 import { loadCertificate } from './config/certificate';
 import { postgresUrl, type Settings } from './config/settings';
@@ -37,10 +38,10 @@ const TIME_LIMITS = {
 /** Calls in flight finish first. Their connections would then stay open for the next call. */
 async function stopListening(http: Server, io: LiveServer): Promise<void> {
   const sweep = setInterval(() => http.closeIdleConnections(), 50);
-  const deadline = setTimeout(() => http.closeAllConnections(), CLOSING_TIME_MS);
   http.prependListener('request', (_request, response) => response.setHeader('Connection', 'close'));
-  await io.close();
-  [sweep, deadline].forEach(clearTimeout);
+  await Promise.race([io.close(), sleep(CLOSING_TIME_MS, undefined, { ref: false })]);
+  clearInterval(sweep);
+  http.closeAllConnections();
 }
 
 export async function startServer(settings: Settings, now?: () => string): Promise<RunningServer> {

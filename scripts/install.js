@@ -19,8 +19,8 @@ if (Object.entries(packagesIn('package-lock.json')).some(isMissing))
 // The two long steps run side by side.
 if (!(await sqliteWorks())) {
   await Promise.all([
-    // Where it must be compiled, this level takes half the time of the default, -O3.
-    runStep('Preparing SQLite', 'npm rebuild better-sqlite3', { CFLAGS: '-Os' }),
+    // Where it must be compiled, this level is done far sooner than the default, -O3, and runs as fast.
+    runStep('Preparing SQLite', 'npm rebuild better-sqlite3', { CFLAGS: '-O2' }),
     runStep('Preparing the app', 'npm run build --silent -- web'),
   ]);
   await runStep('Preparing the server', 'npm run build --silent');

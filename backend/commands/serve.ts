@@ -26,15 +26,15 @@ async function describeNextStep({ backend }: RunningServer): Promise<string[]> {
 }
 
 async function describeStart(server: RunningServer): Promise<string[]> {
-  const { dataDir, backupDir, signIn, lan, publicUrl, host } = server.backend.settings;
+  const { dataDir, backupDir, signIn, lan, publicUrl } = server.backend.settings;
   const isDemo = signIn.mode === 'demo';
-  const isAlone = !isDemo && signIn.builtIn && !lan && !publicUrl && host === '127.0.0.1';
+  const isAlone = !isDemo && !lan && !publicUrl;
   return [
     `Data: ${dataDir}`,
     ...(backupDir ? [`Backups: ${backupDir}`] : []),
     `Church Camp Organizer${isDemo ? ' (demo)' : ''} is ready at ${server.url}`,
     ...(isAlone
-      ? ['Only this computer can reach it. For phones, add --lan, or set PUBLIC_URL behind a proxy.']
+      ? ['For links that open on phones, start with camp --lan, or set PUBLIC_URL behind a proxy.']
       : []),
     ...(lan ? describeLan(server) : []),
     ...(await describeNextStep(server)),

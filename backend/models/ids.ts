@@ -1,4 +1,4 @@
-import { createHash, randomInt } from 'node:crypto';
+import { hash, randomInt } from 'node:crypto';
 import { CODE_ALPHABET, ID_LENGTH, TOKEN_LENGTH } from '@/utils/ticketCode';
 
 const randomSymbols = (length: number): string =>
@@ -32,5 +32,4 @@ export async function followClock(readClock: () => Promise<number>): Promise<voi
   clockOffsetMs = Math.min(Math.max(clockOffsetMs, time - Date.now()), time - askedAt);
 }
 
-export const fingerprint = (secret: string): string =>
-  createHash('sha256').update(secret).digest('base64url');
+export const fingerprint = (secret: string): string => hash('sha256', secret, 'base64url');

@@ -12,6 +12,9 @@ const MIGRATION_LOCK = 0x63616d70;
 const ORDERED_COLUMNS: { [Name in keyof Tables]?: keyof Tables[Name] & string } = {
   scans: 'id',
   moves: 'id',
+  rollCalls: 'id',
+  handouts: 'id',
+  imports: 'id',
   registrations: 'sequence',
   messages: 'id',
   announcements: 'id',

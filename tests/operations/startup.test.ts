@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:net';
 import { TLSSocket } from 'node:tls';
 import Sqlite from 'better-sqlite3';
@@ -14,7 +14,7 @@ import { createCamp, registeredFamily } from '../support/scenes';
 import { tempFolder } from '../support/server';
 
 const closedPort = await freePort();
-const PROVIDER = { OIDC_ISSUER: `http://127.0.0.1:${closedPort}`, OIDC_CLIENT_ID: 'app' };
+const PROVIDER = { OIDC_ISSUER: `http://127.0.0.1:${closedPort}`, OIDC_CLIENT_ID: 'app', BACKUP_DIR: 'off' };
 
 async function expectRefusal(variables, words) {
   const { code, output } = await runServer({ DATA_DIR: tempFolder(), ...variables }).ended;
@@ -76,6 +76,13 @@ test('with the clock set back an hour, new scans and messages still come first',
   await gate.post(`${path}/messages`, { text: 'Later' });
   expect(await gate.items(`${path}/scans`)).toMatchObject([{ personName: 'Bia' }, { personName: 'Ana' }]);
   expect(await gate.items(`${path}/messages`)).toMatchObject([{ text: 'Later' }, { text: 'Earlier' }]);
+});
+
+test('a real camp whose media is there without its database does not start empty', async () => {
+  const DATA_DIR = tempFolder();
+  mkdirSync(`${DATA_DIR}/media`);
+  writeFileSync(`${DATA_DIR}/media/1-full.jpg`, '');
+  await expectRefusal({ DATA_DIR, ...PROVIDER }, 'the database is empty');
 });
 
 test('a port in use is named', async () => {

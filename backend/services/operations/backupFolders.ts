@@ -40,8 +40,12 @@ export const sharedMediaIn = (backupDir: string): string => path.join(backupDir,
 export const mediaOf = ({ folder, kind }: Pick<Backup, 'folder' | 'kind'>): string =>
   kind === 'automatic' ? sharedMediaIn(path.dirname(folder)) : mediaFolder({ dataDir: folder });
 
-export const finishBackup = ({ folder, ...manifest }: Backup): Promise<void> =>
-  writeWhole(path.join(folder, MANIFEST), JSON.stringify(manifest));
+export async function finishBackup({ folder, ...manifest }: Backup): Promise<void> {
+  const file = path.join(folder, MANIFEST);
+  await writeWhole(file, JSON.stringify(manifest));
+  // Under its final name too, since a USB stick may be pulled out next.
+  await flushToDisk(file);
+}
 
 export const isFinished = (folder: string): boolean => existsSync(path.join(folder, MANIFEST));
 

@@ -17,8 +17,8 @@ import { checkSnapshot, loadSnapshot, sqliteIn } from './snapshots';
 /** It stays in the data folder until the restore is over, and no server starts meanwhile. */
 interface Plan {
   madeAt: string;
-  /** PostgreSQL was loaded by hand, and only the media is missing. */
-  keepsDatabase: boolean;
+  /** Fill an empty installation, replace what was handed over, or add media to a PostgreSQL loaded by hand. */
+  aim: 'fill' | 'replace' | 'addMedia';
 }
 
 export interface Restored {
@@ -47,17 +47,17 @@ async function makePlan(backend: Backend, backup: Backup, takeBack: boolean): Pr
   const { db, settings } = backend;
   const { madeAt } = backup;
   const format = await readFormat(db);
-  if (format > 0 && (await hasAccounts(db))) {
+  const holdsData = format > 0 && (await hasAccounts(db));
+  if (holdsData) {
     const holdings = await readHoldings(backend, backup, format);
     const isUntouched = holdings.greensSinceCopy === 0;
     const mark = restoreMark(settings);
     const cutShort = existsSync(mark) ? (JSON.parse(await readFile(mark, 'utf8')) as Plan) : undefined;
-    if (cutShort?.madeAt === madeAt && (isUntouched || cutShort.keepsDatabase)) return cutShort;
+    if (cutShort?.madeAt === madeAt && (isUntouched || cutShort.aim === 'addMedia')) return cutShort;
 
     // The first release's dumps were made by hand, a moment after their backup.
     const isItsDump = !holdings.awaited && (isUntouched || backup.format === FIRST_RELEASE_FORMAT);
-    if (isPostgres(db) && isItsDump && !existsSync(mediaFolder(settings)))
-      return { madeAt, keepsDatabase: true };
+    if (isPostgres(db) && isItsDump && !existsSync(mediaFolder(settings))) return { madeAt, aim: 'addMedia' };
 
     const objection = findObjection(backup, holdings, takeBack);
     if (objection) throw new StartupError(objection);
@@ -67,7 +67,7 @@ async function makePlan(backend: Backend, backup: Backup, takeBack: boolean): Pr
     throw new StartupError(
       'This copy is from an older release. Upgrade its server and copy again, or restore into a new database.',
     );
-  return { madeAt, keepsDatabase: false };
+  return { madeAt, aim: holdsData ? 'replace' : 'fill' };
 }
 
 /** Returns whether the data stays read-only. */
@@ -79,7 +79,7 @@ async function replaceDatabase(
 ): Promise<boolean> {
   const isUsed = (await readFormat(backend.db)) > 0;
   const facts = isUsed ? await Promise.all(LOCAL_FACTS.map((name) => readMeta(backend.db, name))) : [];
-  if (!plan.keepsDatabase) await loadSnapshot(backend.settings, backup.folder);
+  if (plan.aim !== 'addMedia') await loadSnapshot(backend.settings, backup.folder);
 
   return backend.write(async (work) => {
     const { db } = work;
@@ -99,16 +99,17 @@ async function replaceDatabase(
 export async function restore(backend: Backend, backup: Backup, takeBack: boolean): Promise<Restored> {
   checkFit(backend, backup);
   const plan = await makePlan(backend, backup, takeBack);
-  if (!plan.keepsDatabase) await checkSnapshot(backend.settings, backup.folder);
+  if (plan.aim !== 'addMedia') await checkSnapshot(backend.settings, backup.folder);
   const [mark, target] = [restoreMark(backend.settings), mediaFolder(backend.settings)];
   await writeWhole(mark, JSON.stringify(plan));
 
   const wanted = new Set(backup.media);
-  const deletedSince = plan.keepsDatabase ? [] : (await filesIn(target)).filter((name) => !wanted.has(name));
+  const deletedSince =
+    plan.aim === 'replace' ? (await filesIn(target)).filter((name) => !wanted.has(name)) : [];
   const copied = await copyMedia(backup.media, mediaOf(backup), target);
   const isReadOnly = await replaceDatabase(backend, backup, plan, takeBack);
   await removeFrom(target, deletedSince);
 
   await rm(mark);
-  return { keptDatabase: plan.keepsDatabase, isReadOnly, missingFiles: wanted.size - copied.length };
+  return { keptDatabase: plan.aim === 'addMedia', isReadOnly, missingFiles: wanted.size - copied.length };
 }

@@ -1,7 +1,8 @@
 import { existsSync } from 'node:fs';
 import type { Kysely } from 'kysely';
-import { restoreMark } from '../../config/paths';
-import { StartupError } from '../../config/settings';
+import { filesIn } from '../../config/files';
+import { mediaFolder, restoreMark } from '../../config/paths';
+import { IN_MEMORY, type Settings, StartupError } from '../../config/settings';
 import type { Backend, Work } from '../../context';
 import { addSampleData } from '../../demo';
 import { newToken } from '../../models/ids';
@@ -53,6 +54,15 @@ async function checkStoredData(backend: Backend, format: number): Promise<void> 
   });
 }
 
+/** A camp that started afresh here would look healthy, and turn every ticket away. */
+async function refuseLostDatabase(settings: Settings): Promise<void> {
+  const isKept = settings.signIn.mode === 'real' && settings.databaseUrl !== IN_MEMORY;
+  if (!isKept || (await filesIn(mediaFolder(settings))).length === 0) return;
+  throw new StartupError(
+    `DATA_DIR ${settings.dataDir} holds media, but the database is empty. Check DATABASE_URL, restore a backup, or use a new DATA_DIR.`,
+  );
+}
+
 /** Migrations share one transaction, so a failed or refused start leaves the database as it was. */
 export async function prepareDatabase(backend: Backend): Promise<void> {
   const { settings } = backend;
@@ -61,7 +71,7 @@ export async function prepareDatabase(backend: Backend): Promise<void> {
       `A restore into DATA_DIR ${settings.dataDir} was cut short, or is still running. Run it again to its end.`,
     );
   const format = await readFormat(backend.db);
-  if (format > 0) await checkStoredData(backend, format);
+  await (format > 0 ? checkStoredData(backend, format) : refuseLostDatabase(settings));
 
   const isNew = await backend.write(async (work) => {
     if (!(await migrate(work))) return false;
