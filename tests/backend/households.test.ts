@@ -3,7 +3,7 @@ import { byUser } from '@/backend/services/moves/actor';
 import { adoptHousehold } from '@/backend/services/registrations/adoption';
 import { takeBackEnrolment } from '@/backend/services/registrations/takingBack';
 import { tally, times } from '../support/client';
-import { createCamp, createFamily, inDays, register, registeredFamily } from '../support/scenes';
+import { createCamp, createFamily, inDays, register } from '../support/scenes';
 import { onBothDatabases } from '../support/server';
 
 const REIS = {
@@ -68,6 +68,15 @@ onBothDatabases((server) => {
     expect(tally(answers.map(({ body }) => `${body.reason ?? 'saved'} ${body.limit ?? 1}`))).toEqual({
       'saved 1': 1,
       'camp_full 2': 6,
+    });
+  });
+
+  test('a household stops at 101 people', async () => {
+    const { add, organizer } = await openDesk();
+    const { id } = await add({ people: times(101).map((index) => ({ name: `Pathfinder ${index}` })) });
+    expect((await organizer.call('post', `/households/${id}/people`, REIS)).body).toEqual({
+      reason: 'household_too_large',
+      limit: 101,
     });
   });
 

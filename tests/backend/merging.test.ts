@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { finishErasures } from '@/backend/services/registrations/erasure';
 import { createCamp, createFamily, register } from '../support/scenes';
 import { onBothDatabases } from '../support/server';
 
@@ -77,6 +78,22 @@ onBothDatabases((server) => {
       });
       expect((await scene.roster()).expected).toBe(1);
     }
+  });
+
+  test('a child whom one parent deleted and took home comes back on the other’s ticket', async () => {
+    const { mother, father, merge, organizer, roster, scan } = await registeredTwice();
+    await merge();
+    await scan(mother.ticket.code);
+    await mother.delete('/me');
+    await organizer.post(`${mother.path}/checkout`, { collectedBy: 'Ana Lima' });
+    server.setClock(Date.now() + 3_600_000);
+    await finishErasures(server.backend);
+    expect(await scan(father.ticket.code)).toMatchObject({
+      result: 'ok',
+      notes: 'EpiPen',
+      returnedAt: expect.any(String),
+    });
+    expect(await roster()).toMatchObject({ expected: 1, arrived: 1, onSite: 1 });
   });
 
   test('an organizer’s cancellation ends both tickets', async () => {

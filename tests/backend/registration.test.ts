@@ -70,4 +70,14 @@ onBothDatabases((server) => {
         : organizer.post(`${registration}/${step}`));
     expect(await register(family, camp)).toMatchObject([{ status: 'pending', code: null }]);
   });
+
+  test('deleting a held child and adding them again lifts no hold', async () => {
+    const { camp, organizer } = await createCamp(server);
+    const family = await registeredFamily(server, camp, 'Ana', 'Bia');
+    await organizer.post(`/registrations/${family.tickets[1].id}/hold`, { reason: 'Fee unpaid' });
+    await family.delete(`/family/${family.children[0].id}`);
+    const { id } = await family.post('/family', family.children[0]);
+    const [, again] = await register(family, camp, [{ personType: 'family', familyMemberId: id }]);
+    expect(again).toMatchObject({ status: 'pending', holdReason: 'Fee unpaid' });
+  });
 });

@@ -1,17 +1,8 @@
 import { expect, test } from 'vitest';
 import { inBrowser } from '../support/browser';
 import { press, see, seeNo, text, type } from '../support/pages';
+import { loseNextReply } from '../support/poorSignal';
 import { createCamp, createFamily, register } from '../support/scenes';
-
-/** The next POST to `path` is saved, and its answer never comes back. */
-async function loseNextReply(page, path) {
-  let isLost = false;
-  await page.route(`**${path}`, (route) => {
-    if (isLost || route.request().method() !== 'POST') return route.fallback();
-    isLost = true;
-    return route.fetch().then(() => route.abort());
-  });
-}
 
 inBrowser('registering', (server, open) => {
   test('a child is added and registered once, with a phone, though both replies are lost', async () => {

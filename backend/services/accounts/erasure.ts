@@ -16,6 +16,7 @@ import { stepDown } from '../camps/organizers';
 import { eraseMessages } from '../community/messages';
 import { type Actor, byUser } from '../moves/actor';
 import { erasePeople } from '../registrations/erasure';
+import { holdHousehold } from '../registrations/holds';
 import { hasPlace, idsOf } from '../registrations/registrationChanges';
 import { withdrawDriver } from '../travel/cascades';
 import { announceFamily } from './family';
@@ -26,6 +27,7 @@ export async function removeFamilyMember(work: Work, ownerId: string, id: string
   found(await findFamilyMember(db, ownerId, id));
   await lockAccountCamps(db, ownerId);
   const rows = await lockAccountRegistrations(db, { userId: ownerId, personId: id });
+  for (const row of rows.filter(({ status }) => status === 'pending')) await holdHousehold(work, row);
   await erasePeople(work, rows, byUser(ownerId));
   await settleMemberships(work, rows.filter(hasPlace), byUser(ownerId));
   await familyMembers.remove(db, id);

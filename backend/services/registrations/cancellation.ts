@@ -1,7 +1,6 @@
 import type { CampRole } from '@/types/camps';
 import type { Registration } from '@/types/registrations';
 import type { Work } from '../../context';
-import { households } from '../../models/households';
 import { listRegistrations, registrations } from '../../models/registrations';
 import { brokenRule, found } from '../../refusal';
 import { settleMemberships } from '../camps/membership';
@@ -9,6 +8,7 @@ import { byUser } from '../moves/actor';
 import { moveRegistration } from '../moves/registrations';
 import { releaseSeats } from '../travel/cascades';
 import { settleErasure } from './erasure';
+import { holdHousehold } from './holds';
 import { passPlacesOn } from './merging';
 import { changeRegistrations, hasPlace, lockWithCamp, toRegistration } from './registrationChanges';
 
@@ -30,9 +30,7 @@ export async function cancelRegistration(work: Work, id: string, by: Caller): Pr
   if (place.presence !== 'expected' && by.role !== 'organizer') throw brokenRule('already_checked_in');
 
   const isOwn = row.userId === by.userId;
-  // Otherwise, registering again would undo what an organizer decided.
-  if (row.userId && (place.status === 'pending' || !isOwn))
-    await households.update(db, row.householdId, { hold: 1, holdReason: row.holdReason });
+  if (row.userId && (place.status === 'pending' || !isOwn)) await holdHousehold(work, row);
 
   const merged = await listRegistrations(db, 'mergedIntoId', [id]);
   if (isOwn && row.presence === 'expected') await passPlacesOn(work, [row], actor);

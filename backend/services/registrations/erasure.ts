@@ -81,9 +81,10 @@ async function erase(work: Work, rows: RegistrationRow[], actor: Actor): Promise
   const neverCame = rows.filter(
     (row) => isAwaited(row) && row.presence === 'expected' && !travelled.has(row.id),
   );
-  await passPlacesOn(work, neverCame, actor);
+  const passedOn = await passPlacesOn(work, rows, actor);
   await releaseUnusedSeats(work, idsOf(rows), actor);
   await moveRegistrations(work, neverCame, 'cancelled', { actor, why: 'erased' });
+  await moveRegistrations(work, passedOn, 'cancelled', { actor, why: 'merged' });
   await changeRegistrations(work, rows, { ...ERASED, erasedAt: work.now() });
   await eraseHistoryText(work.db, idsOf(rows));
   await eraseEmptiedHouseholds(work.db, [...new Set(rows.map(({ householdId }) => householdId))]);

@@ -79,3 +79,7 @@ export const setHolds = (
     if (action === 'hold' && change.wholeHouseholds)
       await updateHouseholds(work.db, householdsOf(rows), { hold: 1, holdReason: change.reason || null });
   });
+
+/** For a registration that ends, where registering again would undo what an organizer decided. */
+export const holdHousehold = ({ db }: Work, { householdId, holdReason }: RegistrationRow): Promise<void> =>
+  updateHouseholds(db, [householdId], { hold: 1, holdReason });

@@ -65,21 +65,26 @@ export async function mergeRegistration(
 const isOtherFamily = (twin: RegistrationRow, place: RegistrationRow): boolean =>
   twin.userId !== null && twin.householdId !== place.householdId;
 
-/** Call before registrations are withdrawn. One that was merged into each takes its place. */
+/** Call before registrations are withdrawn. One that was merged into each takes its place; answers whose was taken. */
 export async function passPlacesOn(
   work: Work,
   withdrawn: RegistrationRow[],
   actor: Actor,
   mayTakeOver: typeof isOtherFamily = isOtherFamily,
-): Promise<void> {
+): Promise<RegistrationRow[]> {
   const merged = await listRegistrations(work.db, 'mergedIntoId', idsOf(withdrawn));
   await changeRegistrations(work, merged, { mergedIntoId: null });
   const twinsOf = groupBy(merged, ({ mergedIntoId }) => mergedIntoId);
+  const passedOn: RegistrationRow[] = [];
   for (const place of withdrawn) {
     const [heir, ...others] = (twinsOf.get(place.id) ?? []).filter((row) => mayTakeOver(row, place));
     if (!heir) continue;
-    await moveRegistration(work, heir, place.status, { actor, why: 'took_over', changes: guardOf(place) });
+    const { status, presence, checkedInAt, checkedInBy, leftAt, leftWith } = place;
+    const changes = { presence, checkedInAt, checkedInBy, leftAt, leftWith, ...guardOf(place) };
+    await moveRegistration(work, heir, status, { actor, why: 'took_over', changes });
     await handOverSeats(work, place.id, heir.id, actor);
     await changeRegistrations(work, others, { mergedIntoId: heir.id });
+    passedOn.push(place);
   }
+  return passedOn;
 }
