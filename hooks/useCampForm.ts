@@ -5,6 +5,7 @@ import { saveCamp } from '@/api/camps';
 import { shiftSchedule } from '@/api/programme';
 import { useSession } from '@/stores/session';
 import type { Camp, CampInput, CampStatus } from '@/types/camps';
+import type { ScheduleItem } from '@/types/programme';
 import { addDays, daysBetween, hasEnded, isDuring } from '@/utils/campTime';
 import { useContent } from './campContent';
 import { type Form, useForm } from './useForm';
@@ -36,9 +37,10 @@ export function useCampForm(camp: Camp | undefined, onDone: (saved: Camp) => voi
   const { t } = useTranslation();
   const organizerName = useSession(({ user }) => user?.church ?? '');
   const timeZone = getCalendars()[0].timeZone ?? 'UTC';
-  const schedule = useContent('schedule', camp?.id ?? '', camp !== undefined).data ?? [];
-  // The dates that the schedule was made for, which must outlast a save whose reply is lost.
+  const liveSchedule = useContent('schedule', camp?.id ?? '', camp !== undefined).data;
+  // These two are as before any save, since one whose reply is lost may have moved both.
   const [before] = useState(camp);
+  const [schedule = liveSchedule ?? [], keepSchedule] = useState<ScheduleItem[]>();
 
   /** A camp that only begins earlier or later has not moved. */
   const shiftFor = ({ startDate, endDate }: Values): number =>
@@ -66,6 +68,7 @@ export function useCampForm(camp: Camp | undefined, onDone: (saved: Camp) => voi
   const form = useForm<Values, Camp>(
     { ...BLANK, organizerName, timeZone, ...camp, capacity: String(camp?.capacity ?? '') },
     async (values, submission) => {
+      keepSchedule(schedule);
       const saved = await saveCamp(camp?.id, values, submission);
       if (chosenShift(values) !== 0) await shiftSchedule(saved.id, chosenShift(values), submission.attemptId);
       return saved;

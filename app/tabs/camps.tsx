@@ -1,10 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CampEditor } from '@/components/camps/CampEditor';
 import { CampRow } from '@/components/camps/CampRow';
 import { PastCamps } from '@/components/camps/PastCamps';
+import { useNewCamp } from '@/components/camps/useNewCamp';
 import { Chips } from '@/components/ui/Chips';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchBox } from '@/components/ui/Input';
@@ -12,9 +11,7 @@ import { Loaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 import { RowList } from '@/components/ui/Scroller';
 import { useCamps } from '@/hooks/camps';
-import { useEditor } from '@/hooks/useEditor';
 import { useRefreshOnFocus } from '@/hooks/useRefreshOnFocus';
-import { useSession } from '@/stores/session';
 import type { Camp } from '@/types/camps';
 import { isCurrent, ownCamps, pastCamps } from '@/utils/campLists';
 import { filterBySearch } from '@/utils/searchText';
@@ -23,24 +20,21 @@ const VIEWS = ['all', 'mine'] as const;
 
 export function CampsScreen(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const canCreate = useSession(({ user }) => user?.canCreateCamps);
   const [search, setSearch] = useState('');
   const [view, setView] = useState<(typeof VIEWS)[number]>('all');
-  const editor = useEditor<Camp>();
+  const newCamp = useNewCamp();
   useRefreshOnFocus('camps');
   const matching = (camps: Camp[]): Camp[] =>
     filterBySearch(camps, search, (camp) => `${camp.title} ${camp.place} ${camp.organizerName}`);
-  const empty = (
-    <EmptyState icon="bonfire-outline" text={t(search ? 'camps.noMatch' : `camps.empty.${view}`)} />
-  );
+  const empty =
+    newCamp.command && !search ? (
+      <EmptyState icon="bonfire-outline" text={t('camps.createFirst')} command={newCamp.command} />
+    ) : (
+      <EmptyState icon="bonfire-outline" text={t(search ? 'camps.noMatch' : `camps.empty.${view}`)} />
+    );
 
   return (
-    <Screen
-      isTab
-      title={t('tabs.Camps')}
-      command={canCreate && { icon: 'add', label: t('campForm.create'), onPress: editor.create }}
-    >
+    <Screen isTab title={t('tabs.Camps')} command={newCamp.command}>
       <View className="gap-1 border-b border-line bg-surface px-4 pb-1 pt-3">
         <SearchBox label={t('camps.search')} value={search} onChange={setSearch} />
         <Chips
@@ -68,9 +62,7 @@ export function CampsScreen(): ReactNode {
           )
         }
       </Loaded>
-      {editor.props && (
-        <CampEditor {...editor.props} onSaved={({ id }) => navigation.navigate('Camp', { campId: id })} />
-      )}
+      {newCamp.sheet}
     </Screen>
   );
 }

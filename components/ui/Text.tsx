@@ -31,7 +31,9 @@ interface Props extends TextProps {
 }
 
 export function Text({ variant = 'body', tone = 'ink', className = '', ...props }: Props): ReactNode {
-  return <PlainText className={`max-w-full ${VARIANTS[variant]} ${TONES[tone]} ${className}`} {...props} />;
+  return (
+    <PlainText className={`min-w-0 max-w-full ${VARIANTS[variant]} ${TONES[tone]} ${className}`} {...props} />
+  );
 }
 
 export function SectionTitle({ children }: { children: string }): ReactNode {

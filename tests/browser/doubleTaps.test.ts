@@ -43,7 +43,7 @@ inBrowser(
   (server, open) => {
     /** What a row of taps asks the server to change, and where it leads. The changes are refused, so that it can be replayed. */
     async function outcomeOf({ as, at, viewport }, choices, count) {
-      const page = await open({ as, at, viewport, camera: true, serviceWorkers: 'block' });
+      const page = await open({ as, at, viewport, camera: true });
       const trail = [];
       await page.route('**', (route) => {
         const [method, { pathname }] = [route.request().method(), new URL(route.request().url())];

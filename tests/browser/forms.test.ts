@@ -162,9 +162,10 @@ inBrowser('forms', (server, open) => {
     await press(page, 'Add a song');
     for (const lyrics of ['{title: One}\n{key: C}\nla', '{title: Two}\n{key: G}\nlo'])
       await page.locator('textarea').fill(lyrics);
-    expect([await page.getByLabel('Title').inputValue(), await page.getByLabel(/^Key/).inputValue()]).toEqual(
-      ['Two', 'G'],
-    );
+    expect([
+      await page.getByLabel(/^Title/).inputValue(),
+      await page.getByLabel(/^Key/).inputValue(),
+    ]).toEqual(['Two', 'G']);
     await type(page, 'Number', '12');
     await press(page, 'Save');
     await see(page, 'Number 12 is already “Évening Light”');
