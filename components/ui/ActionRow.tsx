@@ -9,10 +9,21 @@ interface Props extends Omit<MenuRowProps, 'onPress' | 'isBusy'>, ActionOptions<
   perform(attemptId: string): Promise<unknown>;
   /** Asked before anything is done. */
   question?: string;
+  /** By default the row's own label. */
+  yesLabel?: string;
+  isHarmless?: boolean;
 }
 
 /** A menu row that does something, and shows that it is busy or why it failed. */
-export function ActionRow({ perform, question, refresh, onDone, ...row }: Props): ReactNode {
+export function ActionRow({
+  perform,
+  question,
+  yesLabel,
+  isHarmless,
+  refresh,
+  onDone,
+  ...row
+}: Props): ReactNode {
   const [isAsking, setAsking] = useState(false);
   const { run, isBusy, error } = useAction((_: void, attemptId) => perform(attemptId), {
     refresh,
@@ -26,7 +37,8 @@ export function ActionRow({ perform, question, refresh, onDone, ...row }: Props)
       {isAsking && question ? (
         <Question
           text={question}
-          yesLabel={row.label}
+          yesLabel={yesLabel ?? row.label}
+          isHarmless={isHarmless}
           isBusy={isBusy}
           onYes={run}
           onNo={() => setAsking(false)}
