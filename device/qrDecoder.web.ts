@@ -1,15 +1,21 @@
 import { Asset } from 'expo-asset';
 import decoderFile from 'zxing-wasm/reader/zxing_reader.wasm';
-import type { Box, SeenCode } from '@/utils/aiming';
+import type { SeenCode, Size } from '@/utils/aiming';
 import { inSingleFile } from '@/utils/singleFile';
 import { LINK_BASE } from './page';
 
-/** To `web/qrWorker.ts`: first its decoder's address, then pictures, each with where it lies in the view. */
-export type DecoderQuestion = string | { picture: ImageBitmap; place: Box };
+export interface Shot {
+  frame: VideoFrame;
+  /** A phone's frame may lie on its side, with the video element turning it upright. */
+  isSideways: boolean;
+  /** The box that the frame covers on the page. */
+  view: Size;
+}
+
+/** To `web/qrWorker.ts`: first its decoder's address, then shots. */
+export type DecoderQuestion = string | Shot;
 export type DecoderAnswer = SeenCode[] | 'failed';
 
-// A ticket held close overflows the view, so the picture is cropped a little wider than what is shown.
-const OVERSCAN = 1.5;
 // A browser may refuse a single frame, as Chromium does a stream's first.
 const FAILURES_BORNE = 15;
 
@@ -21,7 +27,7 @@ async function ask(question: DecoderQuestion): Promise<SeenCode[]> {
     if (!worker) return resolve('failed');
     worker.onmessage = ({ data }) => resolve(data);
     worker.onerror = () => resolve('failed');
-    worker.postMessage(question, typeof question === 'string' ? [] : [question.picture]);
+    worker.postMessage(question, typeof question === 'string' ? [] : [question.frame]);
   });
   if (answer !== 'failed') return answer;
   worker?.terminate();
@@ -38,23 +44,10 @@ export const loadQrDecoder = (): Promise<void> =>
   });
 
 async function readFrame(video: HTMLVideoElement): Promise<SeenCode[]> {
-  const { videoWidth, videoHeight, clientWidth, clientHeight } = video;
-  if (!(videoWidth && clientWidth && clientHeight)) return [];
-  const zoom = Math.max(clientWidth / videoWidth, clientHeight / videoHeight);
-  const columns = Math.min(videoWidth, Math.ceil((OVERSCAN * clientWidth) / zoom));
-  const rows = Math.min(videoHeight, Math.ceil((OVERSCAN * clientHeight) / zoom));
-  const picture = await createImageBitmap(
-    video,
-    (videoWidth - columns) / 2,
-    (videoHeight - rows) / 2,
-    columns,
-    rows,
-  );
-  const [width, height] = [columns * zoom, rows * zoom];
-  return ask({
-    picture,
-    place: { x: (clientWidth - width) / 2, y: (clientHeight - height) / 2, width, height },
-  });
+  const view = { width: video.clientWidth, height: video.clientHeight };
+  if (!(view.width && view.height)) return [];
+  const frame = new VideoFrame(video);
+  return ask({ frame, view, isSideways: frame.displayWidth !== video.videoWidth });
 }
 
 /** Reads each new frame, or the newest one when the decoder falls behind. */

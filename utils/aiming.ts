@@ -43,6 +43,14 @@ const isInFrame = (view: Size, { x, y, width, height }: Box): boolean =>
 
 type Tracked = SeenCode & { firstAt: number; lastAt: number };
 
+/** Two codes cannot be in one place, so what is read there now replaces a memory or a failed reading. */
+const withOthers = (known: Tracked[], others: Tracked[]): Tracked[] => [
+  ...known,
+  ...others.filter(
+    (other) => !known.some(({ text, box }) => (text && text === other.text) || overlap(box, other.box)),
+  ),
+];
+
 function track(before: Tracked[], seen: SeenCode[], now: number): Tracked[] {
   const recent = before.filter(({ lastAt }) => now - lastAt < REMEMBERED_MS);
   const stamped = seen.map((code) => ({
@@ -50,13 +58,8 @@ function track(before: Tracked[], seen: SeenCode[], now: number): Tracked[] {
     firstAt: recent.find(({ text }) => text === code.text)?.firstAt ?? now,
     lastAt: now,
   }));
-  const tracked = [...new Map(stamped.map((code) => [code.text, code])).values()].filter(({ text }) => text);
-  // Two codes cannot be in one place, so what was read there now replaces a memory or a failed reading.
-  for (const code of [...recent, ...stamped]) {
-    const isKnown = tracked.some(({ text, box }) => (text && text === code.text) || overlap(box, code.box));
-    if (!isKnown) tracked.push(code);
-  }
-  return tracked;
+  const read = new Map(stamped.filter(({ text }) => text).map((code) => [code.text, code]));
+  return withOthers(withOthers([...read.values()], recent), stamped);
 }
 
 export type Choice = { type: 'read'; text: string } | { type: 'several' | 'nothing' };

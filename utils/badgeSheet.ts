@@ -33,17 +33,18 @@ const CROSSES = cuts(COLUMNS, WIDTH).flatMap((x) =>
 );
 const CUT_MARKS = `<svg class="marks" viewBox="0 0 ${COLUMNS * WIDTH} ${ROWS * HEIGHT}"><path d="${CROSSES.join('')}"/></svg>`;
 
-// How many letters of 1 pt fit on a line, and in the share of the badge that one text may take.
-const [LINE_ROOM, BLOCK_ROOM] = [165, 5500];
+// In letters of 1 pt: a line's length, and each text's share of the badge.
+const LINE_ROOM = 165;
+const TEXTS = {
+  title: { tag: 'p', largest: 9, room: 2800 },
+  name: { tag: 'h1', largest: 19, room: 5000 },
+  group: { tag: 'p', largest: 11, room: 2600 },
+};
 
 /** Long text is set smaller, so that words stay whole and every letter has room. */
-function fitted(tag: 'h1' | 'p', text: string, largestPoints: number): string {
+function fitted(text: string, { tag, largest, room }: typeof TEXTS.name): string {
   const longestWord = Math.max(...text.split(/[\s-]/).map(({ length }) => length + 1));
-  const points = Math.min(
-    largestPoints,
-    Math.max(8, LINE_ROOM / longestWord),
-    Math.sqrt(BLOCK_ROOM / text.length),
-  );
+  const points = Math.min(largest, Math.max(8, LINE_ROOM / longestWord), Math.sqrt(room / text.length));
   return `<${tag} dir="auto" style="font-size: ${points.toFixed(1)}pt">${escapeHtml(text)}</${tag}>`;
 }
 
@@ -59,7 +60,8 @@ export async function badgeSheets(
   { campTitle, paper, badges }: BadgeOrder,
 ): Promise<string> {
   async function draw({ id, personName, group, code }: Badge): Promise<string> {
-    const words = fitted('p', campTitle, 9) + fitted('h1', personName, 19) + fitted('p', group, 11);
+    const words =
+      fitted(campTitle, TEXTS.title) + fitted(personName, TEXTS.name) + fitted(group, TEXTS.group);
     const number = t('tickets.number', { number: formatTicketNumber(id) });
     return `<article><div class="words">${words}</div><div class="code">${await qrSvg(code)}${number}</div></article>`;
   }

@@ -1,6 +1,6 @@
 import { prepareZXingModule, readBarcodes, type ReaderOptions } from 'zxing-wasm/reader';
-import type { DecoderAnswer, DecoderQuestion } from '@/device/qrDecoder.web';
-import { type Box, boxAround, type SeenCode } from '@/utils/aiming';
+import type { DecoderAnswer, DecoderQuestion, Shot } from '@/device/qrDecoder.web';
+import { boxAround, type Point, type SeenCode } from '@/utils/aiming';
 
 interface Look extends ReaderOptions {
   scale: number;
@@ -14,18 +14,31 @@ const LOOKS: [Look, ...Look[]] = [
 ];
 let turn = 0;
 
+// A ticket held close overflows the view, so the crop is a little larger than what is shown.
+const OVERSCAN = 1.5;
+
 const canvas = new OffscreenCanvas(1, 1);
 const pen = canvas.getContext('2d', { willReadFrequently: true })!;
 
-async function read(picture: ImageBitmap, place: Box): Promise<SeenCode[]> {
+/** The middle of the frame, at `zoom` points of the view to a pixel. */
+function crop({ frame, isSideways, view }: Shot, scale: number): { pixels: ImageData; zoom: number } {
+  const { displayWidth, displayHeight } = frame;
+  const [columns, rows] = isSideways ? [displayHeight, displayWidth] : [displayWidth, displayHeight];
+  const zoom = Math.max(view.width / columns, view.height / rows) / scale;
+  canvas.width = Math.min(columns * scale, (OVERSCAN * view.width) / zoom);
+  canvas.height = Math.min(rows * scale, (OVERSCAN * view.height) / zoom);
+  pen.translate(Math.floor(canvas.width / 2), Math.floor(canvas.height / 2));
+  pen.scale(scale, scale);
+  if (isSideways) pen.rotate(Math.PI / 2);
+  pen.drawImage(frame, -displayWidth / 2, -displayHeight / 2);
+  frame.close();
+  return { pixels: pen.getImageData(0, 0, canvas.width, canvas.height), zoom };
+}
+
+async function read(shot: Shot): Promise<SeenCode[]> {
   const { scale, ...look } = LOOKS[turn % LOOKS.length] ?? LOOKS[0];
-  const { width, height } = Object.assign(canvas, {
-    width: picture.width * scale,
-    height: picture.height * scale,
-  });
-  pen.drawImage(picture, 0, 0, width, height);
-  picture.close();
-  const results = await readBarcodes(pen.getImageData(0, 0, width, height), {
+  const { pixels, zoom } = crop(shot, scale);
+  const results = await readBarcodes(pixels, {
     formats: ['QRCode'],
     tryInvert: false,
     tryRotate: false,
@@ -35,17 +48,18 @@ async function read(picture: ImageBitmap, place: Box): Promise<SeenCode[]> {
   });
   if (!results.some(({ isValid }) => isValid)) turn++;
 
-  const zoom = place.width / width;
+  const inView = ({ x, y }: Point): Point => ({
+    x: shot.view.width / 2 + (x - pixels.width / 2) * zoom,
+    y: shot.view.height / 2 + (y - pixels.height / 2) * zoom,
+  });
   return results.map(({ isValid, text, position }) => ({
     text: isValid ? text : '',
-    box: boxAround(
-      Object.values(position).map(({ x, y }) => ({ x: place.x + x * zoom, y: place.y + y * zoom })),
-    ),
+    box: boxAround(Object.values(position).map(inView)),
   }));
 }
 
 async function answer(question: DecoderQuestion): Promise<DecoderAnswer> {
-  if (typeof question !== 'string') return read(question.picture, question.place);
+  if (typeof question !== 'string') return read(question);
   await prepareZXingModule({ overrides: { locateFile: () => question }, fireImmediately: true });
   return [];
 }

@@ -14,8 +14,6 @@ import type { Ticket } from '@/types/tickets';
 import { BAND_TONES, STATUS_TONES } from '@/utils/ticketWords';
 import { TicketQr } from './TicketQr';
 
-export { STATUS_TONES };
-
 const BAND_ICONS = { checkin: 'bonfire', boarding: 'car' } as const;
 
 const SIDE_MARGINS = 32;

@@ -36,7 +36,10 @@ export async function countBadges({ db }: Reader, campId: string, filter: BadgeF
     total: printable.length,
     unprinted: printable.filter(isUnprinted).length,
     held: people.length - printable.length,
-    groups: (await listGroups(db, campId)).filter(Boolean).sort((a, b) => a.localeCompare(b)),
+    groups: (await listGroups(db, campId))
+      .map(({ group }) => group)
+      .filter(Boolean)
+      .sort((a, b) => a.localeCompare(b)),
   };
 }
 
