@@ -45,6 +45,8 @@ export interface Seat extends Required<Passenger> {
   rideId: string;
   registrationId: string;
   personName: string;
+  /** On the day of the ride. */
+  isChild: boolean;
   status: SeatStatus;
   endedBy: SeatEnd | null;
   boardedAt: string | null;

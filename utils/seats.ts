@@ -20,6 +20,6 @@ export const seatsLeft = (vehicleSeats: number | null, seats: HasStatus[]): numb
 export const canSeatAtOnce = ({ status, isLate, seatsFree }: Ride): boolean =>
   seatsFree > 0 && (status === 'open' || isLate);
 
-/** An organizer gave this seat home to someone who may be a child, and the family has not named its driver. */
-export const awaitsFamily = ({ direction }: Ride, { status, passengerType, familyAgreed }: Seat): boolean =>
-  direction === 'fromCamp' && status === 'confirmed' && passengerType === 'family' && familyAgreed === false;
+/** An organizer gave this seat home to a child, and the family has not named its driver. */
+export const awaitsFamily = ({ direction }: Ride, { status, isChild, familyAgreed }: Seat): boolean =>
+  direction === 'fromCamp' && status === 'confirmed' && isChild && !familyAgreed;

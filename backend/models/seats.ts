@@ -20,6 +20,8 @@ export interface SeatView extends SeatRow, Pick<RideRow, 'campId' | 'driverId' |
   personType: PersonType;
   personName: string;
   registrationStatus: RegistrationStatus;
+  birthDate: string | null;
+  isChild: number;
   erasedAt: string | null;
   householdName: string;
   phone: string | null;
@@ -44,6 +46,7 @@ const seatViews = (db: Db) =>
       'registrations.erasedAt',
       'registrations.status as registrationStatus',
     ])
+    .select(['registrations.birthDate', 'registrations.isChild'])
     .select(({ fn }) => [
       'households.name as householdName',
       fn.coalesce('booking.phone', 'households.phone').as('phone'),

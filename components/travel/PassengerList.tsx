@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { Fragment, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -11,7 +11,7 @@ import { rideStation } from '@/hooks/gate';
 import { boardingCount } from '@/hooks/travel';
 import { useScanDesk } from '@/hooks/useScanDesk';
 import type { Camp } from '@/types/camps';
-import type { Ride } from '@/types/travel';
+import type { Ride, Seat } from '@/types/travel';
 import { joinDetails } from '@/utils/joinDetails';
 import { awaitsFamily, hasTicket } from '@/utils/seats';
 import { SeatState } from './RideRow';
@@ -33,6 +33,10 @@ export function PassengerList({
   const opened = ride.seats.find(({ id }) => id === openedId);
   const isOrganizer = camp.role === 'organizer';
   const canBoard = (isDriver || isOrganizer) && ride.seats.some(hasTicket);
+  const awaitsMe = (seat: Seat): boolean =>
+    seat.mine
+      ? seat.status === 'invited' || awaitsFamily(ride, seat)
+      : isDriver && seat.status === 'requested';
   if (ride.seats.length === 0) return null;
   return (
     <>
@@ -40,32 +44,24 @@ export function PassengerList({
         {joinDetails(t('ride.passengers'), canBoard && t('scanner.boarding.count', boardingCount(ride)))}
       </SectionTitle>
       {ride.seats.map((seat) => (
-        <ListRow
-          key={seat.id}
-          leading={<Portrait name={seat.personName} />}
-          title={seat.personName || t('common.deletedPerson')}
-          detail={
-            seat.passengerType === 'family' &&
-            !seat.mine &&
-            ![seat.personName, ''].includes(seat.householdName)
-              ? t('seat.household', { name: seat.householdName })
-              : undefined
-          }
-          tags={
-            <>
-              <SeatState seat={seat} timeZone={camp.timeZone} />
-              {awaitsFamily(ride, seat) && <Pill tone="warning" label={t('seat.notAgreed')} />}
-            </>
-          }
-          trailing={
-            (seat.mine
-              ? seat.status === 'invited' || awaitsFamily(ride, seat)
-              : isDriver && seat.status === 'requested') && (
+        <Fragment key={seat.id}>
+          <ListRow
+            leading={<Portrait name={seat.personName} />}
+            title={seat.personName || t('common.deletedPerson')}
+            detail={
+              seat.mine || [seat.personName, ''].includes(seat.householdName)
+                ? undefined
+                : t('seat.household', { name: seat.householdName })
+            }
+            tags={<SeatState ride={ride} seat={seat} timeZone={camp.timeZone} />}
+            onPress={() => setOpenedId(seat.id)}
+          />
+          {awaitsMe(seat) && (
+            <View className="bg-surface px-4 py-2">
               <Button label={t('seat.answer')} onPress={() => setOpenedId(seat.id)} />
-            )
-          }
-          onPress={() => setOpenedId(seat.id)}
-        />
+            </View>
+          )}
+        </Fragment>
       ))}
       {canBoard && (
         <View className="bg-surface p-4">

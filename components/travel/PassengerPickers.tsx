@@ -39,6 +39,7 @@ interface Choice extends Props {
 }
 
 function Candidates({ ride, people, whenEmpty, onClose }: Choice): ReactNode {
+  const { t } = useTranslation();
   const inRide = [
     ride.driverId,
     ...ride.seats.filter(isActiveSeat).map((seat) => seat.familyMemberId ?? seat.userId),
@@ -50,7 +51,15 @@ function Candidates({ ride, people, whenEmpty, onClose }: Choice): ReactNode {
           <EmptyState icon="people-outline" text={whenEmpty} />
         ) : (
           candidates.map(({ id, ...row }) => (
-            <ActionRow key={id} icon="person-add-outline" refresh={SEAT_TOPICS} onDone={onClose} {...row} />
+            <ActionRow
+              key={id}
+              icon="person-add-outline"
+              yesLabel={t('ride.invite')}
+              isHarmless
+              refresh={SEAT_TOPICS}
+              onDone={onClose}
+              {...row}
+            />
           ))
         )
       }

@@ -9,6 +9,8 @@ import { Loaded } from '@/components/ui/Loaded';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Note } from '@/components/ui/Note';
 import { SectionTitle } from '@/components/ui/Text';
+import { bothLoaded } from '@/hooks/lists';
+import { useRegistration } from '@/hooks/registrations';
 import { ridesQuery, SEAT_TOPICS } from '@/hooks/travel';
 import { useLanguage } from '@/stores/preferences';
 import type { Camp } from '@/types/camps';
@@ -61,13 +63,22 @@ function FreeSeats({ camp, person, rides }: Props & { rides: Ride[] }): ReactNod
   );
 }
 
-function OneWay({ direction, rides, ...props }: Props & { direction: Direction; rides: Ride[] }): ReactNode {
+interface OneWayProps extends Props {
+  direction: Direction;
+  rides: Ride[];
+  /** The person's own account, by which they may drive. */
+  accountId: string | null;
+}
+
+function OneWay({ direction, rides, accountId, ...props }: OneWayProps): ReactNode {
   const { t } = useTranslation();
   const { camp, person } = props;
   const seat = rides
     .flatMap(({ seats }) => seats)
     .find((each) => each.registrationId === person.id && isActiveSeat(each));
-  const ride = rides.find(({ id }) => id === seat?.rideId);
+  const ride = rides.find(({ id, driverId, status }) =>
+    seat ? id === seat.rideId : accountId && driverId === accountId && status !== 'cancelled',
+  );
   return (
     <>
       <SectionTitle>{t(`travel.directions.${direction}`)}</SectionTitle>
@@ -92,14 +103,15 @@ function OneWay({ direction, rides, ...props }: Props & { direction: Direction; 
 
 function BothWays(props: Props): ReactNode {
   return (
-    <Loaded from={useQuery(ridesQuery(props.camp.id))}>
-      {(rides) =>
+    <Loaded from={bothLoaded(useQuery(ridesQuery(props.camp.id)), useRegistration(props.person.id))}>
+      {([rides, { personType, userId }]) =>
         DIRECTIONS.map((direction) => (
           <OneWay
             key={direction}
             {...props}
             direction={direction}
             rides={rides.filter((ride) => ride.direction === direction)}
+            accountId={personType === 'self' ? userId : null}
           />
         ))
       }

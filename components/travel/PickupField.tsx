@@ -6,6 +6,7 @@ import { Field } from '@/components/ui/Fields';
 import { SearchBox } from '@/components/ui/Input';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { FailureNote, Note } from '@/components/ui/Note';
+import { InSight } from '@/components/ui/Scroller';
 import { currentPosition, isLocationDenied } from '@/device/position';
 import { usePlaceSearch } from '@/hooks/travel';
 import { useAction } from '@/hooks/useAction';
@@ -47,13 +48,10 @@ export function PickupField({ campId, direction, value, onChange, error }: Props
       {value && <Note icon="location" text={describePlace(value)} />}
       <SearchBox label={t('ride.searchTown')} value={search} onChange={setSearch} />
       {search !== '' &&
-        places.data?.map((place) => (
-          <MenuRow
-            key={describePlace(place)}
-            icon="location-outline"
-            label={place.label}
-            onPress={() => choose(place)}
-          />
+        places.data?.map((place, index) => (
+          <InSight key={describePlace(place)} reason={index === 0}>
+            <MenuRow icon="location-outline" label={place.label} onPress={() => choose(place)} />
+          </InSight>
         ))}
       {search !== '' && settled !== '' && places.data?.length === 0 && (
         <Note tone="secondary" text={t('ride.noTown')} />

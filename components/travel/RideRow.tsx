@@ -9,6 +9,7 @@ import { useLanguage } from '@/stores/preferences';
 import type { Ride, Seat, SeatStatus } from '@/types/travel';
 import { clockInZone, formatMoment } from '@/utils/campTime';
 import { joinDetails } from '@/utils/joinDetails';
+import { awaitsFamily } from '@/utils/seats';
 
 export const rideTitle = (t: TFunction, { direction, town }: Ride): string =>
   t(`travel.routes.${direction}`, { town });
@@ -30,15 +31,17 @@ const SEAT_TONES: Record<SeatStatus, TintTone> = {
   declined: 'danger',
 };
 
-export function SeatState({
-  seat: { status, endedBy, boardedAt, isHeld },
-  timeZone,
-}: {
+interface SeatProps {
+  ride: Ride;
   seat: Seat;
   timeZone: string;
-}): ReactNode {
+}
+
+export function SeatState({ ride, seat, timeZone }: SeatProps): ReactNode {
   const { t } = useTranslation();
-  if (isHeld) return <Pill tone="warning" label={t('seat.held')} />;
+  const { status, endedBy, boardedAt } = seat;
+  if (seat.isHeld) return <Pill tone="warning" label={t('seat.held')} />;
+  if (awaitsFamily(ride, seat)) return <Pill tone="warning" label={t('seat.notAgreed')} />;
   const label =
     status === 'declined'
       ? t(`seat.ends.${endedBy ?? 'passenger'}`)
@@ -46,20 +49,26 @@ export function SeatState({
   return <Pill tone={SEAT_TONES[status]} label={label} />;
 }
 
-/** A ride, or one of the user's seats in it. Both open the ride. */
-export function RideRow({ ride, seat, timeZone }: { ride: Ride; seat?: Seat; timeZone: string }): ReactNode {
+interface Props extends Omit<SeatProps, 'seat'> {
+  /** Its state is shown in place of the ride's. */
+  seat?: Seat;
+  /** Leads the row in place of the route. */
+  passenger?: string;
+}
+
+export function RideRow({ ride, seat, passenger, timeZone }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const departure = formatMoment(ride.departAt, timeZone, useLanguage());
   const requests = ride.seats.filter(({ status, mine }) => status === 'requested' && !mine).length;
   return (
     <ListRow
-      leading={<Portrait name={seat?.personName ?? ride.driverName} />}
-      title={seat?.personName ?? rideTitle(t, ride)}
-      detail={joinDetails(seat && rideTitle(t, ride), departure, ride.driverName)}
+      leading={<Portrait name={passenger ?? ride.driverName} />}
+      title={passenger ?? rideTitle(t, ride)}
+      detail={joinDetails(passenger && rideTitle(t, ride), departure, ride.driverName)}
       tags={
         seat ? (
-          <SeatState seat={seat} timeZone={timeZone} />
+          <SeatState ride={ride} seat={seat} timeZone={timeZone} />
         ) : (
           <>
             <RideStatus ride={ride} />

@@ -76,7 +76,7 @@ export function SeatSheet({ ride, seat, desk, isDriver, isOrganizer, onClose }: 
   };
   const details = (
     <View className="items-start">
-      <SeatState seat={seat} timeZone={desk.station.timeZone} />
+      <SeatState ride={ride} seat={seat} timeZone={desk.station.timeZone} />
     </View>
   );
   return (

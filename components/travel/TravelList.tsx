@@ -65,7 +65,13 @@ export function TravelList({ rides, vehicles, camp: { id: campId, timeZone }, of
             <MenuRow icon="add" label={t('vehicle.register')} onPress={editor.create} />
             {mySeats.length > 0 && <SectionTitle>{t('travel.mySeats')}</SectionTitle>}
             {mySeats.map(({ ride, seat }) => (
-              <RideRow key={seat.id} ride={ride} seat={seat} timeZone={timeZone} />
+              <RideRow
+                key={seat.id}
+                ride={ride}
+                seat={seat}
+                passenger={seat.personName}
+                timeZone={timeZone}
+              />
             ))}
             <SectionTitle>{t('travel.allRides')}</SectionTitle>
           </>

@@ -94,7 +94,7 @@ inBrowser('journeys', (server, open) => {
     await press(page, /^Maria Silva.*River Church/);
     await see(page, 'Invite Maria Silva (River Church)?');
     expect((await scene.seenBy()).seats).toEqual([]);
-    await press(page, 'Maria Silva');
+    await press(page, 'Invite member');
     await expect.poll(async () => (await scene.seenBy()).seats).toMatchObject([{ userId: marias[1].id }]);
   });
 

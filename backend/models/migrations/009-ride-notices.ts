@@ -8,7 +8,10 @@ export const rideNotices: Migration = async (db) => {
     .alterTable('rides')
     .addColumn('updatedAt', 'text', (column) => column.notNull().defaultTo(''))
     .execute();
-  await sql`update rides set "updatedAt" = ${new Date().toISOString()}`.execute(db);
+  const now = new Date();
+  await sql`update rides set "updatedAt" = ${now.toISOString()}`.execute(db);
+  await sql`insert into "syncScopes" (scope, "stampMs")
+    select distinct 'rides ' || "campId", ${sql.lit(now.getTime())} from rides`.execute(db);
   await sql`update rides set "departedAt" = "departAt" where state = 'departed'`.execute(db);
 
   await schema.alterTable('seats').addColumn('bookingId', 'text').execute();

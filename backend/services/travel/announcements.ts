@@ -1,7 +1,7 @@
 import { isActiveSeat } from '@/utils/seats';
 import type { Work } from '../../context';
 import { listRideViews } from '../../models/rides';
-import { listSeatViews, type SeatView } from '../../models/seats';
+import { listSeatsOfPeople, listSeatViews, type SeatView } from '../../models/seats';
 import type { RideRow } from '../../models/tables/travel';
 import { stampRide } from './rideBoard';
 
@@ -23,6 +23,11 @@ export function announceSeat(
       if (userId) live.toUser(userId, 'changed', { topic: 'rides', campId });
     live.recountArrivals(campId);
   });
+}
+
+/** A driver's list shows who is on hold. */
+export async function announcePassengers(work: Work, registrationIds: string[]): Promise<void> {
+  for (const seat of await listSeatsOfPeople(work.db, registrationIds)) announceSeat(work, seat);
 }
 
 /** Rides and boarding tickets show their driver's name and phone. */

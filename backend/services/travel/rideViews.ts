@@ -1,6 +1,7 @@
 import type { CampRole } from '@/types/camps';
 import type { List } from '@/types/lists';
 import type { Ride, Seat } from '@/types/travel';
+import { isChild } from '@/utils/children';
 import { groupBy } from '@/utils/groupBy';
 import { isActiveSeat, takesRoom } from '@/utils/seats';
 import type { Backend, Reader } from '../../context';
@@ -40,6 +41,7 @@ function toSeat(seat: SeatView, viewerId: string | null): Seat {
     status,
     endedBy,
     boardedAt,
+    isChild: isChild(seat, seat.departAt.slice(0, 10)),
     passengerType: isFamily ? 'family' : 'member',
     familyMemberId: isFamily ? personId : null,
     userId: isFamily ? null : personId,
