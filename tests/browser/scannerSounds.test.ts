@@ -23,7 +23,8 @@ const AS_ON_AN_IPHONE = `
     return Promise.resolve();
   };
   AudioBufferSourceNode.prototype.start = function () {
-    if (started.has(this.context) && navigator.audioSession.type === 'playback') heard.push(this.buffer.length);
+    const energy = this.buffer.getChannelData(0).reduce((sum, level) => sum + level ** 2, 0);
+    if (started.has(this.context) && navigator.audioSession.type === 'playback') heard.push(energy);
   };`;
 
 inBrowser('the scanner’s sounds on an iPhone', (server, open) => {

@@ -4,7 +4,7 @@ import { formatDay } from '@/utils/campTime';
 import { formatTicketNumber } from '@/utils/ticketCode';
 import { inBrowser } from '../support/browser';
 import { times } from '../support/client';
-import { control, press, see, seeNo, seeVerdict, storedText } from '../support/pages';
+import { control, press, see, seeVerdict, storedText } from '../support/pages';
 import { childOf, createRide } from '../support/rides';
 import { enter, loseReply, openGate } from '../support/scanning';
 import { inDays, registeredFamily } from '../support/scenes';
