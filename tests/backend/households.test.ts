@@ -194,7 +194,7 @@ onBothDatabases((server) => {
     expect(await scan(tickets[0].code)).toMatchObject({ result: 'ok', notes: 'Peanuts' });
   });
 
-  test('enrolled people are taken back without a trace, until one of them arrives', async () => {
+  test('enrolled people are taken back without a trace, until one of them arrives or is merged', async () => {
     const { add, camp, organizer, path } = await openDesk();
     const ids = (await add()).items.map(({ id }) => id);
     const takeBack = () =>
@@ -206,5 +206,10 @@ onBothDatabases((server) => {
     await organizer.post(`/registrations/${ids[0]}/undo-checkin`);
     await takeBack();
     expect(await organizer.items(`${path}/roster`)).toEqual([]);
+
+    const [twin, kept] = [(await add()).items[0], (await add()).items[0]];
+    ids.push(twin.id);
+    await organizer.post(`/registrations/${twin.id}/merge`, { intoId: kept.id });
+    await expect(takeBack()).rejects.toMatchObject({ body: { reason: 'enrolment_in_use' } });
   });
 });

@@ -70,14 +70,13 @@ export async function passPlacesOn(
   work: Work,
   withdrawn: RegistrationRow[],
   actor: Actor,
-  mayTakeOver: typeof isOtherFamily = isOtherFamily,
 ): Promise<RegistrationRow[]> {
   const merged = await listRegistrations(work.db, 'mergedIntoId', idsOf(withdrawn));
   await changeRegistrations(work, merged, { mergedIntoId: null });
   const twinsOf = groupBy(merged, ({ mergedIntoId }) => mergedIntoId);
   const passedOn: RegistrationRow[] = [];
   for (const place of withdrawn) {
-    const [heir, ...others] = (twinsOf.get(place.id) ?? []).filter((row) => mayTakeOver(row, place));
+    const [heir, ...others] = (twinsOf.get(place.id) ?? []).filter((row) => isOtherFamily(row, place));
     if (!heir) continue;
     const { status, presence, checkedInAt, checkedInBy, leftAt, leftWith } = place;
     const changes = { presence, checkedInAt, checkedInBy, leftAt, leftWith, ...guardOf(place) };

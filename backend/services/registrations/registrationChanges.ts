@@ -68,7 +68,7 @@ export async function changeRegistration(
 }
 
 export function announceEachHousehold(work: Work, rows: RegistrationRow[]): void {
-  for (const row of new Map(rows.map((each) => [`${each.householdId} ${each.userId}`, each])).values())
+  for (const row of new Map(rows.map((each) => [`${each.campId} ${each.userId}`, each])).values())
     announceRegistration(work, row);
 }
 
