@@ -66,7 +66,9 @@ export function openSqlite(file: string): Database {
     try {
       prepare('BEGIN IMMEDIATE').run();
       const outcomes: (() => void)[] = [];
-      for (const job of jobs) outcomes.push(await runInSavepoint(job, held));
+      // A savepoint copies each page that changes, and a job that is alone needs none.
+      for (const job of jobs)
+        outcomes.push(await (jobs.length > 1 ? runInSavepoint(job, held) : job.run(held)));
       prepare('COMMIT').run();
       outcomes.forEach((settle) => settle());
     } finally {

@@ -4,8 +4,9 @@ import { findRollCall } from '../models/rollCalls';
 import { seats } from '../models/seats';
 import type { RollCallRow } from '../models/tables/gate';
 import { forbidden, found } from '../refusal';
-import { type ActivePass, isPassToken, resumePass } from '../services/gate/passTokens';
-import { enterCamp, enterRide, type Staff, type Station } from '../services/gate/stations';
+import type { ActivePass } from '../services/gate/passTokens';
+import { identifyStaff, type Staff } from '../services/gate/staff';
+import { enterCamp, enterRide, type Station } from '../services/gate/stations';
 import { bearerToken } from './bearer';
 import { type Guard, signedIn } from './guards';
 
@@ -23,10 +24,7 @@ export interface StationCall extends StaffCall {
 
 /** For a call that names its camp or ride in the body or in the code, so that the gate must check the right to scan. */
 export const userOrPass: Guard<StaffCall> = async (call) => {
-  const token = bearerToken(call);
-  const actor: Staff = isPassToken(token)
-    ? await resumePass(call.backend, token)
-    : { kind: 'user', id: (await signedIn(call)).userId };
+  const actor = await identifyStaff(call.backend, bearerToken(call));
   return Object.assign(call, { actor, callerId: actor.id });
 };
 

@@ -66,8 +66,7 @@ export const moveUnchangedRegistration = preparedChange(
       .where('qrToken', '=', before.qrToken)
       .where('organizerOnly', '=', before.organizerOnly)
       .where('admissionId', 'is not distinct from', before.admissionId)
-      .where('collectors', 'is not distinct from', before.collectors)
-      .returning('id');
+      .where('collectors', 'is not distinct from', before.collectors);
     return { change, entry: entryOf(move) };
   },
 );
@@ -88,8 +87,7 @@ export const moveUnchangedSeat = preparedChange(
       .where('id', '=', before.id)
       .where('status', '=', before.status)
       .where('ticketToken', '=', before.ticketToken)
-      .where('registrationId', '=', passenger)
-      .returning('id');
+      .where('registrationId', '=', passenger);
     return { change, entry: entryOf(move) };
   },
 );

@@ -1,4 +1,12 @@
-import { type Compilable, type CompiledQuery, type OperationNodeSource, PostgresAdapter, sql } from 'kysely';
+import {
+  type Compilable,
+  type CompiledQuery,
+  type OperationNodeSource,
+  PostgresAdapter,
+  type QueryResult,
+  type RawBuilder,
+  sql,
+} from 'kysely';
 import { keepPrepared } from '../config/postgres';
 import type { Db, Tables } from './tables';
 
@@ -14,33 +22,41 @@ const slotsAt = (position: number): object =>
 
 const SLOTS = [0, 1, 2].map(slotsAt);
 
-/**
- * Builds a query's SQL once and only fills in its values afterwards, for calls where building would cost
- * more than running. `build` gets stand-ins, so it may pass the values on but never branch on them.
- */
-export function prepared<Values extends [object, object?, object?], Row>(
-  build: (db: Db, ...values: Values) => Compilable<Row>,
-): (db: Db, ...values: Values) => Promise<Row[]> {
+type Arguments = [object, object?, object?];
+type Query<Values extends Arguments, Result> = (db: Db, ...values: Values) => Result;
+
+function preparedStatement<Values extends Arguments, Row>(
+  compile: Query<Values, CompiledQuery<Row>>,
+): Query<Values, Promise<QueryResult<Row>>> {
   const byDialect = new WeakMap<object, CompiledQuery<Row>>();
-  return async (db, ...values) => {
+  return (db, ...values) => {
     const { adapter } = db.getExecutor();
     let query = byDialect.get(adapter);
     if (!query) {
-      query = build(db, ...(SLOTS as Values)).compile();
+      query = compile(db, ...(SLOTS as Values));
       byDialect.set(adapter, query);
       keepPrepared(query.sql);
     }
     const parameters = query.parameters.map((value): unknown =>
       value instanceof Slot ? Reflect.get(values[value.position] as object, value.name) : value,
     );
-    return (
-      await db.executeQuery<Row>({ sql: query.sql, query: query.query, queryId: query.queryId, parameters })
-    ).rows;
+    return db.executeQuery<Row>({ sql: query.sql, query: query.query, queryId: query.queryId, parameters });
   };
 }
 
+/**
+ * Builds a query's SQL once and only fills in its values afterwards, for calls where building would cost
+ * more than running. `build` gets stand-ins, so it may pass the values on but never branch on them.
+ */
+export function prepared<Values extends Arguments, Row>(
+  build: Query<Values, Compilable<Row>>,
+): Query<Values, Promise<Row[]>> {
+  const run = preparedStatement<Values, Row>((db, ...values) => build(db, ...values).compile());
+  return async (db, ...values) => (await run(db, ...values)).rows;
+}
+
 interface LoggedChange<Table extends keyof Tables> {
-  /** Changes one row or none, and returns the row that it changed. */
+  /** Changes one row or none. */
   change: Compilable<unknown> & OperationNodeSource;
   entry: Tables[Table];
 }
@@ -49,27 +65,28 @@ interface LoggedChange<Table extends keyof Tables> {
  * A prepared change with the entry that records it, which is written only if the change was made. On PostgreSQL
  * the two are one statement and so need no transaction; on SQLite they run in turn. Answers whether it was made.
  */
-export function preparedChange<Values extends [object, object?, object?], Table extends keyof Tables>(
+export function preparedChange<Values extends Arguments, Table extends keyof Tables>(
   log: Table,
-  build: (db: Db, ...values: Values) => LoggedChange<Table>,
-): (db: Db, ...values: Values) => Promise<boolean> {
-  const insertion = (entry: object) =>
-    sql`insert into ${sql.table(log)} (${sql.join(Object.keys(entry).map(sql.ref))}) select ${sql.join(Object.values(entry))}`;
-
-  const change = prepared<Values, unknown>((db, ...values) => build(db, ...values).change);
-  const record = prepared<Values, unknown>((db, ...values) => ({
-    compile: () => insertion(build(db, ...values).entry).compile(db),
-  }));
-  const both = prepared<Values, unknown>((db, ...values) => {
-    const parts = build(db, ...values);
-    const statement = sql`with changed as (${parts.change}) ${insertion(parts.entry)} from changed returning 1`;
-    return { compile: () => statement.compile(db) };
-  });
+  build: Query<Values, LoggedChange<Table>>,
+): Query<Values, Promise<boolean>> {
+  const statement = (join: (change: unknown, insertInto: unknown, entry: unknown) => RawBuilder<unknown>) =>
+    preparedStatement<Values, unknown>((db, ...values) => {
+      const { change, entry } = build(db, ...values);
+      const insertInto = sql`insert into ${sql.table(log)} (${sql.join(Object.keys(entry).map(sql.ref))})`;
+      return join(change, insertInto, sql.join(Object.values(entry))).compile(db);
+    });
+  const changeAlone = statement((change) => sql`${change}`);
+  const entryAlone = statement((_change, insertInto, entry) => sql`${insertInto} values (${entry})`);
+  const both = statement(
+    (change, insertInto, entry) =>
+      sql`with changed as (${change} returning 1) ${insertInto} select ${entry} from changed`,
+  );
 
   return async (db, ...values) => {
-    if (db.getExecutor().adapter instanceof PostgresAdapter) return (await both(db, ...values)).length > 0;
-    if ((await change(db, ...values)).length === 0) return false;
-    await record(db, ...values);
+    for (const step of db.getExecutor().adapter instanceof PostgresAdapter
+      ? [both]
+      : [changeAlone, entryAlone])
+      if (!(await step(db, ...values)).numAffectedRows) return false;
     return true;
   };
 }

@@ -32,8 +32,7 @@ export const markIfUnseen = preparedChange('scans', (db, mark: MarkRow, scan: Sc
     .insertInto('rollCallMarks')
     .columns(values.map(([name]) => name as keyof MarkRow))
     .expression(whileOpen)
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('registrationId');
+    .onConflict((conflict) => conflict.doNothing());
   return { change, entry: scanEntryOf(scan) };
 });
 

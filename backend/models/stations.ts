@@ -21,3 +21,18 @@ export const findRideStation = prepared((db, { rideId, userId }: { rideId: strin
     .select('driverId')
     .where('rides.id', '=', rideId),
 );
+
+/** A session, once for each camp that its user organizes and that has not ended before `since`, or once with none. */
+export const listSessionCamps = prepared((db, { id, since }: { id: string; since: string }) => {
+  const posts = db
+    .selectFrom('campOrganizers')
+    .innerJoin('camps', 'camps.id', 'campId')
+    .select(['userId', 'campId', 'timeZone', 'endDate'])
+    .where('endDate', '>=', since);
+  return db
+    .selectFrom('sessions')
+    .leftJoin(posts.as('posts'), 'posts.userId', 'sessions.userId')
+    .selectAll('sessions')
+    .select(['campId', 'timeZone', 'endDate'])
+    .where('sessions.id', '=', id);
+});

@@ -7,7 +7,8 @@ import { Overtaken } from '../moves/cause';
 import { identify, type Presented } from './codes';
 import { type Gate, type GateTicket, red, type Scan } from './gate';
 import { logRefusal } from './log';
-import { enterCamp, enterRide, type Staff, staffsAnyStation, type Station } from './stations';
+import type { Staff } from './staff';
+import { enterCamp, enterRide, staffsAnyStation, type Station } from './stations';
 
 /** A scan is overtaken only by another change of the same ticket, so a few rounds settle any race. */
 const MOST_ROUNDS = 50;

@@ -1,11 +1,13 @@
 import type { CheckinVerdict } from '@/types/gate';
 import type { RegistrationWhy } from '@/types/moves';
+import type { Work } from '../../context';
 import type { PersonAtGate } from '../../models/gatePeople';
 import type { MoveRow } from '../../models/tables/gate';
 import { found } from '../../refusal';
 import { announceMembership } from '../camps/membership';
 import { nameOfActor } from '../moves/names';
 import { hasLeft, moveJudgedRegistration } from '../moves/registrations';
+import { changeRegistration } from '../registrations/registrationChanges';
 import { type Gate, red, type Scan } from './gate';
 import { hasNoPlace, type HouseholdTicket, onHold, readArrivingTicket, showWithHousehold } from './people';
 import { listSteps, stepOfAttempt } from './steps';
@@ -14,6 +16,12 @@ function whyArriving({ status }: PersonAtGate, { choices }: Scan): RegistrationW
   if (status === 'pending') return 'let_in';
   if (choices.at) return 'from_paper';
   return status === 'checkedIn' ? 'returned' : 'arrived';
+}
+
+/** The reason stays, even an empty one, so that the desk finds the person among those to follow up. */
+async function liftHold(work: Work, { id, campId, userId, holdReason }: PersonAtGate): Promise<void> {
+  await changeRegistration(work, id, { holdReason: holdReason ?? '', noteFollowedUpAt: null });
+  if (userId) announceMembership(work, [campId], userId);
 }
 
 const green = (
@@ -52,6 +60,8 @@ export const checkinGate: Gate<HouseholdTicket> = {
     return { ...green(ticket, scan, entry), result: 'already', reason: 'already_checked_in', byName };
   },
 
+  needsTransaction: ({ person }) => person.status === 'pending',
+
   async record(work, ticket, scan) {
     const { person } = ticket;
     const { station, method, attemptKey, choices } = scan;
@@ -64,7 +74,7 @@ export const checkinGate: Gate<HouseholdTicket> = {
       method,
       attemptKey,
     });
-    if (why === 'let_in' && person.userId) announceMembership(work, [person.campId], person.userId);
+    if (why === 'let_in') await liftHold(work, person);
     return green(ticket, scan, entry);
   },
 };

@@ -1,13 +1,13 @@
 import type { OwnPass, PassEnd } from '@/types/passes';
-import { addDays, hasEnded, instantInZone } from '@/utils/campTime';
+import { addDays, instantInZone } from '@/utils/campTime';
 import { logger } from '../../config/logger';
 import type { Backend } from '../../context';
 import { fingerprint } from '../../models/ids';
 import { findPassByToken, passes } from '../../models/passes';
 import { Refusal } from '../../refusal';
-import type { Staff } from './stations';
+import { campDay } from './campDay';
 
-export type ActivePass = Extract<Staff, { kind: 'pass' }>;
+export type ActivePass = Omit<OwnPass, 'expiresAt'> & { kind: 'pass' };
 
 /** No session's token has a dot, so a token says by itself which table to look in. */
 const TOKEN_START = 'gate.';
@@ -16,7 +16,7 @@ const CONTACT_STEP_MS = 60_000;
 
 export const passTokenFrom = (secret: string): string => TOKEN_START + fingerprint(secret);
 
-export const isPassToken = (token: unknown): token is string =>
+export const isPassToken = (token: unknown): token is `${typeof TOKEN_START}${string}` =>
   typeof token === 'string' && token.startsWith(TOKEN_START);
 
 type CampDays = Pick<OwnPass['camp'], 'endDate' | 'timeZone'>;
@@ -25,7 +25,7 @@ type CampDays = Pick<OwnPass['camp'], 'endDate' | 'timeZone'>;
 const lastDay = ({ endDate }: CampDays): string => addDays(endDate, 1);
 
 export const passesHaveExpired = (camp: CampDays, now: string): boolean =>
-  hasEnded({ endDate: lastDay(camp), timeZone: camp.timeZone }, now);
+  campDay(now, camp.timeZone) > lastDay(camp);
 
 export const passExpiry = (camp: CampDays): string =>
   instantInZone(addDays(lastDay(camp), 1), '00:00', camp.timeZone);

@@ -48,7 +48,12 @@ export const issueGateLink = (
     };
   });
 
-async function issuePass(work: Work, linkId: string, campId: string, pairing: Pairing): Promise<PairedPass> {
+export async function issuePass(
+  work: Work,
+  linkId: string,
+  campId: string,
+  pairing: Pairing,
+): Promise<PairedPass> {
   const { db } = work;
   const { title, startDate, endDate, timeZone } = found(await camps.lock(db, campId));
   const { issuedBy, subject: group } = await lockLink(work, linkId);

@@ -1,13 +1,10 @@
-import type { OwnPass } from '@/types/passes';
-import { dayInZone } from '@/utils/campTime';
 import type { Reader } from '../../context';
 import { listOrganizerPosts } from '../../models/organizers';
 import { listRideViews } from '../../models/rides';
 import { findCampStation, findRideStation } from '../../models/stations';
 import { forbidden } from '../../refusal';
-
-/** Who calls the gate: an account, or a pass. */
-export type Staff = { kind: 'user'; id: string } | (Omit<OwnPass, 'expiresAt'> & { kind: 'pass' });
+import { campDay } from './campDay';
+import type { Staff, StationCamp } from './staff';
 
 /** Where a scanner stands, and with what right. */
 export interface Station {
@@ -23,18 +20,11 @@ export interface Station {
   group: string | null;
 }
 
-interface StationCamp {
-  id: string;
-  timeZone: string;
-  endDate: string;
-  organizerId?: string | null;
-}
-
 const stationAt = ({ now }: Reader, actor: Staff, camp: StationCamp, rideId: string | null): Station => ({
   actor,
   campId: camp.id,
   rideId,
-  today: dayInZone(now(), camp.timeZone),
+  today: campDay(now(), camp.timeZone),
   endDate: camp.endDate,
   isOrganizer: actor.kind === 'user' && camp.organizerId === actor.id,
   group: actor.kind === 'pass' ? actor.group : null,
@@ -42,7 +32,8 @@ const stationAt = ({ now }: Reader, actor: Staff, camp: StationCamp, rideId: str
 
 /** Undefined when, for this caller, there is no such camp. Throws when they may not scan there. */
 export async function enterCamp(reader: Reader, actor: Staff, campId: string): Promise<Station | undefined> {
-  if (actor.kind === 'pass' && actor.camp.id === campId) return stationAt(reader, actor, actor.camp, null);
+  const known = (actor.kind === 'pass' ? [actor.camp] : actor.camps).find(({ id }) => id === campId);
+  if (known) return stationAt(reader, actor, known, null);
   const [camp] = await findCampStation(reader.db, { campId, userId: actor.id });
   const station = camp && stationAt(reader, actor, camp, null);
   if (station?.isOrganizer) return station;

@@ -10,7 +10,7 @@ import { moveSeat } from '../moves/seats';
 import { settleErasure } from '../registrations/erasure';
 import { lockWithCamp } from '../registrations/registrationChanges';
 import { endSeatIfRideIsOver } from '../travel/seatEnds';
-import type { Staff } from './stations';
+import type { Staff } from './staff';
 import { listSteps, takeBackStep } from './steps';
 
 /** A pass takes back only its own scan, and only for a few minutes. */
