@@ -1,8 +1,11 @@
 import { hash, randomInt } from 'node:crypto';
 import { CODE_ALPHABET, ID_LENGTH, TOKEN_LENGTH } from '@/utils/ticketCode';
 
-const randomSymbols = (length: number): string =>
-  Array.from({ length }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');
+function randomSymbols(length: number): string {
+  let text = '';
+  while (text.length < length) text += CODE_ALPHABET[randomInt(CODE_ALPHABET.length)];
+  return text;
+}
 
 export const newId = (): string => randomSymbols(ID_LENGTH);
 export const newToken = (): string => randomSymbols(TOKEN_LENGTH);
