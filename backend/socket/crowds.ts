@@ -1,19 +1,25 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import pLimit from 'p-limit';
-import { giveWay } from '../rightOfWay';
+import { giveWay, inTurn } from '../rightOfWay';
 import type { LiveServer } from './rooms';
 
 /** So many sockets are written to in one turn. */
 const HANDFUL = 25;
 const PHONE_INTERVAL_MS = 5;
-/** In a larger crowd, several phones share an interval. */
-const LONGEST_SPREAD_MS = 10_000;
 
 const phones = pLimit(1);
 
+/** The next phone goes once the reads of those before it are answered, so a slow server sets a slow pace. */
+const leaveAGap = (): Promise<void> => sleep(PHONE_INTERVAL_MS).then(() => inTurn(async () => undefined));
+
 /** Await this before an answer that makes a phone fetch its lists. In a crowd, it spaces the phones out. */
 export const waitForPhonesAhead = (): Promise<void> =>
-  new Promise((goOn) => void phones(() => sleep(PHONE_INTERVAL_MS, goOn())));
+  new Promise((goOn) => {
+    void phones(() => {
+      goOn();
+      return leaveAGap();
+    });
+  });
 
 export type Deliver = (room: string, event: string, payload: unknown) => void;
 
@@ -38,17 +44,12 @@ export function createDelivery(io: LiveServer): Deliver {
     }
   }
 
+  /** A map's iterator also reaches what is added meanwhile. */
   async function sendWhatIsOwed(): Promise<void> {
-    let atOnce = 1;
-    while (owed.size > 0) {
-      await waitForPhonesAhead();
-      atOnce = Math.max(atOnce, Math.ceil((owed.size * PHONE_INTERVAL_MS) / LONGEST_SPREAD_MS));
-      let sent = 0;
-      for (const [id, changes] of owed) {
-        owed.delete(id);
-        for (const { room, payload } of changes.values()) send(room, [id], 'changed', payload);
-        if (++sent === atOnce) break;
-      }
+    for (const [id, changes] of owed) {
+      if (io.sockets.sockets.has(id)) await waitForPhonesAhead();
+      owed.delete(id);
+      for (const { room, payload } of changes.values()) send(room, [id], 'changed', payload);
     }
   }
 
