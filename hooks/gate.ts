@@ -28,13 +28,16 @@ export const useLookUp = (station: Station, search: string): Loadable<LookUp> =>
     gcTime: 0,
   });
 
+export interface LiveHousehold {
+  members: HouseholdMember[];
+  /** By this device's clock. */
+  readAt: number;
+}
+
 const VERDICT_FRESH_MS = 1000;
 
 /** The rest of a person's household: first as their verdict gave it, then as it changes. */
-export function useHousehold(
-  { id, at, station, outcome }: Attempt,
-  personId: string,
-): { members: HouseholdMember[]; readAt: number } {
+export function useHousehold({ id, at, station, outcome }: Attempt, personId: string): LiveHousehold {
   useRefreshOnScan(station.campId, 'household');
   const { data = [], dataUpdatedAt } = useQuery({
     queryKey: ['gate', station.campId, 'household', id],

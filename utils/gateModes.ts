@@ -14,11 +14,13 @@ export const hasPassed = (kind: GateKind, { presence }: { presence: Presence }):
 export const mayPass = (kind: GateKind, member: HouseholdMember): boolean =>
   !hasPassed(kind, member) && (kind === 'checkout' || member.status !== 'pending');
 
-const isLikelyAlong = (kind: GateKind, { presence, didNotBoard, organizerOnly }: HouseholdMember): boolean =>
-  kind === 'checkout' ? presence === 'onSite' && !organizerOnly : presence !== 'gone' && !didNotBoard;
+/** As far as the record shows, this person travels with the rest of their household. */
+export function isAlong(kind: GateKind, member: HouseholdMember): boolean {
+  const { presence, didNotBoard, organizerOnly } = member;
+  if (kind === 'checkout') return presence === 'onSite' && !organizerOnly;
+  return mayPass(kind, member) && presence !== 'gone' && !didNotBoard;
+}
 
 /** Those of the rest of a household whom one tap may take through. The others need a tap each. */
 export const passingTogether = (kind: GateKind, others: HouseholdMember[]): HouseholdMember[] =>
-  others.length < LARGEST_FAMILY
-    ? others.filter((member) => mayPass(kind, member) && isLikelyAlong(kind, member))
-    : [];
+  others.length < LARGEST_FAMILY ? others.filter((member) => isAlong(kind, member)) : [];

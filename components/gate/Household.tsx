@@ -1,86 +1,15 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, IconButton } from '@/components/ui/Button';
-import { FailureNote } from '@/components/ui/Note';
-import { Pill } from '@/components/ui/Pill';
+import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { describeNote, describePerson, personOf } from '@/hooks/describeAttempt';
-import { useHousehold } from '@/hooks/gate';
+import { personOf } from '@/hooks/describeAttempt';
+import { type LiveHousehold, useHousehold } from '@/hooks/gate';
 import type { Desk } from '@/hooks/useScanDesk';
-import { useUndoScan } from '@/hooks/useUndoScan';
 import type { Attempt } from '@/stores/scanDesk';
-import { colors } from '@/theme/tokens';
 import type { HouseholdMember, ScanChoices } from '@/types/gate';
-import { hasPassed, mayPass, passingTogether } from '@/utils/gateModes';
-import { PersonState } from './PersonState';
-import { SIGNAL_STYLES } from './signalStyles';
-
-interface RowProps {
-  desk: Desk;
-  scan: Attempt;
-  member: HouseholdMember;
-  /** What this scanner last tried for them, while that is still news. */
-  attempt: Attempt | undefined;
-  onPass(): void;
-}
-
-function MemberRow({ desk, scan, member, attempt, onPass }: RowProps): ReactNode {
-  const { t } = useTranslation();
-  const { kind } = scan.station;
-  const { personName } = member;
-  const undo = useUndoScan(desk, attempt);
-  const words = attempt && desk.describe(attempt);
-  const note = describeNote(t, member);
-  const result = attempt?.outcome.result;
-  const label = t(
-    result === 'invalid' ? 'common.open' : kind === 'checkout' ? 'scanner.leavesToo' : 'scanner.present',
-  );
-  const isAsExpected =
-    mayPass(kind, member) &&
-    !member.didNotBoard &&
-    member.presence === (kind === 'checkout' ? 'onSite' : 'expected');
-  return (
-    <>
-      <View className="min-h-14 flex-row items-center gap-2">
-        <View className="flex-1 items-start">
-          <Text variant="strong">
-            {personName}
-            <Text variant="small" tone="secondary">{`  ${describePerson(t, member)}`}</Text>
-          </Text>
-          {note !== undefined && (
-            <Text variant="label" tone="warning">
-              {note}
-            </Text>
-          )}
-          {words && <Pill tone={SIGNAL_STYLES[words.signal].tone} label={words.headline} />}
-          {!words && !isAsExpected && <PersonState person={member} />}
-        </View>
-        {attempt && result === 'invalid' && (
-          <Button
-            kind="soft"
-            label={label}
-            spokenLabel={`${personName}, ${label}`}
-            onPress={() => desk.show(attempt.id)}
-          />
-        )}
-        {(result === 'failed' || (!result && mayPass(kind, member))) && (
-          <Button kind="soft" label={label} spokenLabel={`${personName}, ${label}`} onPress={onPass} />
-        )}
-        {undo && (
-          <IconButton
-            icon="arrow-undo-outline"
-            label={t('scanner.undo', { name: personName })}
-            color={colors.action}
-            disabled={undo.isBusy}
-            onPress={undo.run}
-          />
-        )}
-      </View>
-      {undo && <FailureNote error={undo.error} />}
-    </>
-  );
-}
+import { hasPassed, isAlong, mayPass, passingTogether } from '@/utils/gateModes';
+import { HouseholdRow } from './HouseholdRow';
 
 function agreesWith(member: HouseholdMember, { outcome: { result }, station: { kind } }: Attempt): boolean {
   if (result === 'ok' || result === 'already') return hasPassed(kind, member);
@@ -98,14 +27,15 @@ function leavingAlike({ outcome, isUndone, choices }: Attempt): ScanChoices {
 interface Props {
   desk: Desk;
   scan: Attempt;
-  personId: string;
 }
 
-/** The rest of the family. Nobody here goes in or out until the volunteer says that they are present. */
-export function Household({ desk, scan, personId }: Props): ReactNode {
+function Members({ desk, scan, members, readAt }: Props & LiveHousehold): ReactNode {
   const { t } = useTranslation();
   const { station } = scan;
-  const { members, readAt } = useHousehold(scan, personId);
+  // "All are here" stands under exactly those whom it means. The order is then kept, so that no row moves.
+  const [firstIds] = useState(() =>
+    members.filter((member) => isAlong(station.kind, member)).map(({ id }) => id),
+  );
   const isLeaving = station.kind === 'checkout';
   const choices = isLeaving ? leavingAlike(scan) : undefined;
   const pass = (member: HouseholdMember): void =>
@@ -123,28 +53,29 @@ export function Household({ desk, scan, personId }: Props): ReactNode {
   }
 
   const together = passingTogether(station.kind, members).filter(
-    (member) => (attemptFor(member)?.outcome.result ?? 'failed') === 'failed',
+    (member) => firstIds.includes(member.id) && (attemptFor(member)?.outcome.result ?? 'failed') === 'failed',
   );
   const leavingTitle = choices?.collectedBy
     ? t('scanner.leavesWith', { name: choices.collectedBy })
     : t('scanner.householdLeaving');
 
-  if (members.length === 0) return null;
+  const rowOf = (member: HouseholdMember): ReactNode => (
+    <HouseholdRow
+      key={member.id}
+      desk={desk}
+      kind={station.kind}
+      member={member}
+      attempt={attemptFor(member)}
+      onPass={() => pass(member)}
+    />
+  );
+
   return (
     <View className="gap-1">
       <Text variant="label" tone="secondary">
         {isLeaving ? leavingTitle : t('scanner.household')}
       </Text>
-      {members.map((member) => (
-        <MemberRow
-          key={member.id}
-          desk={desk}
-          scan={scan}
-          member={member}
-          attempt={attemptFor(member)}
-          onPass={() => pass(member)}
-        />
-      ))}
+      {members.filter(({ id }) => firstIds.includes(id)).map(rowOf)}
       {together.length > 1 && (
         <Button
           kind={isLeaving ? 'filled' : 'success'}
@@ -153,6 +84,13 @@ export function Household({ desk, scan, personId }: Props): ReactNode {
           onPress={() => together.forEach(pass)}
         />
       )}
+      {members.filter(({ id }) => !firstIds.includes(id)).map(rowOf)}
     </View>
   );
+}
+
+/** The rest of the family. Nobody here goes in or out until the volunteer says that they are present. */
+export function Household({ desk, scan, personId }: Props & { personId: string }): ReactNode {
+  const household = useHousehold(scan, personId);
+  return household.members.length > 0 && <Members desk={desk} scan={scan} {...household} />;
 }

@@ -1,36 +1,37 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { type ReactNode, useCallback, useRef, useState } from 'react';
+import { type ReactNode, type Ref, useCallback, useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type TextInput, View } from 'react-native';
-import { Button, IconButton } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/Button';
 import { Input } from '@/components/ui/Input';
 import { onStrayTyping } from '@/device/page';
 import type { Desk } from '@/hooks/useScanDesk';
-import type { Attempt } from '@/stores/scanDesk';
 import { colors } from '@/theme/tokens';
 import { looksLikeNumber } from '@/utils/ticketCode';
+
+export interface EntryField {
+  /** Puts back text that was sent with a typo. */
+  correct(typed: string): void;
+}
 
 interface Props {
   desk: Desk;
   autoFocus?: boolean;
   onSearch?(): void;
-}
-
-function mistypedText({ presented, outcome }: Attempt): string | undefined {
-  if (presented.type === 'number')
-    return ['unknown_number', 'mistyped_number'].includes(outcome.result) ? presented.text : undefined;
-  const isUnknown =
-    outcome.result === 'invalid' && ['not_a_ticket', 'unknown_ticket'].includes(outcome.reason);
-  return presented.type === 'code' && presented.method === 'typed' && isUnknown ? presented.text : undefined;
+  ref: Ref<EntryField>;
 }
 
 /** For a person and for a USB or Bluetooth reader alike: Enter sends and clears, and a reader keeps the focus. */
-export function ManualEntry({ desk, autoFocus, onSearch }: Props): ReactNode {
+export function ManualEntry({ desk, autoFocus, onSearch, ref }: Props): ReactNode {
   const { t } = useTranslation();
   const [text, setText] = useState('');
-  const mistyped = desk.shown && mistypedText(desk.shown);
-
   const field = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => ({
+    correct(typed) {
+      setText(typed);
+      field.current?.focus();
+    },
+  }));
   useFocusEffect(useCallback(() => onStrayTyping(() => field.current?.focus()), []));
 
   function submit(entered: string): void {
@@ -41,49 +42,39 @@ export function ManualEntry({ desk, autoFocus, onSearch }: Props): ReactNode {
   }
 
   return (
-    <View className="gap-2 border-y border-line bg-surface px-4 py-2">
-      <View className="flex-row items-center gap-2">
-        <View className="flex-1">
-          <Input
-            ref={field}
-            label={t('scanner.manual')}
-            placeholder={t('scanner.manual')}
-            autoFocus={autoFocus}
-            autoCapitalize="characters"
-            autoComplete="off"
-            autoCorrect={false}
-            blurOnSubmit={false}
-            enterKeyHint="send"
-            value={text}
-            onChange={setText}
-            // A reader types faster than state follows, so take the text from the event.
-            onSubmitEditing={({ nativeEvent }) => submit(nativeEvent.text)}
-          />
-        </View>
-        {onSearch && text === '' ? (
-          <IconButton
-            icon="search"
-            label={t('scanner.lookUp.title')}
-            color={colors.action}
-            ground={colors.tint}
-            onPress={onSearch}
-          />
-        ) : (
-          <IconButton
-            icon="arrow-forward"
-            label={t('scanner.submit')}
-            color={colors.surface}
-            ground={colors.action}
-            onPress={() => submit(text)}
-          />
-        )}
+    <View className="flex-row items-center gap-2 border-y border-line bg-surface px-4 py-2">
+      <View className="flex-1">
+        <Input
+          ref={field}
+          label={t('scanner.manual')}
+          placeholder={t('scanner.manual')}
+          autoFocus={autoFocus}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          blurOnSubmit={false}
+          enterKeyHint="send"
+          value={text}
+          onChange={setText}
+          // A reader types faster than state follows, so take the text from the event.
+          onSubmitEditing={({ nativeEvent }) => submit(nativeEvent.text)}
+        />
       </View>
-      {mistyped !== undefined && text === '' && (
-        <Button
-          kind="soft"
-          icon="create-outline"
-          label={t('scanner.correct')}
-          onPress={() => setText(mistyped)}
+      {onSearch && text === '' ? (
+        <IconButton
+          icon="search"
+          label={t('scanner.lookUp.title')}
+          color={colors.action}
+          ground={colors.tint}
+          onPress={onSearch}
+        />
+      ) : (
+        <IconButton
+          icon="arrow-forward"
+          label={t('scanner.submit')}
+          color={colors.surface}
+          ground={colors.action}
+          onPress={() => submit(text)}
         />
       )}
     </View>

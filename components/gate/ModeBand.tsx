@@ -8,7 +8,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { usePreferences } from '@/stores/preferences';
 import { colors } from '@/theme/tokens';
 import type { GateKind } from '@/types/gate';
-import { MODE_STYLES } from './signalStyles';
+import { MODE_STYLES, signSize } from './signalStyles';
 
 interface Props {
   kind: GateKind;
@@ -29,12 +29,7 @@ export function ModeBand({ kind, count, onChange }: Props): ReactNode {
       <Icon name={icon} size={36} color={colors[onGround]} />
       <View className="flex-1">
         <View className="flex-row items-center gap-1">
-          <Text
-            variant="hero"
-            tone={onGround}
-            className="shrink text-[24px] leading-[30px]"
-            maxFontSizeMultiplier={1.2}
-          >
+          <Text variant="hero" tone={onGround} className="shrink" {...signSize(24)}>
             {mode}
           </Text>
           {onChange && <Icon name="chevron-down" color={colors[onGround]} />}

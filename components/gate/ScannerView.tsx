@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback, useEffect, useState } from 'react';
+import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -15,7 +15,7 @@ import type { Desk } from '@/hooks/useScanDesk';
 import { CameraFrame } from './CameraFrame';
 import { EarlierScans } from './EarlierScans';
 import { LookUpSheet } from './LookUpSheet';
-import { ManualEntry } from './ManualEntry';
+import { type EntryField, ManualEntry } from './ManualEntry';
 import { ModeBand } from './ModeBand';
 import { MODE_STYLES } from './signalStyles';
 import { VerdictPanel } from './VerdictPanel';
@@ -37,6 +37,7 @@ export function ScannerView({ desk, count, onChangeMode, children }: Props): Rea
   const [hasCameraFailed, setCameraFailed] = useState(false);
   const onFailure = useCallback(() => setCameraFailed(true), []);
   const [isSearching, setSearching] = useState(false);
+  const entry = useRef<EntryField>(null);
   useAwakeScreen({ bright: false });
   useEffect(() => readySignals(), []);
   // One mode's verdict is not left standing under another's band.
@@ -56,7 +57,7 @@ export function ScannerView({ desk, count, onChangeMode, children }: Props): Rea
     <>
       <ModeBand kind={station.kind} count={count} onChange={onChangeMode} />
       {isManualFirst ? (
-        <ManualEntry desk={desk} onSearch={onSearch} autoFocus />
+        <ManualEntry ref={entry} desk={desk} onSearch={onSearch} autoFocus />
       ) : (
         <View className={`h-[28%] px-1.5 pb-1.5 ${MODE_STYLES[station.kind].ground}`}>
           <View className="flex-1 overflow-hidden rounded-xl bg-black">
@@ -67,7 +68,12 @@ export function ScannerView({ desk, count, onChangeMode, children }: Props): Rea
       {/* A new verdict starts at the top, however far the last one was scrolled. */}
       <Scroller key={desk.shownId}>
         {shown ? (
-          <VerdictPanel desk={desk} attempt={shown} onClose={() => show(undefined)} />
+          <VerdictPanel
+            desk={desk}
+            attempt={shown}
+            onClose={() => show(undefined)}
+            onCorrect={(typed) => entry.current?.correct(typed)}
+          />
         ) : (
           <>
             <View className="gap-2 p-4">
@@ -88,7 +94,7 @@ export function ScannerView({ desk, count, onChangeMode, children }: Props): Rea
         <EarlierScans desk={desk} />
         <BriefCover key={shown?.at} />
       </Scroller>
-      {!isManualFirst && <ManualEntry desk={desk} onSearch={onSearch} />}
+      {!isManualFirst && <ManualEntry ref={entry} desk={desk} onSearch={onSearch} />}
       {isSearching && <LookUpSheet desk={desk} onClose={() => setSearching(false)} />}
     </>
   );

@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { AttemptWords } from '@/hooks/describeAttempt';
 import { colors } from '@/theme/tokens';
-import { SIGNAL_STYLES } from './signalStyles';
+import { SIGNAL_STYLES, signSize } from './signalStyles';
 
 interface Props {
   words: AttemptWords;
@@ -19,7 +19,6 @@ const SHORT_HEADLINE = 15;
 export function VerdictBanner({ words: { signal, headline, name, detail }, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const { icon, ground, onGround } = SIGNAL_STYLES[signal];
-  const isShort = headline.length <= SHORT_HEADLINE;
   return (
     <View
       role="alert"
@@ -28,11 +27,11 @@ export function VerdictBanner({ words: { signal, headline, name, detail }, onClo
     >
       <Icon name={icon} size={44} color={colors[onGround]} />
       <View className="flex-1 py-2.5 pl-2">
-        <Text variant={isShort ? 'hero' : 'title'} tone={onGround} maxFontSizeMultiplier={1.3}>
+        <Text variant="hero" tone={onGround} {...signSize(headline.length <= SHORT_HEADLINE ? 24 : 20)}>
           {headline}
         </Text>
         {name ? (
-          <Text variant={isShort ? 'title' : 'heading'} tone={onGround} maxFontSizeMultiplier={1.3}>
+          <Text variant="strong" tone={onGround} {...signSize(20)}>
             {name}
           </Text>
         ) : null}

@@ -17,6 +17,15 @@ interface Props {
   desk: Desk;
   attempt: Attempt;
   onClose(): void;
+  onCorrect?(typed: string): void;
+}
+
+function mistypedText({ presented, outcome }: Attempt): string | undefined {
+  if (presented.type === 'number')
+    return ['unknown_number', 'mistyped_number'].includes(outcome.result) ? presented.text : undefined;
+  const isUnknown =
+    outcome.result === 'invalid' && ['not_a_ticket', 'unknown_ticket'].includes(outcome.reason);
+  return presented.type === 'code' && presented.method === 'typed' && isUnknown ? presented.text : undefined;
 }
 
 /** Whose household belongs under this verdict, if anyone's. */
@@ -25,12 +34,13 @@ function householdOf({ outcome, station }: Attempt): string | undefined {
   return outcome.result === 'passed' && station.kind !== 'boarding' ? outcome.person.id : undefined;
 }
 
-export function VerdictPanel({ desk, attempt, onClose }: Props): ReactNode {
+export function VerdictPanel({ desk, attempt, onClose, onCorrect }: Props): ReactNode {
   const { t } = useTranslation();
   const { outcome, station, isUndone } = attempt;
   const words = desk.describe(attempt);
   const reason = outcome.result === 'invalid' && outcome.reason;
   const personId = householdOf(attempt);
+  const mistyped = mistypedText(attempt);
   const undo = useUndoScan(desk, attempt);
   return (
     <View className="bg-surface">
@@ -45,6 +55,14 @@ export function VerdictPanel({ desk, attempt, onClose }: Props): ReactNode {
         )}
         {words.advice !== undefined && <Text variant="label">{words.advice}</Text>}
         {words.note ? <Note tone="warning" icon="document-text-outline" text={words.note} /> : null}
+        {mistyped !== undefined && onCorrect && (
+          <Button
+            kind="soft"
+            icon="create-outline"
+            label={t('scanner.correct')}
+            onPress={() => onCorrect(mistyped)}
+          />
+        )}
         {outcome.result === 'found' && (
           <Button
             kind={station.kind === 'checkout' ? 'filled' : 'success'}

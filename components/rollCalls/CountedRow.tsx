@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
@@ -30,9 +30,13 @@ export const CountedRow = memo(function CountedRow({ person, station, hasEnded, 
   const { id, personName, age, seenAt, contacts = [] } = person;
   const [isCalling, setCalling] = useState(false);
   const [refusal, setRefusal] = useState<InvalidReason>();
+  // A ticked row loses its phone but keeps its height, or the next name would move as it is tapped.
+  const height = useRef(0);
+  const [minHeight, setMinHeight] = useState(0);
   const { run, isBusy, error } = useAction(
     async (isSeen: boolean, attemptId) => {
       onTick(id);
+      setMinHeight(height.current);
       if (!isSeen) return void (await undoScan(station, id, attemptId));
       const verdict = await askVerdict(station, { type: 'person', person }, { attemptId });
       setRefusal(verdict.result === 'invalid' ? verdict.reason : undefined);
@@ -47,11 +51,15 @@ export const CountedRow = memo(function CountedRow({ person, station, hasEnded, 
       )
     : joinDetails(
         describePerson(t, contact ? { age } : person),
-        contact && `${contact.name} ${contact.phone.replaceAll(' ', '\u00a0')}`,
+        contact && `${contact.name}\n${contact.phone}`,
       );
 
   return (
-    <View className="gap-2 border-b border-line bg-surface px-4 py-2">
+    <View
+      className="justify-center gap-2 border-b border-line bg-surface px-4 py-2"
+      style={{ minHeight }}
+      onLayout={({ nativeEvent }) => (height.current = nativeEvent.layout.height)}
+    >
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
           <CheckRow
