@@ -84,8 +84,11 @@ inRealCamps((server) => {
     expect(tally(await Promise.all(guesses))).toEqual({ '401 wrong_password': 5, '429 rate_limited': 7 });
     expect(await tryPassword(server, { email, password: PASSWORD })).toBe('429 rate_limited');
     expect(await tryPassword(server, own)).toBe('200');
-    server.setClock(inSeconds(60));
-    expect(await tryPassword(server, { email, password: PASSWORD })).toBe('200');
+    // A minute on, and then with the clock set back.
+    for (const seconds of [60, -3600]) {
+      server.setClock(inSeconds(seconds));
+      expect(await tryPassword(server, { email, password: PASSWORD })).toBe('200');
+    }
   });
 });
 
@@ -172,7 +175,7 @@ describe('the built-in provider', () => {
     const own = { email: helper.email, password: PASSWORD, deviceId: 'gate phone' };
     await tryPassword(server, own);
     const crowd = new Promise((resolve) => onTestFinished(resolve));
-    for (const _ of times(60)) inHashingTurn('stranger', () => crowd).catch(() => undefined);
+    void Promise.allSettled(times(60).map(() => inHashingTurn('stranger', () => crowd)));
 
     expect(await tryPassword(server, { email: member.email, password: PASSWORD })).toBe('429 sign_in_busy');
     expect(await tryPassword(server, own)).toBe('200');

@@ -35,7 +35,7 @@ export interface LinkRow {
   campId: string | null;
   /** What it opens: the account of a reset link, the household of a ticket link, the group of a gate link. */
   subject: string | null;
-  /** Null when it came from the command line. */
+  /** Null for the command line, and for the join link, which is the whole church's. */
   issuedBy: string | null;
   /** Null for never. Once the link has been ended, the time of that. */
   expiresAt: string | null;

@@ -1,5 +1,4 @@
 import type { Credentials } from '@/types/accounts';
-import { logger } from '../../config/logger';
 import type { Backend } from '../../context';
 import { fingerprint } from '../../models/ids';
 import { findPassword, isKnownDevice, upsertKnownDevice } from '../../models/passwords';
@@ -26,19 +25,19 @@ export async function isRightPassword(
   return Boolean(await inHashingTurn(knownAs ? 'known' : 'stranger', () => guess(backend, target, attempt)));
 }
 
+export async function rememberDevice(backend: Backend, userId: string, deviceId?: string): Promise<void> {
+  if (!deviceId) return;
+  const device = { userId, deviceHash: fingerprint(deviceId), lastUsedAt: backend.now() };
+  await backend.write(({ db }) => upsertKnownDevice(db, device));
+}
+
 /** The ID token for someone who has just shown or set the account's password. */
 export async function admitDevice(
   backend: Backend,
   account: PasswordRow,
   deviceId?: string,
 ): Promise<string> {
-  if (deviceId) {
-    const device = { userId: account.id, deviceHash: fingerprint(deviceId), lastUsedAt: backend.now() };
-    // A server that was handed over takes no such write, and still signs people in.
-    await backend
-      .write(({ db }) => upsertKnownDevice(db, device))
-      .catch((err: unknown) => logger.warn({ err }, 'A device could not be remembered'));
-  }
+  await rememberDevice(backend, account.id, deviceId);
   return signBuiltInToken(backend, account);
 }
 

@@ -12,7 +12,7 @@ import { checkIssuerStillMay } from '../links/rights';
 import { BUILT_IN_ISSUER } from './builtInTokens';
 import { nameFromAddress } from './nameFromAddress';
 import { hashPassword, inHashingTurn } from './passwordHashes';
-import { admitDevice, isRightPassword } from './passwordSignIn';
+import { admitDevice, isRightPassword, rememberDevice } from './passwordSignIn';
 import { ensureUser } from './profile';
 import { type ActiveSession, closeOtherSessions } from './sessions';
 
@@ -116,11 +116,11 @@ export async function changePassword(
   const wrongPassword = badInput('wrong_current_password', 'currentPassword');
   if (!(await isRightPassword(backend, currentPassword, before, session.sessionId))) throw wrongPassword;
   const hash = await hashChosen(password, 'known');
-  const account = await backend.write(async (work) => {
+  await backend.write(async (work) => {
     await users.lock(work.db, before.id);
     // A reset may have come in while we were hashing.
     if ((await passwords.find(work.db, before.id))?.hash !== before.hash) throw wrongPassword;
-    return replacePassword(work, session, { hash, attemptKey: null });
+    await replacePassword(work, session, { hash, attemptKey: null });
   });
-  await admitDevice(backend, account, deviceId);
+  await rememberDevice(backend, before.id, deviceId);
 }

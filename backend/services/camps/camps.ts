@@ -4,7 +4,7 @@ import type { Reader, Work } from '../../context';
 import { camps, type CampView, findCampView, listCampViews } from '../../models/camps';
 import { newId } from '../../models/ids';
 import { insertOrganizer } from '../../models/organizers';
-import { countArrivals } from '../../models/roster';
+import { countPlacesTaken } from '../../models/registrations';
 import type { CampRow } from '../../models/tables/accounts';
 import { users } from '../../models/users';
 import { badInput, brokenRule, found } from '../../refusal';
@@ -73,8 +73,8 @@ export async function changeCamp(
   const camp = { ...before, ...changes, featured: Number(changes.featured ?? before.featured) };
   camp.status = statusToStore(before, camp, work.now());
   checkDates(camp);
-  const { expected } = await countArrivals(work.db, campId);
-  if (camp.capacity < expected) throw brokenRule('capacity_below_taken', 'capacity', expected);
+  const taken = await countPlacesTaken(work.db, campId);
+  if (camp.capacity < taken) throw brokenRule('capacity_below_taken', 'capacity', taken);
   await camps.update(work.db, campId, camp);
   work.afterCommit(async (live) => {
     live.toCamp(campId, 'changed', { topic: 'camps' });

@@ -4,7 +4,7 @@ import { deleteCampMedia, deleteCampRows } from '../../models/campDeletion';
 import { camps } from '../../models/camps';
 import { listOrganizerPosts } from '../../models/organizers';
 import { listPasses } from '../../models/passes';
-import { countArrivals } from '../../models/roster';
+import { countPlacesTaken } from '../../models/registrations';
 import { listSeatViews } from '../../models/seats';
 import { brokenRule, forbidden, found } from '../../refusal';
 import { photoFile } from '../albums/albums';
@@ -17,7 +17,7 @@ async function checkDeletion(work: Work, creatorId: string, campId: string): Pro
   const posts = await listOrganizerPosts(db, { campId });
   // Data from 0.1.0 can hold a camp that has no organizer. Any creator may delete that.
   if (posts.length > 0 && !posts.some(({ userId }) => userId === creatorId)) throw forbidden();
-  if (!hasEnded(camp, work.now()) && (await countArrivals(db, campId)).expected > 0)
+  if (!hasEnded(camp, work.now()) && (await countPlacesTaken(db, campId)) > 0)
     throw brokenRule('camp_in_use');
   refuseIfAboard(work, await listSeatViews(db, { 'rides.campId': campId }));
 }

@@ -16,7 +16,8 @@ type Guess = <Found>(
   attempt: () => Promise<Found | undefined>,
 ) => Promise<Found | undefined>;
 
-const MAX_TARGETS = 100_000;
+// Not `max`, which would take all of that memory at once.
+const CAPACITY = { maxSize: 100_000, sizeCalculation: () => 1 };
 
 /** A leaky bucket for each target, in this server's memory, so that guessing causes no writes. */
 export function limitGuesses({ free, thenEverySeconds }: Allowance): Guess {
@@ -24,11 +25,12 @@ export function limitGuesses({ free, thenEverySeconds }: Allowance): Guess {
   const byInstallation = new WeakMap<Db, LRUCache<string, number>>();
 
   return async ({ db, now }, target, attempt) => {
-    const paidOffAt =
-      byInstallation.get(db) ?? new LRUCache({ maxSize: MAX_TARGETS, sizeCalculation: () => 1 });
+    const paidOffAt = byInstallation.get(db) ?? new LRUCache(CAPACITY);
     byInstallation.set(db, paidOffAt);
     const nowMs = Date.parse(now());
-    const owedMs = Math.max(0, (paidOffAt.get(target) ?? 0) - nowMs);
+    const aheadMs = (paidOffAt.get(target) ?? 0) - nowMs;
+    // More than the bucket holds means that the clock was set back.
+    const owedMs = aheadMs > free * costMs ? 0 : Math.max(0, aheadMs);
     if (owedMs > (free - 1) * costMs) throw new Refusal(429, { reason: 'rate_limited' });
     // Charged first, or guesses sent all at once would each find the bucket empty.
     paidOffAt.set(target, nowMs + owedMs + costMs);
