@@ -1,6 +1,7 @@
+import { type Expression, expressionBuilder, type SqlBool } from 'kysely';
 import { inBatches } from './batches';
 import { contactColumns } from './households';
-import type { Db } from './tables';
+import type { Db, Tables } from './tables';
 import type { CampRow } from './tables/accounts';
 import type { RegistrationRow } from './tables/registrations';
 
@@ -33,24 +34,28 @@ export const lockAccountRegistrations = (
 export const listAwaitingErasure = (db: Db): Promise<RegistrationRow[]> =>
   db.selectFrom('registrations').selectAll().where('erasureAskedAt', 'is not', null).execute();
 
+const household = expressionBuilder<Tables, 'households'>();
+const members = household
+  .selectFrom('registrations')
+  .select('registrations.id')
+  .whereRef('householdId', '=', 'households.id');
+
+/** One of `ids`, with no account and none of `people`. */
+const isDeserted = (ids: string[], people: typeof members): Expression<SqlBool> =>
+  household.and([
+    household('id', 'in', ids),
+    household('userId', 'is', null),
+    household.not(household.exists(people)),
+  ]);
+
 /** Erases the name and phone of those of the households that have no account and nobody with a name. */
 export async function eraseEmptiedHouseholds(db: Db, ids: string[]): Promise<void> {
+  const named = members.where('erasedAt', 'is', null);
   await inBatches(ids, (batch) =>
     db
       .updateTable('households')
       .set({ ...contactColumns(''), holdReason: null })
-      .where('id', 'in', batch)
-      .where('userId', 'is', null)
-      .where(({ not, exists, selectFrom }) =>
-        not(
-          exists(
-            selectFrom('registrations')
-              .select('registrations.id')
-              .whereRef('householdId', '=', 'households.id')
-              .where('erasedAt', 'is', null),
-          ),
-        ),
-      )
+      .where(isDeserted(batch, named))
       .execute(),
   );
 }
@@ -62,20 +67,7 @@ export async function deleteRegistrations(db: Db, rows: RegistrationRow[]): Prom
     (batch) => db.deleteFrom('registrations').where('id', 'in', batch).execute(),
   );
   await inBatches([...new Set(rows.map(({ householdId }) => householdId))], (batch) =>
-    db
-      .deleteFrom('households')
-      .where('id', 'in', batch)
-      .where('userId', 'is', null)
-      .where(({ not, exists, selectFrom }) =>
-        not(
-          exists(
-            selectFrom('registrations')
-              .select('registrations.id')
-              .whereRef('householdId', '=', 'households.id'),
-          ),
-        ),
-      )
-      .execute(),
+    db.deleteFrom('households').where(isDeserted(batch, members)).execute(),
   );
 }
 

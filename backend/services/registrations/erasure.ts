@@ -18,6 +18,7 @@ import type { RegistrationRow } from '../../models/tables/registrations';
 import { collectorsOf } from '../gate/collectors';
 import { type Actor, BY_SYSTEM } from '../moves/actor';
 import { moveRegistrations } from '../moves/registrations';
+import { announcePassengers } from '../travel/announcements';
 import { listBoardings, releaseUnusedSeats } from '../travel/cascades';
 import { passPlacesOn } from './merging';
 import { changeRegistrations, idsOf, isAwaited } from './registrationChanges';
@@ -86,6 +87,7 @@ async function erase(work: Work, rows: RegistrationRow[], actor: Actor): Promise
   await moveRegistrations(work, neverCame, 'cancelled', { actor, why: 'erased' });
   await moveRegistrations(work, passedOn, 'cancelled', { actor, why: 'merged' });
   await changeRegistrations(work, rows, { ...ERASED, erasedAt: work.now() });
+  await announcePassengers(work, [...travelled]);
   await eraseHistoryText(work.db, idsOf(rows));
   await eraseEmptiedHouseholds(work.db, [...new Set(rows.map(({ householdId }) => householdId))]);
   work.scrubAfterCommit();

@@ -7,6 +7,7 @@ import { brokenRule, found } from '../../refusal';
 import { settleMemberships } from '../camps/membership';
 import type { Actor } from '../moves/actor';
 import { moveRegistrations } from '../moves/registrations';
+import { announcePassengers } from '../travel/announcements';
 import { changeRegistrations, idsOf, isAwaited, lockWithCamp, toRegistration } from './registrationChanges';
 import { changeSelection } from './selection';
 
@@ -49,6 +50,7 @@ async function decide(
   decision: Decision,
 ): Promise<void> {
   await DECISIONS[action].apply(work, rows, decision);
+  await announcePassengers(work, idsOf(rows));
   const merged = await listRegistrations(work.db, 'mergedIntoId', idsOf(rows));
   await settleMemberships(work, [...rows, ...merged], decision.actor);
 }

@@ -127,6 +127,8 @@ function expectSoundRides(state, listed) {
         ({ id, status }) => `${id} ${status}`,
       );
     expect(ticketed(ride.seats)).toEqual(ticketed(active.filter(({ rideId }) => rideId === ride.id)));
+    for (const { registrationId, personName } of ride.seats)
+      expect(personName).toBe(state.person(registrationId).personName);
     if (ride.status !== 'open' && ride.status !== 'full') continue;
     const room = state.vehicles.find(({ id }) => id === ride.vehicleId).seats - 1;
     const free = room - count(ride.seats, ({ status }) => status !== 'requested');
