@@ -15,6 +15,19 @@ const gate = new EventEmitter<{ clear: [] }>();
 const line = pLimit(1);
 const reads = pLimit(READS_AT_ONCE);
 let scansUnderWay = 0;
+let connections = 0;
+
+export const countConnection = (): void => void connections++;
+
+/** Node accepts one connection a turn, and a scan may be among those that wait, so empty turns let them in. */
+async function letConnectionsIn(): Promise<void> {
+  const until = performance.now() + LONGEST_PAUSE_MS;
+  let counted: number;
+  do {
+    counted = connections;
+    await nextTurn();
+  } while (connections > counted && performance.now() < until);
+}
 
 export async function goFirst<Result>(scan: () => Promise<Result>): Promise<Result> {
   scansUnderWay++;
@@ -39,7 +52,7 @@ const waitForScans = (): Promise<void> =>
 /** Await this between the steps of long work, outside any write. One caller goes on per turn, after the scans. */
 export const giveWay = (): Promise<void> =>
   line(async () => {
-    await nextTurn();
+    await letConnectionsIn();
     if (scansUnderWay > 0) await waitForScans();
   });
 
