@@ -12,7 +12,6 @@ export type RegistrationWhy =
   | 'erased'
   | 'merged'
   | 'took_over'
-  | 'import_taken_back'
   | 'arrived'
   | 'from_paper'
   | 'let_in'

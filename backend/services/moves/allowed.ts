@@ -33,7 +33,6 @@ const REGISTRATION_MOVES: Record<RegistrationWhy, Rule> = {
   released: { status: [['pending'], ['confirmed']] },
   cancelled: ending(ACTIVE, ANYWHERE),
   erased: ending(AWAITED, OFF_SITE),
-  import_taken_back: ending(AWAITED, ['expected']),
   merged: { status: [ACTIVE, [...ACTIVE, 'cancelled']], presence: [ANYWHERE, ANYWHERE] },
   took_over: { status: [['cancelled'], ACTIVE], presence: [['expected'], ANYWHERE] },
   arrived: entering('confirmed'),
