@@ -1,10 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { isUnanswered } from '@/api/failure';
 import { fetchDuplicates } from '@/api/registrations';
 import { fetchArrivals, fetchGroupCounts, fetchHistory, fetchRoster, fetchRosterEntry } from '@/api/roster';
 import { cache } from '@/stores/cache';
-import { useIsOffline } from '@/stores/reachability';
 import type { Topic } from '@/types/events';
 import type { History } from '@/types/moves';
 import type { Namesake } from '@/types/registrations';
@@ -36,7 +34,7 @@ export function useRoster(campId: string, filter: RosterFilter): Roster {
   // Apart from the pages, which take a while on a slow link.
   useRefreshOnScan(campId, 'desk');
   const live = usePages(['gate', campId, 'roster', filter], (cursor) => fetchRoster(campId, filter, cursor));
-  const kept = useKeptRoster(campId, useIsOffline() || isUnanswered(live.error));
+  const kept = useKeptRoster(campId, live);
   const data = useMemo(() => kept && filterRoster(kept.items, filter), [kept, filter]);
   return kept && data ? { ...live, data, kept, hasMore: false, isOutdated: false } : live;
 }

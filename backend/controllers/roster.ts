@@ -48,9 +48,15 @@ export const entry = ({ backend, campId, id }: CampCall): Promise<RosterEntry> =
 
 const sendTo =
   (response: Response) =>
-  ({ name, content }: Download): Promise<void> =>
+  async ({ name, content }: Download): Promise<void> => {
+    if (response.closed) return;
     // A phone that lost its signal must not keep its place among the few exports.
-    pipeline(content, response.attachment(name).setTimeout(STALLED_DOWNLOAD_MS));
+    response.attachment(name).setTimeout(STALLED_DOWNLOAD_MS);
+    await pipeline(content, response).catch((error: NodeJS.ErrnoException) => {
+      // That the caller has gone is no fault of ours.
+      if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
+    });
+  };
 
 export const file =
   (format: ExportFormat) =>

@@ -125,3 +125,18 @@ test('past three exports at once the next is refused, until one ends or fails', 
   await running;
   expect(await outcomes()).toEqual(times(4).fill('200'));
 });
+
+test('a download that its caller gives up frees its place', async () => {
+  const { addCrowd, organizer, path } = await createDesk(server);
+  await addCrowd(300);
+  const together = (call) => Promise.all(times(3).map(call));
+  for (const type of ['csv', 'xlsx', 'json']) {
+    const file = `${path}/roster.${type}`;
+    const { headers } = organizer;
+    await together(() =>
+      fetch(server.url + file, { headers, signal: AbortSignal.timeout(30) }).catch(() => undefined),
+    );
+    const freed = () => together(() => organizer.outcome('get', file.replace('xlsx', 'csv')));
+    await expect.poll(freed, { timeout: 30_000 }).toEqual(['200', '200', '200']);
+  }
+});

@@ -132,6 +132,26 @@ inBrowser('the roster', (server, open) => {
     expect(await page.getByRole('alert').textContent()).toContain('Other exports are under way');
   });
 
+  test('the copy stands in for a server that fails, through a new search too, until it answers again', async () => {
+    const desk = await deskInBrowser(server, open);
+    await desk.add(['Ana Lima', 'Rui Costa'], { name: 'Visitors' });
+    const page = await desk.open();
+    await see(page, 'Rui Costa');
+    await expect.poll(() => page.evaluate(keptRosters)).toContain('Rui Costa');
+
+    const held = [];
+    await page.route(isPage, (route) => held.push(route));
+    await page.route(isPage, (route) => route.abort(), { times: 1 });
+    await type(page, SEARCH, 'ana');
+    await see(page, 'This device’s copy');
+    await type(page, SEARCH, 'rui');
+    await see(page, 'Rui Costa');
+
+    await page.route(isPage, (route) => route.continue());
+    for (const route of held) await route.continue();
+    await seeNo(page, 'This device’s copy');
+  });
+
   test('with no server the whole roster can be read, searched and printed, until its user stops organizing', async () => {
     const desk = await deskInBrowser(server, open);
     await desk.addCrowd(110);
