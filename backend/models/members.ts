@@ -1,4 +1,4 @@
-import { type Expression, expressionBuilder, type SqlBool, sql } from 'kysely';
+import { type Expression, expressionBuilder, type SqlBool } from 'kysely';
 import type { RegistrationStatus } from '@/types/registrations';
 import type { Member } from '@/types/travel';
 import { type NamePlace, sortsAfter } from './nameOrder';

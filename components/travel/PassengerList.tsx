@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
-import { Pill } from '@/components/ui/Pill';
 import { Portrait } from '@/components/ui/Portrait';
 import { SectionTitle } from '@/components/ui/Text';
 import { rideStation } from '@/hooks/gate';

@@ -102,6 +102,16 @@ onBothDatabases((server) => {
     expect(await rosterEntry(scene, scene.driver)).toMatchObject({ ride: null });
   });
 
+  test('undoing a boarding after the departure leaves no valid ticket for a car that is gone', async () => {
+    const scene = await createRide(server);
+    const member = await scene.passenger();
+    await scene.board(member.ticket.code);
+    await scene.driver.post(`/rides/${scene.ride.id}/depart`);
+    await scene.driver.post(`/seats/${member.seat.id}/undo-boarding`);
+    expect(await rosterEntry(scene, member)).toMatchObject({ didNotBoard: true, ride: null });
+    expect(await scene.board(member.ticket.code)).toMatchObject({ reason: 'ride_departed' });
+  });
+
   test('a car is late once its time has passed, and is cancelled with its vehicle', async () => {
     const scene = await createRide(server);
     const member = await scene.passenger();

@@ -32,13 +32,23 @@ export async function refuseBusyDriver(
     throw brokenRule('driver_seated', 'departAt');
 }
 
+type Person = Pick<SeatView, 'personType' | 'personId' | 'personName'>;
+
+export const drivesThen = async (
+  reader: Reader,
+  { personType, personId }: Person,
+  departure: Departure,
+): Promise<boolean> =>
+  personType === 'self' &&
+  personId !== null &&
+  (await listDrivenThen(reader, personId, departure)).length > 0;
+
 export async function refuseDrivingPassenger(
   reader: Reader,
-  { personType, personId, personName }: Pick<SeatView, 'personType' | 'personId' | 'personName'>,
+  person: Person,
   ride: Departure & { driverId: string | null },
 ): Promise<void> {
-  if (personType !== 'self' || !personId) return;
-  if (personId === ride.driverId) throw brokenRule('driver_is_passenger');
-  if ((await listDrivenThen(reader, personId, ride)).length > 0)
-    throw new Refusal(409, { reason: 'passenger_drives', names: [personName] });
+  if (person.personId && person.personId === ride.driverId) throw brokenRule('driver_is_passenger');
+  if (await drivesThen(reader, person, ride))
+    throw new Refusal(409, { reason: 'passenger_drives', names: [person.personName] });
 }

@@ -8,6 +8,7 @@ import { driveHome, undoDriveHome } from '../gate/drivers';
 import type { Actor } from '../moves/actor';
 import { moveSeat } from '../moves/seats';
 import { announceRide } from './announcements';
+import { drivesThen } from './clashes';
 import { notify } from './notices';
 import { lockRide } from './rideLocks';
 import { endSeat, refuseIfAboard } from './seatEnds';
@@ -35,9 +36,10 @@ export async function markDeparted(work: Work, id: string, actor: Actor): Promis
   await announceRide(work, ride, seats);
 }
 
-async function isStillWaiting({ db }: Work, seat: SeatView): Promise<boolean> {
+async function isStillWaiting(work: Work, seat: SeatView): Promise<boolean> {
   if (seat.endedBy !== 'departure' || seat.registrationStatus === 'cancelled' || seat.erasedAt) return false;
-  const others = await listSeatsOfPeople(db, [seat.registrationId]);
+  if (await drivesThen(work, seat, seat)) return false;
+  const others = await listSeatsOfPeople(work.db, [seat.registrationId]);
   return !others.some((other) => other.direction === seat.direction && isActiveSeat(other));
 }
 
