@@ -5,10 +5,12 @@ import type { AddressInfo } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { ownUrls } from './config/address';
 import { loadCertificate } from './config/certificate';
+import { messageClassesOf } from './config/messageClasses';
 import { postgresUrl, type Settings } from './config/settings';
 import { claimDataFolder, closeStorage, explainStartFailure, openStorage } from './config/startup';
 import { type Backend, createBackend } from './context';
 import { createHttpApp } from './httpApp';
+import { countConnection } from './rightOfWay';
 import { prepareDatabase } from './services/operations/setup';
 import { acceptConnections } from './socket/connections';
 import { createLive, createSocketServer } from './socket/live';
@@ -48,15 +50,17 @@ export async function startServer(settings: Settings, now?: () => string): Promi
   const releaseFolder = claimDataFolder(settings);
   const database = openStorage(settings);
   const certificate = settings.lan ? await loadCertificate(settings) : undefined;
-  const http = certificate
-    ? createSecureServer({ ...TIME_LIMITS, key: certificate.pem, cert: certificate.pem })
-    : createServer(TIME_LIMITS);
   const io = createSocketServer();
   const { live, ...relay } = createRelay(io, createLive(io, database.db));
   let { port } = settings;
   const publicUrl = (): string => settings.publicUrl ?? ownUrls(settings, port)[0];
   const backend = createBackend(database, { settings, live, now, publicUrl });
-  io.attach(http.on('request', createHttpApp(backend)));
+  const app = createHttpApp(backend);
+  const options = { ...TIME_LIMITS, ...messageClassesOf(app) };
+  const http = certificate
+    ? createSecureServer({ ...options, key: certificate.pem, cert: certificate.pem }, app)
+    : createServer(options, app);
+  io.attach(http.on('connection', countConnection));
   acceptConnections(io, backend);
 
   async function close(): Promise<void> {

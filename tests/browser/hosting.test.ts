@@ -108,10 +108,11 @@ async function sendRecording({ song, header, size }) {
 describe.skipIf(!chromiumPath)('a real camp, from an empty folder to a green scan', () => {
   test('on a local network, past the certificate’s warning; its creator sees the first backup', async () => {
     const site = await newSite();
-    const { organizer } = await firstCamp(
+    const { organizer, parent } = await firstCamp(
       site,
       await start({ ...site.variables, PORT: site.port }, { args: ['--lan'] }),
     );
+    await see(parent, 'Save each ticket as a picture');
     await organizer.goto('');
     await press(organizer, 'Settings', 'tab');
     await see(organizer, 'Last backup');
