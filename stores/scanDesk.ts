@@ -150,7 +150,7 @@ export const createScanDesk = (resumed: Scan[]): StoreApi<ScanDesk> =>
       isReopened: false,
       lastSettled: undefined,
       begin: (request, answered) => void start(request, repeatedBy(request, get().attempts), answered),
-      retry: (attempt) => void start(attempt, attempt),
+      retry: (attempt) => void start({ ...attempt, parentId: undefined }, attempt),
       amend: (id, changes) =>
         set(({ attempts }) => ({
           attempts: attempts.map((other) => (other.id === id ? { ...other, ...changes } : other)),

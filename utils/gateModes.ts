@@ -3,7 +3,7 @@ import type { Presence } from '@/types/registrations';
 import type { Mode } from '@/types/scanner';
 
 /** More than this is a club under its leader's name, and nobody sees them all at a glance. */
-const LARGEST_FAMILY = 8;
+export const LARGEST_FAMILY = 8;
 
 export const isSameMode = (one: Mode, other: Mode): boolean => one.kind === other.kind && one.id === other.id;
 

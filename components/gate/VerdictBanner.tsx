@@ -23,7 +23,7 @@ export function VerdictBanner({ words: { signal, headline, name, detail }, onClo
     <View
       role="alert"
       testID={`verdict-${signal}`}
-      className={`min-h-20 flex-row items-center pl-3 ${ground}`}
+      className={`min-h-[80px] flex-row items-center pl-3 ${ground}`}
     >
       <Icon name={icon} size={44} color={colors[onGround]} />
       <View className="flex-1 py-2.5 pl-2">
