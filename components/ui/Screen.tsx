@@ -9,7 +9,6 @@ import { useSession } from '@/stores/session';
 import { colors } from '@/theme/tokens';
 import { type Command, IconButton } from './Button';
 import { OfflineBanner } from './OfflineBanner';
-import { Pill } from './Pill';
 import { Text } from './Text';
 
 export interface ScreenFrame {
@@ -38,11 +37,23 @@ export function Screen({
   const { top, bottom } = useSafeAreaInsets();
   // On the web, a tab behind another could still be reached with the keyboard.
   const isCovered = !useIsFocused() && isTab;
-  const demoLabel = useSession(({ isDemo }) => isDemo) && <Pill tone="warning" label={t('common.demo')} />;
+  const demoLabel = useSession(({ isDemo }) => isDemo) && (
+    // Of a fixed size, which leaves large text the room for the title.
+    <View className="rounded-full bg-warningTint px-[10px] py-[4px]">
+      <Text
+        variant="caption"
+        tone="warning"
+        allowFontScaling={false}
+        style={{ fontSize: 12, lineHeight: 16 }}
+      >
+        {t('common.demo')}
+      </Text>
+    </View>
+  );
   return (
     <KeyboardAvoidingView behavior="padding" className={`flex-1 bg-page ${isCovered ? 'invisible' : ''}`}>
       <LinearGradient colors={[colors.headerTop, colors.headerBottom]} style={{ paddingTop: top }}>
-        <View className="min-h-14 flex-row flex-wrap content-center items-center gap-1 px-2">
+        <View className="min-h-14 flex-row flex-wrap content-center items-center justify-end gap-1 px-2">
           {isTab ? (
             <View className="min-w-[64px] items-start">{demoLabel}</View>
           ) : (

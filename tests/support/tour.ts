@@ -20,7 +20,7 @@ export async function tourOfDemo(server, words) {
   }
 
   return {
-    '': [['sign-in', (page) => see(page, words.signIn.account)]],
+    '': [['sign-in', (page) => see(page, words.signIn.account)], ['gate']],
     newcomer: [['profile']],
     parent: [
       ['home'],
@@ -51,11 +51,13 @@ export async function tourOfDemo(server, words) {
       [`${camp}/scanner`, scanFamily],
       [`${camp}/roster`, /^Davi/],
       [`${camp}/scans`],
-      [`${camp}/passes`],
-      [`${camp}/roll-calls`],
+      [`${camp}/scanner`, new RegExp(words.scanner.changeMode)],
+      [`${camp}/scanner`, words.scanner.lookUp.title],
+      [`${camp}/passes`, words.passes.show],
+      [`${camp}/roll-calls`, /Morning head count/],
       [`${camp}/import`, (page) => type(page, words.imports.paste, LIST), words.imports.readPasted],
       [`${camp}/badges`],
-      ['accounts'],
+      ['accounts', /^Ruth/],
       [`${camp}/teams`, words.teams.add],
       [`${camp}/reveal`],
       [`${camp}/schedule`, words.schedule.add],

@@ -1,9 +1,7 @@
+import { LARGEST_FAMILY } from '@/utils/gateModes';
 import { groupBy } from '@/utils/groupBy';
 import { foldText } from '@/utils/searchText';
 import type { ListedPerson } from '../../sheets/people';
-
-/** More than this share a leader's number, and one link must not hold a whole club's tickets. */
-const MOST_SHARING = 8;
 
 /** The last digits, which a number keeps with and without its country code or leading zero. */
 export const phoneKey = (phone: string | null): string =>
@@ -26,8 +24,9 @@ export function formHouseholds<Person extends ListedPerson>(people: Person[]): P
     people,
     Infinity,
   );
+  // More than a family share a leader's number, and one link must not hold a whole club's tickets.
   const unnamed = people.filter(({ household }) => !household);
-  joinBy(({ phone }) => phoneKey(phone), unnamed, MOST_SHARING);
-  joinBy(({ email }) => email, unnamed, MOST_SHARING);
+  joinBy(({ phone }) => phoneKey(phone), unnamed, LARGEST_FAMILY);
+  joinBy(({ email }) => email, unnamed, LARGEST_FAMILY);
   return [...groupBy(people, (person) => householdOf.get(person)).values()];
 }
