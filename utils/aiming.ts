@@ -55,7 +55,7 @@ function track(before: Tracked[], seen: SeenCode[], now: number): Tracked[] {
   const recent = before.filter(({ lastAt }) => now - lastAt < REMEMBERED_MS);
   const stamped = seen.map((code) => ({
     ...code,
-    firstAt: recent.find(({ text }) => text === code.text)?.firstAt ?? now,
+    firstAt: before.find(({ text }) => text === code.text)?.firstAt ?? now,
     lastAt: now,
   }));
   const read = new Map(stamped.filter(({ text }) => text).map((code) => [code.text, code]));

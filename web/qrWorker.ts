@@ -6,7 +6,7 @@ interface Look extends ReaderOptions {
   scale: number;
 }
 
-// Each suits another kind of poor picture. Frames take turns with them until one reads.
+// Each suits another kind of poor picture, so frames take turns with them.
 const LOOKS: [Look, ...Look[]] = [
   { scale: 1 },
   { scale: 0.6, tryInvert: true },
@@ -36,7 +36,7 @@ function crop({ frame, isSideways, view }: Shot, scale: number): { pixels: Image
 }
 
 async function read(shot: Shot): Promise<SeenCode[]> {
-  const { scale, ...look } = LOOKS[turn % LOOKS.length] ?? LOOKS[0];
+  const { scale, ...look } = LOOKS[turn++ % LOOKS.length] ?? LOOKS[0];
   const { pixels, zoom } = crop(shot, scale);
   const results = await readBarcodes(pixels, {
     formats: ['QRCode'],
@@ -46,7 +46,6 @@ async function read(shot: Shot): Promise<SeenCode[]> {
     returnErrors: true,
     ...look,
   });
-  if (!results.some(({ isValid }) => isValid)) turn++;
 
   const inView = ({ x, y }: Point): Point => ({
     x: shot.view.width / 2 + (x - pixels.width / 2) * zoom,

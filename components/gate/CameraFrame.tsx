@@ -6,7 +6,9 @@ import { Text } from '@/components/ui/Text';
 import { Viewfinder } from '@/device/viewfinder';
 import { useIsShowing } from '@/hooks/display';
 import { colors } from '@/theme/tokens';
-import { createAim, frameSide, REMEMBERED_MS, type SeenCode, type Size } from '@/utils/aiming';
+import { createAim, frameSide, type SeenCode, type Size } from '@/utils/aiming';
+
+const WARNING_SHOWN_MS = 2000;
 
 interface Props {
   /** Called many times a second, for as long as the code is held up. */
@@ -30,7 +32,7 @@ export const CameraFrame = memo(function CameraFrame({ onRead, onFailure }: Prop
     setSeesSeveral(choice.type === 'several');
     if (choice.type === 'read') onRead(choice.text);
     // A phone says nothing once the codes are gone.
-    else fading.current = setTimeout(() => setSeesSeveral(false), REMEMBERED_MS);
+    else fading.current = setTimeout(() => setSeesSeveral(false), WARNING_SHOWN_MS);
   }
 
   return (

@@ -91,6 +91,7 @@ export function TicketCard({ ticket, size, advice }: Props): ReactNode {
       </View>
       {code !== null && (
         <>
+          {advice}
           <Button
             kind="soft"
             icon="download-outline"
@@ -99,7 +100,6 @@ export function TicketCard({ ticket, size, advice }: Props): ReactNode {
             onPress={save.run}
           />
           <FailureNote error={save.error} />
-          {advice}
         </>
       )}
     </View>

@@ -37,7 +37,7 @@ inBrowser('badges', (server, open) => {
       const verdicts = await inParallel(4, codes, ({ text }) => scan(text));
       const [names, numbers] = [
         await paper.locator('h1').allTextContents(),
-        await paper.locator('.code').allTextContents(),
+        await paper.locator('.code').allInnerTexts(),
       ];
       expect(new Set(names).size).toBe(600);
       expect(

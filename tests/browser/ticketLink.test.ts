@@ -5,7 +5,7 @@ import { inBrowser } from '../support/browser';
 import { linkedHousehold, printedPage } from '../support/handouts';
 import { goOffline, press, see, seeNo, storedText, type } from '../support/pages';
 import { readQrCodes } from '../support/qr';
-import { createCamp, createFamily, inDays } from '../support/scenes';
+import { createCamp, createUser, inDays } from '../support/scenes';
 
 const codesIn = async (png) => (await readQrCodes(png)).map(({ text }) => text);
 
@@ -71,9 +71,9 @@ inBrowser('a ticket link', (server, open) => {
   test('leads through sign-in into the account, while a relative’s phone keeps its codes', async () => {
     const { page, url, tickets } = await opened();
     const relative = await open({ at: url });
-    const member = await createFamily(server, 'Rosa Melo');
+    await createUser(server, 'Rosa Melo', 'rosa');
     await page.getByText('Add to my account').first().click();
-    await type(page, 'Demo account', member.idToken);
+    await type(page, 'Demo account', 'rosa');
     await press(page, 'Sign in');
     await see(page, 'Which one is you?');
     await press(page, 'Add to my account');

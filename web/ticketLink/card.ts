@@ -36,7 +36,7 @@ export async function ticketCard(t: TFunction, language: Language, ticket: Ticke
     code &&
       element(
         'button',
-        { onclick: () => saveTicketPicture({ ...words, code, bandColor }) },
+        { className: 'filled', onclick: () => saveTicketPicture({ ...words, code, bandColor }) },
         t('tickets.savePicture'),
       ),
   ];

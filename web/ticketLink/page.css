@@ -77,6 +77,10 @@ article {
   border-radius: 24px;
   background: var(--surface);
 }
+.filled {
+  background: var(--action);
+  color: var(--surface);
+}
 .pages {
   display: flex;
   flex: 1;

@@ -36,7 +36,13 @@ jest.mock('expo-camera', () => {
 });
 
 jest.mock('expo-audio', () => {
-  const player = { play: jest.fn(), pause: jest.fn(), seekTo: jest.fn() };
+  const player = {
+    play: jest.fn(),
+    pause: jest.fn(),
+    seekTo: jest.fn(),
+    replace: jest.fn(),
+    addListener: () => ({ remove() {} }),
+  };
   return {
     createAudioPlayer: () => player,
     useAudioPlayer: () => player,
@@ -60,3 +66,15 @@ jest.mock('expo-notifications', () => jest.requireActual('./notifications'));
 jest.mock('expo-file-system', () => jest.requireActual('./files'));
 jest.mock('expo-image', () => ({ Image: Object.assign(() => null, { clearDiskCache: jest.fn() }) }));
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-print', () => ({
+  printToFileAsync: async (options) => ({ uri: jest.requireActual('./files').tempFile(options) }),
+}));
+jest.mock('react-native-view-shot', () => ({
+  async captureRef({ current }) {
+    const uri = jest.requireActual('./files').tempFile(new TextEncoder().encode(current && 'picture'));
+    return jest.requireActual('react-native').Platform.OS === 'ios' ? uri.replace('file://', '') : uri;
+  },
+  releaseCapture() {},
+}));

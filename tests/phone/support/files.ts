@@ -3,9 +3,16 @@ export const disk = { files: new Map(), isFull: false, breaksDownloads: false };
 
 export const Paths = { document: { uri: 'file:///documents' }, cache: { uri: 'file:///cache' } };
 
+/** Where a native module leaves what it made. */
+export function tempFile(content) {
+  const uri = `file:///tmp/${disk.files.size}`;
+  disk.files.set(uri, content);
+  return uri;
+}
+
 export class Directory {
   constructor(parent, name) {
-    this.uri = `${parent.uri}/${name}`;
+    this.uri = name === undefined ? parent : `${parent.uri}/${name}`;
   }
   get exists() {
     return [...disk.files.keys()].some((uri) => `${uri}/`.startsWith(`${this.uri}/`));
@@ -26,6 +33,9 @@ export class File extends Directory {
   }
   async text() {
     return disk.files.get(this.uri);
+  }
+  async arrayBuffer() {
+    return disk.files.get(this.uri).buffer;
   }
   write(content) {
     if (disk.isFull) throw new Error('The disk is full');
