@@ -27,10 +27,10 @@ export function useRosterPrinter(
   const language = useLanguage();
   const words = useRosterWords(camp.timeZone);
   const columns = [
-    { heading: t('roster.columns.name'), share: 23 },
+    { heading: t('roster.columns.name'), share: 21 },
     { heading: joinDetails(t('roster.columns.age'), t('roster.columns.group')), share: 15 },
     { heading: t('roster.columns.ticket'), share: 12 },
-    { heading: t('roster.columns.household'), share: 18 },
+    { heading: t('roster.columns.household'), share: 20 },
     { heading: t('roster.columns.notes'), share: 18 },
     { heading: t('roster.columns.status'), share: 14 },
   ];

@@ -111,7 +111,7 @@ export function RosterDesk({ camp, sheet, open }: Props): ReactNode {
       <EmptyState
         icon="people-outline"
         text={t(isFiltered ? 'roster.noMatch' : 'roster.empty')}
-        command={!kept && adding}
+        command={!kept && (!isFiltered || Boolean(filter.q)) && adding}
       />
     );
 

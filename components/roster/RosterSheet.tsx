@@ -111,7 +111,7 @@ export function RosterSheet(props: Props): ReactNode {
   const entry = useLiveEntry(camp.id, props.entry);
   const [inner, setInner] = useState<'care' | 'details' | 'link'>();
   const back = (): void => setInner(undefined);
-  const { id, status, presence } = entry;
+  const { id, status, presence, ride } = entry;
 
   if (inner === 'care') return <CareEditor person={entry} onClose={back} />;
   if (inner === 'details') return <DetailsEditor campId={camp.id} entry={entry} onClose={back} />;
@@ -133,6 +133,9 @@ export function RosterSheet(props: Props): ReactNode {
       {entry.contacts.map((contact) => (
         <CallRow key={contact.phone} {...contact} />
       ))}
+      {ride && !entry.contacts.some(({ phone }) => phone === ride.driverPhone) && (
+        <CallRow name={ride.driverName} phone={ride.driverPhone} />
+      )}
       {canChange && (
         <>
           {entry.likelyDuplicate && <Duplicates camp={camp} entry={entry} onDone={onClose} />}

@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 import { inBrowser } from '../support/browser';
 import { deskInBrowser, SEARCH } from '../support/desk';
 import { control, goOffline, press, see, seeNo, text, type } from '../support/pages';
+import { createRide } from '../support/rides';
 import { coOrganizer, registeredFamily } from '../support/scenes';
 
 const isPage = ({ pathname }) => /^\/camps\/\w+\/roster$/.test(pathname);
@@ -120,6 +121,20 @@ inBrowser('the roster', (server, open) => {
     expect(readFileSync(await (await download('Exporter en CSV')).path(), 'utf8')).toMatch(
       /^\uFEFFNom;Numéro de billet;.*\r\nAna <b>Lima;.*\r\n$/,
     );
+  });
+
+  test('follows a car as it departs: who is on the way, who did not board, and the driver to call', async () => {
+    const desk = await deskInBrowser(server, open);
+    const { driver, ride, passenger, board } = await createRide(server, { scene: desk });
+    await board((await passenger('Abe Aboard')).ticket.code);
+    await passenger('Lia Late');
+    const page = await desk.open();
+    await see(page, 'Expected 3 · On the way 1');
+    await driver.post(`/rides/${ride.id}/depart`);
+    await control(page, /^Lia Late.*Did not board/).waitFor();
+    await control(page, /^Dora Driver.*Driving since.*On the way/).waitFor();
+    await press(page, /^Abe Aboard/);
+    expect(await control(page, /^Call Dora Driver/).textContent()).toContain('+55 19 5550 1234');
   });
 
   test('a refused export says why', async () => {

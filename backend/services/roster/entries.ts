@@ -23,14 +23,25 @@ function contactsOf(rows: ContactRow[]): Contact[] {
 }
 
 function toEntry(row: RosterRow, merged: ContactRow[], ride: Journey | null, today: string): RosterEntry {
-  const { userId, householdPhone, ...shown } = row;
   const sources = [row, ...merged];
   const contacts = contactsOf(sources);
+  // Field by field: spreading the row took a fifth of an export's time.
   return {
-    ...shown,
+    id: row.id,
+    personName: row.personName,
+    birthDate: row.birthDate,
+    group: row.group,
+    householdId: row.householdId,
+    householdName: row.householdName,
+    status: row.status,
+    holdReason: row.holdReason,
+    checkedInAt: row.checkedInAt,
+    presence: row.presence,
+    leftAt: row.leftAt,
+    leftWith: row.leftWith,
     age: ageOn(today, row.birthDate),
     isChild: isChild(row, today),
-    hasAccount: userId !== null,
+    hasAccount: row.userId !== null,
     phone: contacts[0]?.phone ?? null,
     contacts,
     notes: [...new Set(sources.map(({ notes }) => notes))].filter(Boolean).join('\n'),
