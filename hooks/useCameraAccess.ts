@@ -8,20 +8,20 @@ export interface CameraAccess {
   retry(): void;
 }
 
-/** Asks once, then looks again whenever the user comes back, as from Settings. */
+/** After a refusal it does not ask again, but looks whenever the user comes back, as from Settings. */
 export function useCameraAccess(): CameraAccess {
-  const hasAsked = useRef(false);
+  const wasDenied = useRef(false);
   const { data, error, refetch } = useQuery({
     queryKey: ['camera'],
     gcTime: 0,
     refetchOnWindowFocus: ({ state }) => state.data !== 'ready',
     staleTime: ({ state }) => (state.data === 'ready' ? 'static' : 0),
     async queryFn() {
-      const check = hasAsked.current
+      const check = wasDenied.current
         ? Camera.getCameraPermissionsAsync
         : Camera.requestCameraPermissionsAsync;
-      hasAsked.current = true;
-      if (!(await check()).granted) return 'denied';
+      wasDenied.current = !(await check()).granted;
+      if (wasDenied.current) return 'denied';
       await loadQrDecoder();
       return 'ready';
     },

@@ -158,7 +158,8 @@ export interface GroupOutcome {
   skipped: {
     id: string;
     personName: string;
-    reason: InvalidReason | 'already_checked_in' | 'already_left';
+    reason:
+      'pending' | 'cancelled' | 'needs_adult' | 'organizer_only' | 'already_checked_in' | 'already_left';
   }[];
 }
 

@@ -1,4 +1,4 @@
-import { type ColumnUse, IMPORT_FIELDS, type ImportField } from '@/types/imports';
+import { type ColumnUse, IMPORT_FIELDS } from '@/types/imports';
 import { searchTerms } from '@/utils/searchText';
 import { EXPORT_WORDS } from '../services/roster/exportWords';
 

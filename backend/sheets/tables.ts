@@ -1,7 +1,7 @@
 import { type CellObject, read, SSF } from '@e965/xlsx';
 import { unzipSync, zipSync } from 'fflate';
 import { fileTypeFromBuffer } from 'file-type';
-import iconv from 'iconv-lite';
+import { decode } from 'iconv-lite';
 import { detect } from 'jschardet';
 import Papa from 'papaparse';
 import { IMPORT_LIMITS, OLD_ENCODINGS, type OldEncoding } from '@/types/imports';
@@ -23,7 +23,7 @@ export const tooLarge = (reason: 'sheet_too_large' | 'too_many_rows', limit: num
 
 function readText(bytes: Buffer, chosen: OldEncoding | undefined): Table {
   const encoding = chosen ?? detect(bytes, { detectEncodings: ENCODINGS }).encoding ?? '';
-  const text = iconv.decode(bytes, encoding.replace('-SIG', '')).replace(/\r\n?/g, '\n');
+  const text = decode(bytes, encoding.replace('-SIG', '')).replace(/\r\n?/g, '\n');
   // Blank lines would mislead the guess.
   const { delimiter } = Papa.parse(text, { preview: 1, skipEmptyLines: 'greedy' }).meta;
   const { data, errors } = Papa.parse<string[]>(text, { delimiter });

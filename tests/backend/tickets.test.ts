@@ -65,7 +65,7 @@ onBothDatabases((server) => {
       birthDates: { [rosa.id]: '', [lia.id]: inDays(-2000) },
       attemptId: 'once',
     };
-    for (const _try of [1, 2]) {
+    for (let tries = 0; tries < 2; tries++) {
       const { items } = await member.post('/ticket-links/add', addition);
       expect(items.map((ticket) => ticket.code)).toEqual(tickets.map((ticket) => ticket.code));
     }

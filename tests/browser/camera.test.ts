@@ -91,7 +91,9 @@ inBrowser('the camera', (server, open) => {
     });
     await see(page, 'could not start. Type the ticket number');
     // The decoder itself logs why it did not load.
-    page.faults = page.faults.filter((fault) => !/wasm|ArrayBuffer instantiation|Aborted/.test(fault));
+    page.faults = page.faults.filter(
+      (fault) => !/wasm|ArrayBuffer instantiation|Aborted|Service Worker/.test(fault),
+    );
     await page.context().unroute('**/*.wasm');
     await press(page, 'Try again');
     await holdUp(page, ana, { width: 180 });

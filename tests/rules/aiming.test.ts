@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import { array, assert, constantFrom, integer, property, tuple, uniqueArray } from 'fast-check';
 import { expect, test } from 'vitest';
 import { createAim, REMEMBERED_MS, STEADY_MS } from '@/utils/aiming';
 
@@ -43,16 +43,14 @@ test('a rival that the decoder misses for a moment still counts, but the next ti
 });
 
 test('whatever is read is in this very frame with its centre in view, in whichever order codes are reported', () => {
-  const anyCode = fc
-    .tuple(
-      fc.constantFrom(...'ABCD'),
-      fc.integer({ min: -100, max: 490 }),
-      fc.integer({ min: -200, max: 400 }),
-    )
-    .map((place) => code(...place));
-  const anyFrame = fc.uniqueArray(anyCode, { selector: ({ text }) => text, maxLength: 3 });
-  fc.assert(
-    fc.property(fc.array(anyFrame), (frames) => {
+  const anyCode = tuple(
+    constantFrom(...'ABCD'),
+    integer({ min: -100, max: 490 }),
+    integer({ min: -200, max: 400 }),
+  ).map((place) => code(...place));
+  const anyFrame = uniqueArray(anyCode, { selector: ({ text }) => text, maxLength: 3 });
+  assert(
+    property(array(anyFrame), (frames) => {
       const chosen = choices(...frames.map((codes, index) => [index * 200, ...codes]));
       expect(choices(...frames.map((codes, index) => [index * 200, ...codes.toReversed()]))).toEqual(chosen);
       for (const [index, choice] of chosen.entries()) {

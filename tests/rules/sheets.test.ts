@@ -1,5 +1,5 @@
 import { assert, constantFrom, date, property } from 'fast-check';
-import iconv from 'iconv-lite';
+import { encode } from 'iconv-lite';
 import { expect, test } from 'vitest';
 import { readingsOf } from '@/backend/sheets/dates';
 import { findHeader } from '@/backend/sheets/headings';
@@ -23,8 +23,8 @@ const CLEAN = ['Name,Birth date,Phone', ...LIST.map((cells) => cells.join())].jo
 test.each([
   ['with a byte-order mark', `\uFEFF${CLEAN}`],
   ['with decomposed accents', CLEAN.normalize('NFD')],
-  ['as Unicode text', iconv.encode(CLEAN.replaceAll(',', '\t'), 'utf-16')],
-  ...OLD_ENCODINGS.map((encoding) => [`in ${encoding}`, iconv.encode(CLEAN, encoding)]),
+  ['as Unicode text', encode(CLEAN.replaceAll(',', '\t'), 'utf-16')],
+  ...OLD_ENCODINGS.map((encoding) => [`in ${encoding}`, encode(CLEAN, encoding)]),
   [
     'in Portuguese, under a title',
     "Nomes dos inscritos\n\nTELEFONE DO RESPONSÁVEL;Nome;Sobrenome;Data de nascimento;Nome da mãe\n'0612345678;Conceição;Araújo;25/12/1980;\n;;;;\n-;João ; Simões;03/04/15;Ana\n+33 6 12 34 56 78;Hélène;Côté;2.2.2012;",
@@ -116,9 +116,7 @@ test('a list with no header is read once its columns are named, first row includ
 test.each(OLD_ENCODINGS)(
   'a file in %s says so, and a short one is read as the organizer says',
   async (encoding) => {
-    expect((await read(iconv.encode(CLEAN, encoding))).encoding).toBe(encoding);
-    expect(summary(await read(iconv.encode('Nom\nLéa', encoding), { encoding }))).toEqual([
-      ['Léa', null, null],
-    ]);
+    expect((await read(encode(CLEAN, encoding))).encoding).toBe(encoding);
+    expect(summary(await read(encode('Nom\nLéa', encoding), { encoding }))).toEqual([['Léa', null, null]]);
   },
 );

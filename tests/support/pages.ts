@@ -37,7 +37,7 @@ export async function openPage(
   page.on('console', (message) => {
     // The browser itself logs every refused or failed request.
     const isOurs =
-      !/^(Failed to load resource|WebSocket connection to|Blocked call to navigator.vibrate|An SSL certificate error)/.test(
+      !/^(Failed to load resource|WebSocket connection to|Blocked call to navigator.vibrate|An SSL certificate error|Not allowed to launch 'tel:)/.test(
         message.text(),
       );
     if (isOurs && ['error', 'warning'].includes(message.type())) page.faults.push(message.text());

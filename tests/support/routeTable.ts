@@ -1,7 +1,7 @@
 import { codeOf, newAddress, PASSWORD } from './church';
 import { add, formWith, INPUTS, PHOTO, TUNE } from './content';
 import { rideInput, SELF } from './rides';
-import { campInput, createUser, inDays } from './scenes';
+import { campInput, createUser } from './scenes';
 
 const CREATOR = ['creator'];
 const ORGANIZERS = ['coOrganizer', ...CREATOR];
@@ -26,10 +26,12 @@ const contentRights = (list, readers) => ({
 
 const ticketCode = ({ owner, camp }) => ({ code: owner.tickets[0].code, campId: camp.id });
 const selection = ({ owner }) => ({ ids: [owner.tickets[0].id], group: 'Eagles' });
-const visitors = () => ({ people: [{ name: 'Vera Visitor' }] });
-const ticketLink = async ({ organizer, household }) => ({
-  code: codeOf(await organizer.post(`/households/${household.id}/link`)),
-});
+const visitors = () => ({ people: [{ name: 'Vera Visitor', birthDate: '1960-01-01' }] });
+
+async function ticketLink({ organizer, path }) {
+  const { id } = await organizer.post(`${path}/households`, visitors());
+  return { code: codeOf(await organizer.post(`/households/${id}/link`)) };
+}
 
 /** The caller first takes this step with the owner's registration, if they may. */
 const after = (step, bodyFor) => async (scene, user) => {
@@ -119,7 +121,8 @@ export const RIGHTS = {
   'get /households/:id/link': [ORGANIZERS],
   'post /households/:id/link': [ORGANIZERS],
   'post /ticket-links/open': [ANYONE, ticketLink],
-  'post /ticket-links/preview': [SIGNED_IN, ticketLink],
+  'post /ticket-links/preview': [JOINED, ticketLink],
+  'post /ticket-links/add': [JOINED, ticketLink],
   'post /camps/:id/badges': [ORGANIZERS],
   'post /camps/:id/badges/preview': [ORGANIZERS],
   'get /camps/:id/handouts': [ORGANIZERS],

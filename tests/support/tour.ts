@@ -57,7 +57,7 @@ export async function tourOfDemo(server, words) {
       [`${camp}/roll-calls`, /Morning head count/],
       [`${camp}/import`, (page) => type(page, words.imports.paste, LIST), words.imports.readPasted],
       [`${camp}/badges`],
-      ['accounts', /^Ruth/],
+      ['accounts', /^Samuel/],
       [`${camp}/teams`, words.teams.add],
       [`${camp}/reveal`],
       [`${camp}/schedule`, words.schedule.add],

@@ -131,7 +131,8 @@ function expectSoundRides(state, listed) {
       expect(personName).toBe(state.person(registrationId).personName);
     if (ride.status !== 'open' && ride.status !== 'full') continue;
     const room = state.vehicles.find(({ id }) => id === ride.vehicleId).seats - 1;
-    const free = room - count(ride.seats, ({ status }) => status !== 'requested');
+    const free =
+      room - count(ride.seats, ({ status }) => ['invited', 'confirmed', 'boarded'].includes(status));
     expect([ride.status, ride.seatsFree]).toEqual([free > 0 ? 'open' : 'full', free]);
   }
 }
