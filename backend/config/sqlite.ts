@@ -2,8 +2,7 @@ import Sqlite from 'better-sqlite3';
 import { Kysely, type QueryCompiler, SqliteDialect, SqliteQueryCompiler } from 'kysely';
 import type { Db, Tables } from '../models/tables';
 import type { Database } from './database';
-
-const MAX_CACHED_STATEMENTS = 500;
+import { cacheStatements } from './sqliteStatements';
 
 /** SQLite has one writer at a time, so the row locks that PostgreSQL needs are left out. */
 class LockFreeCompiler extends SqliteQueryCompiler {
@@ -37,14 +36,7 @@ export function openSqlite(file: string): Database {
   // A rush rewrites the same pages, so a longer log copies fewer of them back. Each commit is still synced.
   connection.pragma('wal_autocheckpoint = 4000');
 
-  const statements = new Map<string, Sqlite.Statement>();
-  function prepare(sql: string): Sqlite.Statement {
-    if (statements.size > MAX_CACHED_STATEMENTS) statements.clear();
-    const statement = statements.get(sql) ?? connection.prepare(sql);
-    statements.set(sql, statement);
-    return statement;
-  }
-
+  const prepare = cacheStatements(connection);
   const db = new Kysely<Tables>({
     dialect: new LockFreeDialect({ database: { prepare, close: () => connection.close() } }),
   });

@@ -1,5 +1,5 @@
 import { foldText } from '@/utils/searchText';
-import { inBatches } from './batches';
+import { inBatches, insertAll } from './batches';
 import { newId } from './ids';
 import { phoneColumns } from './registrations';
 import { rowsOf } from './rows';
@@ -42,9 +42,8 @@ export const findAccountHousehold = (
 export const listHouseholds = (db: Db, ids: string[]): Promise<HouseholdRow[]> =>
   inBatches(ids, (batch) => db.selectFrom('households').selectAll().where('id', 'in', batch).execute());
 
-export async function insertHouseholds(db: Db, rows: HouseholdRow[]): Promise<void> {
-  await inBatches(rows, (batch) => db.insertInto('households').values(batch).execute());
-}
+export const insertHouseholds = (db: Db, rows: HouseholdRow[]): Promise<void> =>
+  insertAll(db, 'households', rows);
 
 export const updateAccountHouseholds = (
   db: Db,

@@ -1,5 +1,5 @@
 import type { Direction } from '@/types/travel';
-import { inBatches } from './batches';
+import { inBatches, insertAll } from './batches';
 import { prepared, preparedChange } from './prepared';
 import type { Db } from './tables';
 import type { MoveRow } from './tables/gate';
@@ -120,9 +120,7 @@ export async function updateMovingSeats(db: Db, ids: string[], changes: Partial<
   await inBatches(ids, (batch) => db.updateTable('seats').set(changes).where('id', 'in', batch).execute());
 }
 
-export async function insertMoves(db: Db, moves: MoveRow[]): Promise<void> {
-  await inBatches(moves, (batch) => db.insertInto('moves').values(batch).execute());
-}
+export const insertMoves = (db: Db, moves: MoveRow[]): Promise<void> => insertAll(db, 'moves', moves);
 
 /** A person's moves and those of their seats, oldest first. */
 export const listMoves = prepared((db, { registrationId }: { registrationId: string }) =>

@@ -1,6 +1,6 @@
 import type { NewPerson } from '@/types/registrations';
 import { foldText } from '@/utils/searchText';
-import { inBatches } from './batches';
+import { inBatches, insertAll } from './batches';
 import { newId, newOrderedId, newToken } from './ids';
 import { rowsOf } from './rows';
 import type { Db } from './tables';
@@ -66,9 +66,8 @@ export const newRegistration = (household: HouseholdRow, person: Enrollee): Regi
   organizerOnlyLocked: 0,
 });
 
-export async function insertRegistrations(db: Db, rows: RegistrationRow[]): Promise<void> {
-  await inBatches(rows, (batch) => db.insertInto('registrations').values(batch).execute());
-}
+export const insertRegistrations = (db: Db, rows: RegistrationRow[]): Promise<void> =>
+  insertAll(db, 'registrations', rows);
 
 export const updatePersonRegistrations = (
   db: Db,
