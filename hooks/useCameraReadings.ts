@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useId, useRef, useState } from 'react';
+import { useCallback, useEffect, useId, useState } from 'react';
 import type { Attempt } from '@/stores/scanDesk';
 import { createSightings } from '@/utils/sightings';
 import type { Desk } from './useScanDesk';
@@ -24,12 +24,8 @@ function isPlainGreen({ outcome, station, isUndone }: Attempt): boolean {
 }
 
 /** Turns a camera's stream of readings into one scan per showing, and clears a plain green once its code is gone. */
-export function useCameraReadings(desk: Desk): (text: string) => void {
-  const { show, shown, isReopened } = desk;
+export function useCameraReadings({ show, shown, isReopened, present }: Desk): (text: string) => void {
   const [sightings] = useState(createSightings);
-  // The camera keeps one callback, so that a verdict does not redraw it.
-  const latest = useRef(desk);
-  useEffect(() => void (latest.current = desk));
 
   useEffect(() => {
     if (!shown || isReopened || !isPlainGreen(shown)) return undefined;
@@ -45,8 +41,8 @@ export function useCameraReadings(desk: Desk): (text: string) => void {
       const now = performance.now();
       // Behind a sheet no new code is read, but one that was just scanned still counts as held up.
       if (covers.size > 0 && !sightings.isInView(text, now)) return;
-      if (sightings.isNew(text, now)) latest.current.present(text, 'camera');
+      if (sightings.isNew(text, now)) present(text, 'camera');
     },
-    [sightings],
+    [sightings, present],
   );
 }

@@ -10,6 +10,7 @@ import type { CodeMethod, GateKind, ScanChoices } from '@/types/gate';
 import type { Claim, Person, Station } from '@/types/scanner';
 import { looksLikeNumber, readCode } from '@/utils/ticketCode';
 import { type AttemptWords, describeAttempt, personOf } from './describeAttempt';
+import { useSteadyCallback } from './useSteadyCallback';
 
 export interface Desk extends ScanDesk {
   station: Station;
@@ -58,19 +59,21 @@ export function useScanDesk(station: Station, { choices, resumes }: Options = {}
     if (desk.lastSettled) announce(desk.lastSettled);
   }, [desk.lastSettled]);
 
+  const present = useSteadyCallback((text: string, method: CodeMethod) => {
+    const isNumber = readCode(text).type === 'number' || (method === 'typed' && looksLikeNumber(text));
+    desk.begin({
+      station,
+      choices,
+      presented: isNumber ? { type: 'number', text } : { type: 'code', text, method },
+    });
+  });
+
   return {
     ...desk,
     station,
     describe,
     shown: desk.attempts.find(({ id }) => id === desk.shownId),
-    present(text, method) {
-      const isNumber = readCode(text).type === 'number' || (method === 'typed' && looksLikeNumber(text));
-      desk.begin({
-        station,
-        choices,
-        presented: isNumber ? { type: 'number', text } : { type: 'code', text, method },
-      });
-    },
+    present,
     admit: (person, how) => desk.begin({ station, presented: byName(person), ...how }),
     answer(asked, answers) {
       const person = personOf(asked);

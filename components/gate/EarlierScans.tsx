@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -14,7 +14,7 @@ const FIRST_ROWS = 4;
 const MORE_ROWS = 20;
 
 /** Keeps in sight a verdict that the next ticket overtook, and lets the volunteer open it again. */
-export function EarlierScans({ desk }: { desk: Desk }): ReactNode {
+export const EarlierScans = memo(function EarlierScans({ desk }: { desk: Desk }): ReactNode {
   const { t } = useTranslation();
   const [rows, setRows] = useState(FIRST_ROWS);
   const earlier = desk.attempts.filter(
@@ -52,4 +52,4 @@ export function EarlierScans({ desk }: { desk: Desk }): ReactNode {
       )}
     </>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -40,6 +40,7 @@ export function GateScanner({ camp, staff, counts, rollCalls, seesNames, rides =
   const { id: campId, timeZone } = camp;
   const mode = useStore(scannerMemory(staff), ({ modes }) => modes[campId]) ?? ARRIVING;
   const [isChoosing, setChoosing] = useState(false);
+  const chooseMode = useCallback(() => setChoosing(true), []);
   // The event itself holds the gate's counts, but not a roll call's or a car's.
   useRecountOnScan(campId, mode.id !== undefined);
 
@@ -84,7 +85,7 @@ export function GateScanner({ camp, staff, counts, rollCalls, seesNames, rides =
 
   return (
     <>
-      <ScannerView desk={desk} count={count()} onChangeMode={() => setChoosing(true)}>
+      <ScannerView desk={desk} count={count()} onChangeMode={chooseMode}>
         {isLeaving && (
           <View className="items-center px-4">
             <ReturnChoice

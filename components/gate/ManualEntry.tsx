@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { type ReactNode, type Ref, useCallback, useImperativeHandle, useRef, useState } from 'react';
+import { memo, type ReactNode, type Ref, useCallback, useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type TextInput, View } from 'react-native';
 import { IconButton } from '@/components/ui/Button';
@@ -15,14 +15,19 @@ export interface EntryField {
 }
 
 interface Props {
-  desk: Desk;
+  onEnter: Desk['present'];
   autoFocus?: boolean;
   onSearch?(): void;
   ref: Ref<EntryField>;
 }
 
 /** For a person and for a USB or Bluetooth reader alike: Enter sends and clears, and a reader keeps the focus. */
-export function ManualEntry({ desk, autoFocus, onSearch, ref }: Props): ReactNode {
+export const ManualEntry = memo(function ManualEntry({
+  onEnter,
+  autoFocus,
+  onSearch,
+  ref,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const field = useRef<TextInput>(null);
@@ -38,7 +43,7 @@ export function ManualEntry({ desk, autoFocus, onSearch, ref }: Props): ReactNod
     setText('');
     // A number comes from a person, whose keyboard would hide the answer.
     if (looksLikeNumber(entered)) Keyboard.dismiss();
-    if (entered.trim()) desk.present(entered, 'typed');
+    if (entered.trim()) onEnter(entered, 'typed');
   }
 
   return (
@@ -79,4 +84,4 @@ export function ManualEntry({ desk, autoFocus, onSearch, ref }: Props): ReactNod
       )}
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/Button';
@@ -18,7 +18,7 @@ interface Props {
 }
 
 /** Says at arm's length what a scan will do. */
-export function ModeBand({ kind, count, onChange }: Props): ReactNode {
+export const ModeBand = memo(function ModeBand({ kind, count, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const { scannerMuted } = usePreferences();
   const { icon, ground, onGround } = MODE_STYLES[kind];
@@ -61,4 +61,4 @@ export function ModeBand({ kind, count, onChange }: Props): ReactNode {
       />
     </View>
   );
-}
+});

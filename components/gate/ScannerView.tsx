@@ -12,6 +12,7 @@ import { useAwakeScreen } from '@/hooks/display';
 import { useCameraAccess } from '@/hooks/useCameraAccess';
 import { useCameraReadings } from '@/hooks/useCameraReadings';
 import type { Desk } from '@/hooks/useScanDesk';
+import { useSettled } from '@/hooks/useSettled';
 import { CameraFrame } from './CameraFrame';
 import { EarlierScans } from './EarlierScans';
 import { LookUpSheet } from './LookUpSheet';
@@ -38,6 +39,9 @@ export function ScannerView({ desk, count, onChangeMode, children }: Props): Rea
   const onFailure = useCallback(() => setCameraFailed(true), []);
   const [isSearching, setSearching] = useState(false);
   const entry = useRef<EntryField>(null);
+  // A slow phone paints the verdict first: the list follows, and the band and the field are not drawn again.
+  const deskAfterVerdict = useSettled(desk);
+  const search = useCallback(() => setSearching(true), []);
   useAwakeScreen({ bright: false });
   useEffect(() => readySignals(), []);
   // One mode's verdict is not left standing under another's band.
@@ -46,7 +50,7 @@ export function ScannerView({ desk, count, onChangeMode, children }: Props): Rea
   const camera = hasCameraFailed ? 'failed' : access.state;
   const isManualFirst = camera === 'denied' || camera === 'failed';
   // A driver has the passenger list instead.
-  const onSearch = station.staff === 'driver' ? undefined : () => setSearching(true);
+  const onSearch = station.staff === 'driver' ? undefined : search;
 
   function retryCamera(): void {
     setCameraFailed(false);
@@ -57,7 +61,7 @@ export function ScannerView({ desk, count, onChangeMode, children }: Props): Rea
     <>
       <ModeBand kind={station.kind} count={count} onChange={onChangeMode} />
       {isManualFirst ? (
-        <ManualEntry ref={entry} desk={desk} onSearch={onSearch} autoFocus />
+        <ManualEntry ref={entry} onEnter={desk.present} onSearch={onSearch} autoFocus />
       ) : (
         <View className={`h-[28%] px-1.5 pb-1.5 ${MODE_STYLES[station.kind].ground}`}>
           <View className="flex-1 overflow-hidden rounded-xl bg-black">
@@ -65,10 +69,10 @@ export function ScannerView({ desk, count, onChangeMode, children }: Props): Rea
           </View>
         </View>
       )}
-      {/* A new verdict starts at the top, however far the last one was scrolled. */}
-      <Scroller key={desk.shownId}>
+      <Scroller subject={desk.shownId}>
         {shown ? (
           <VerdictPanel
+            key={shown.id}
             desk={desk}
             attempt={shown}
             onClose={() => show(undefined)}
@@ -91,10 +95,10 @@ export function ScannerView({ desk, count, onChangeMode, children }: Props): Rea
             {children}
           </>
         )}
-        <EarlierScans desk={desk} />
+        <EarlierScans desk={deskAfterVerdict} />
         <BriefCover key={shown?.at} />
       </Scroller>
-      {!isManualFirst && <ManualEntry ref={entry} desk={desk} onSearch={onSearch} />}
+      {!isManualFirst && <ManualEntry ref={entry} onEnter={desk.present} onSearch={onSearch} />}
       {isSearching && <LookUpSheet desk={desk} onClose={() => setSearching(false)} />}
     </>
   );

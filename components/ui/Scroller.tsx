@@ -21,10 +21,15 @@ const edgesOf = (view: Measurable): Promise<{ top: number; bottom: number }> =>
 
 const RevealContext = createContext<(view: Measurable) => void>(() => undefined);
 
-export function Scroller(props: ScrollViewProps): ReactNode {
+/** It goes back to the top whenever its `subject` changes. */
+export function Scroller({ subject, ...props }: ScrollViewProps & { subject?: string }): ReactNode {
   const scroller = useRef<ScrollView>(null);
   const offset = useRef(0);
   const waiting = useRef<Measurable[]>([]);
+
+  useEffect(() => {
+    if (offset.current > 0) scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [subject]);
 
   const reveal = useCallback((view: Measurable) => {
     if (waiting.current.push(view) > 1) return;
