@@ -27,7 +27,7 @@ const MEANINGS: [ColumnUse, RegExp][] = [
   ],
   [
     'ignored',
-    /\b(parents?|guardians?|mother|father|leader|emergency|responsavel|encarregado|mae|pai|lider|emergencia|responsable|tuteur|mere|pere|urgence|place|local|lieu|user ?name|nick ?name|maiden)\b/,
+    /\b(parents?|guardians?|mother|father|leader|conta[ct]+o?|doctor|emergency|responsavel|encarregado|mae|pai|lider|emergencia|responsable|tuteur|mere|pere|urgence|place|local|lieu|user ?name|nick ?name|maiden)\b/,
   ],
   [
     'birthDate',
@@ -55,6 +55,15 @@ function meaningOf(heading: string): ColumnUse {
   return OWN_HEADINGS.get(words) ?? MEANINGS.find(([, pattern]) => pattern.test(words))?.[0] ?? 'ignored';
 }
 
+/** "Family name" is the last name, but beside another last name it is the household's. */
+function meaningsOf(headings: string[]): ColumnUse[] {
+  const uses = headings.map(meaningOf);
+  const hasTwoLastNames = uses.indexOf('lastName') !== uses.lastIndexOf('lastName');
+  return uses.map((use, column) =>
+    use === 'lastName' && hasTwoLastNames && /famil/i.test(headings[column] ?? '') ? 'household' : use,
+  );
+}
+
 export const namesPeople = (uses: ColumnUse[]): boolean =>
   uses.includes('name') || uses.includes('firstName');
 
@@ -72,7 +81,7 @@ export interface Header {
 export function findHeader(rows: string[][]): Header {
   let best: Header = { index: -1, uses: [], score: 0 };
   for (const [index, cells] of rows.slice(0, SEARCHED_ROWS).entries()) {
-    const uses = cells.map(meaningOf);
+    const uses = meaningsOf(cells);
     const score = new Set(uses.filter((use) => use !== 'ignored')).size;
     if (score > best.score && (namesPeople(uses) || uses.includes('birthDate') || uses.includes('phone')))
       best = { index, uses, score };

@@ -42,6 +42,7 @@ const RULES = {
 
 const CANCELLED = new Set(Object.values(EXPORT_WORDS).map(({ statuses }) => foldText(statuses.cancelled)));
 const NOTHING = /^([\p{Pd}.?]+|n\/a)$/iu;
+const NONE = /^(no|none|nil|nao|nao (tem|tenho|possui)|nenhuma?|nada|non|aucune?|neant|rien|ras)$/;
 const SHOWN_LENGTH = 60;
 
 /** An apostrophe is how an export, or a typist, keeps a spreadsheet from reading text as a number. */
@@ -51,6 +52,15 @@ const tidy = (cell: string): string =>
     .replace(/^'(?=[\d=+\-@(])|^="(.*)"$/, '$1')
     .replace(NOTHING, '');
 const oneLine = (text: string = ''): string => text.replace(/\s+/g, ' ');
+
+/** A form makes everyone answer, and hundreds of notes that say "None" would bury the allergies. */
+const answersIn = ({ values }: Row, name: ImportField): string[] =>
+  values(name).filter((answer) => !NONE.test(foldText(answer)));
+
+/** The number in "555 0101 (mum)". A cell with two is left for the organizer to settle. */
+const withoutLabel = (cell: string): string =>
+  /^\D*?([+(]*\d[\d ()./-]{4,}\d)([ ,(]\D*)?$/.exec(cell.length > LIMITS.name ? '' : cell)?.[1] ?? cell;
+
 const isDay = (text: string): boolean => !field.day.validate(text).error;
 
 /** Beside "Prénom", "Nom" is the last name, and beside "Sobrenome", "Nome" is the first. */
@@ -113,9 +123,9 @@ function readPerson(
     personName,
     birthDate,
     isChild: birthDate ? isChild({ birthDate }, today) : isChildIn(row, today),
-    phone: checked('phone') || null,
+    phone: checked('phone', withoutLabel(oneLine(answersIn(row, 'phone')[0]))) || null,
     group: checked('group'),
-    notes: checked('notes', row.values('notes').join('\n')),
+    notes: checked('notes', answersIn(row, 'notes').join('\n')),
     household: checked('household'),
     email: first('email').includes('@') ? first('email').toLowerCase() : '',
     ticketNumber: first('ticketNumber').slice(0, SHOWN_LENGTH),

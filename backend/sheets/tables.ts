@@ -7,6 +7,7 @@ import Papa from 'papaparse';
 import { IMPORT_LIMITS, OLD_ENCODINGS, type OldEncoding } from '@/types/imports';
 import { MEGABYTE } from '@/utils/limits';
 import { badInput, Refusal } from '../refusal';
+import { findHeader } from './headings';
 import { dayOfSerial } from './dates';
 
 export interface Table {
@@ -26,7 +27,10 @@ function readText(bytes: Buffer, chosen: OldEncoding | undefined): Table {
   const text = decode(bytes, encoding.replace('-SIG', '')).replace(/\r\n?/g, '\n');
   // Blank lines would mislead the guess.
   const { delimiter } = Papa.parse(text, { preview: 1, skipEmptyLines: 'greedy' }).meta;
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter });
+  const parsed = Papa.parse<string[]>(text, { delimiter });
+  // Under a single heading, as when one column is pasted, a comma is part of a name.
+  const isOneColumn = findHeader(parsed.data).uses.length === 1;
+  const { data, errors } = isOneColumn ? Papa.parse<string[]>(text, { delimiter: '\t' }) : parsed;
   const swallowed = errors.find(({ code }) => code === 'MissingQuotes');
   if (swallowed) throw badInput('unclosed_quote', 'file', (swallowed.row ?? 0) + 1);
   return { name: '', rows: data, encoding: OLD_ENCODINGS.find((name) => name === encoding) };

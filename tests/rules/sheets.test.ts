@@ -120,3 +120,29 @@ test.each(OLD_ENCODINGS)(
     expect(summary(await read(encode('Nom\nLéa', encoding), { encoding }))).toEqual([['Léa', null, null]]);
   },
 );
+
+test.each([
+  ['Name\nReis, Paulo\nLima, Ana', { personName: 'Reis, Paulo' }],
+  ['Contact name,Camper name\nEva Lima,Ana Lima', { personName: 'Ana Lima' }],
+  [
+    'family_name,last_name,first_name\nLima-Reis,Lima,Ana',
+    { personName: 'Ana Lima', household: 'Lima-Reis' },
+  ],
+  ['Family name,Given name\nLima,Ana', { personName: 'Ana Lima', household: '' }],
+  ['Name,Phone\nAna,(202) 555-0101 (mum)', { phone: '(202) 555-0101' }],
+  ['Nome;Telefone;Celular\nAna;Não tem;Mãe: +55 11 91234-5678', { phone: '+55 11 91234-5678' }],
+  ['Nom;Allergies;Remarques\nAna;Aucune.;R.A.S.', { notes: '' }],
+  ['Name,Allergies,Medicines\nAna,None,No aspirin', { notes: 'No aspirin' }],
+])('%j is read as its writer meant it', async (list, person) => {
+  const { people, problems } = await read(list);
+  expect([people[0], problems]).toMatchObject([person, []]);
+});
+
+test.each(['Mum 555 0101, dad 555 0102', '5,51191E+12', '555 01O1', '1-800-555-CAMP'])(
+  'the phone %j is named as a problem',
+  async (value) => {
+    expect((await read(`Name;Phone\nAna;${value}`)).problems).toMatchObject([
+      { reason: 'invalid_phone', value },
+    ]);
+  },
+);
