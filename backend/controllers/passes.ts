@@ -17,7 +17,9 @@ import * as field from './fields';
 import { inputReader } from './input';
 import { linkCode } from './linkCode';
 
-const readLinkOrder = inputReader(Joi.object<{ group?: string }>({ group: field.optionalText(LIMITS.name) }));
+const readLinkOrder = inputReader(
+  Joi.object<{ group?: string }>({ group: field.optionalText(LIMITS.title) }),
+);
 
 const readPairing = inputReader(
   Joi.object<Pairing>({

@@ -25,7 +25,7 @@ const readFilter = inputReader(
   Joi.object<RosterFilter>({
     q: field.optionalText(LIMITS.search),
     status: field.oneOf(ROSTER_STATUSES).empty(''),
-    group: field.optionalText(LIMITS.search),
+    group: field.optionalText(LIMITS.title),
     only: Joi.array().items(field.oneOf(ROSTER_TRAITS)).single().unique().empty(''),
   }),
 );

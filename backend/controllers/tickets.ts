@@ -35,7 +35,7 @@ const readAddition = inputReader(
 
 const readBadgeFilter = inputReader(
   Joi.object<BadgeFilter>({
-    group: field.text(LIMITS.name).allow('').empty(null),
+    group: field.text(LIMITS.title).allow('').empty(null),
     householdId: field.id.empty(null),
     ids: Joi.array().items(field.id).min(1),
     onlyUnprinted: Joi.boolean(),

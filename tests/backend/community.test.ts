@@ -89,4 +89,25 @@ onBothDatabases((server) => {
       LIMITS.messagesPerMinute + 1,
     ]);
   });
+
+  test('edits have a rate limit too', async () => {
+    const { camp, path } = await createCamp(server);
+    const author = await registeredFamily(server, camp);
+    const { id } = await author.post(`${path}/messages`, { text: 'Hi' });
+    const outcomes = await inParallel(8, times(LIMITS.messagesPerMinute + 5), () =>
+      author.outcome('patch', `/messages/${id}`, { text: 'Hello' }),
+    );
+    expect(tally(outcomes)).toEqual({ 200: LIMITS.messagesPerMinute, '429 rate_limited': 5 });
+  });
+
+  test('deleting an account with 300 messages tells the camp once', async () => {
+    const { organizer, camp, path } = await createCamp(server);
+    const author = await registeredFamily(server, camp);
+    await inParallel(8, times(300), () => author.post(`${path}/messages`, { text: 'Hi' }));
+    const live = await listen(organizer, camp.id);
+    await author.delete('/me');
+    const aboutChat = async () =>
+      (await live.settled()).filter(({ name, topic }) => name.startsWith('chat.') || topic === 'messages');
+    await expect.poll(aboutChat).toEqual([{ name: 'changed', topic: 'messages', campId: camp.id }]);
+  });
 });

@@ -1,12 +1,15 @@
 import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { sql } from 'kysely';
+import sharp from 'sharp';
 import { expect, onTestFinished, test } from 'vitest';
 import { logger } from '@/backend/config/logger';
+import { uploadsFolder } from '@/backend/config/paths';
 import { inParallel, times } from '../support/client';
+import { add, formWith } from '../support/content';
 import { rushWithKills } from '../support/crashes';
 import { freezableLink, runSql } from '../support/postgres';
 import { startProcess } from '../support/process';
@@ -142,4 +145,19 @@ test('SIGTERM finishes a scan that is in flight, and then ends cleanly', async (
   const [response] = await once(scan.end(JSON.stringify({ code })), 'response');
   expect(await json(response)).toMatchObject({ result: 'ok' });
   expect((await ended).code).toBe(0);
+});
+
+test('Ctrl+C, which a terminal sends to every process, lets a photo finish developing', async () => {
+  const DATA_DIR = tempFolder();
+  const server = await startProcess({ DATA_DIR }, { detached: true });
+  const scene = await createCamp(server);
+  const album = await add(scene, 'albums');
+  const blank = { width: 8000, height: 8000, channels: 3, background: 'grey' };
+  const slowPhoto = await sharp({ create: blank }).png({ progressive: true }).toBuffer();
+  const upload = scene.organizer.outcome('post', `/albums/${album.id}/photos`, formWith(slowPhoto));
+  await expect
+    .poll(() => readdirSync(uploadsFolder({ dataDir: DATA_DIR })), { interval: 10 })
+    .toHaveLength(1);
+  process.kill(-server.pid, 'SIGINT');
+  expect([await upload, (await server.ended).code]).toEqual(['200', 0]);
 });

@@ -3,11 +3,11 @@ import { spawn } from 'node:child_process';
 /** Runs the built server as an operator would. `ready` gives its address, or fails with what it printed. */
 export function runServer(
   variables,
-  { args = [], command = [process.execPath, 'dist/server/main.js'], cwd } = {},
+  { args = [], command = [process.execPath, 'dist/server/main.js'], ...options } = {},
 ) {
   // A developer's own .env must never point a test at real data.
   const env = { PATH: process.env.PATH, PORT: '0', DOTENV_CONFIG_PATH: 'none', ...variables };
-  const child = spawn(command[0], [...command.slice(1), ...args], { env, cwd });
+  const child = spawn(command[0], [...command.slice(1), ...args], { env, ...options });
   let output = '';
   const ended = new Promise((resolve) => child.on('close', (code) => resolve({ code, output })));
   const ready = new Promise((resolve, reject) => {
