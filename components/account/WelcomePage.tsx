@@ -26,7 +26,7 @@ export function WelcomePage({ icon, title, lead, children }: Props): ReactNode {
             <View className="mb-2 h-20 w-20 items-center justify-center rounded-3xl bg-action">
               <Icon name={icon} size={44} color={colors.surface} />
             </View>
-            <Text role="heading" aria-level={1} variant="hero" className="text-center">
+            <Text role="heading" aria-level={1} variant="hero" size={24} className="text-center">
               {title}
             </Text>
             <Text tone="secondary" className="text-center">

@@ -8,7 +8,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { usePreferences } from '@/stores/preferences';
 import { colors } from '@/theme/tokens';
 import type { GateKind } from '@/types/gate';
-import { MODE_STYLES, signSize } from './signalStyles';
+import { MODE_STYLES } from './signalStyles';
 
 interface Props {
   kind: GateKind;
@@ -29,7 +29,7 @@ export const ModeBand = memo(function ModeBand({ kind, count, onChange }: Props)
       <Icon name={icon} size={36} color={colors[onGround]} />
       <View className="flex-1">
         <View className="flex-row items-center gap-1">
-          <Text variant="hero" tone={onGround} className="shrink" {...signSize(24)}>
+          <Text variant="hero" tone={onGround} className="shrink" size={24}>
             {mode}
           </Text>
           {onChange && <Icon name="chevron-down" color={colors[onGround]} />}

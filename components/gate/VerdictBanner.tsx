@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { AttemptWords } from '@/hooks/describeAttempt';
 import { colors } from '@/theme/tokens';
-import { SIGNAL_STYLES, signSize } from './signalStyles';
+import { SIGNAL_STYLES } from './signalStyles';
 
 interface Props {
   words: AttemptWords;
@@ -27,11 +27,11 @@ export function VerdictBanner({ words: { signal, headline, name, detail }, onClo
     >
       <Icon name={icon} size={44} color={colors[onGround]} />
       <View className="flex-1 py-2.5 pl-2">
-        <Text variant="hero" tone={onGround} {...signSize(headline.length <= SHORT_HEADLINE ? 24 : 20)}>
+        <Text variant="hero" tone={onGround} size={headline.length <= SHORT_HEADLINE ? 24 : 20}>
           {headline}
         </Text>
         {name ? (
-          <Text variant="strong" tone={onGround} {...signSize(20)}>
+          <Text variant="strong" tone={onGround} size={20}>
             {name}
           </Text>
         ) : null}

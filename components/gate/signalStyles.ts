@@ -1,5 +1,3 @@
-import type { TextProps } from 'react-native';
-
 /**
  * `tone` is for a pill or an icon on white, and for a verdict that is opened again.
  * `ground` and `onGround` are only for one that has just come.
@@ -18,9 +16,3 @@ export const MODE_STYLES = {
   rollCall: { icon: 'hand-right', ground: 'bg-ink', onGround: 'surface' },
   boarding: { icon: 'car', ground: 'bg-secondary', onGround: 'surface' },
 } as const;
-
-/** Type that is already sized for arm's length grows little with large text, or it would push the name out of sight. */
-export const signSize = (fontSize: number): TextProps => ({
-  style: { fontSize, lineHeight: fontSize + 6 },
-  maxFontSizeMultiplier: 1.2,
-});

@@ -36,7 +36,7 @@ export function SelectionBar({ camp, filter, selection }: Props): ReactNode {
   return (
     <View className="gap-2 border-t border-line bg-surface py-2 pl-2 pr-4">
       <FailureNote error={selectAll.error} />
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row flex-wrap items-center gap-2">
         <IconButton
           icon="close"
           label={t('desk.several.stop')}
@@ -50,7 +50,7 @@ export function SelectionBar({ camp, filter, selection }: Props): ReactNode {
           isBusy={selectAll.isBusy}
           onPress={selectAll.run}
         />
-        <View className="ml-auto max-w-xs flex-1">
+        <View className="ml-auto max-w-xs grow">
           <Button
             label={t('desk.several.next', { total: people.length })}
             disabled={people.length === 0}

@@ -20,7 +20,7 @@ export function CheckRow({ label, detail, value, disabled, onChange }: Props): R
       aria-checked={value}
       disabled={disabled}
       onPress={() => onChange(!value)}
-      className="flex-row items-center gap-3"
+      className="flex-row items-center gap-3 py-1"
     >
       <Icon
         name={value ? 'checkbox' : 'square-outline'}

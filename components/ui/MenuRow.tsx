@@ -29,10 +29,10 @@ export function MenuRow({
     <Touchable
       aria-busy={isBusy}
       onPress={() => onPress()}
-      className="flex-row items-center gap-3 bg-surface px-4 py-2.5"
+      className="flex-row items-center gap-[12px] bg-surface px-4 py-2.5"
     >
       <View
-        className={`h-9 w-9 items-center justify-center rounded-full ${destructive ? 'bg-dangerTint' : 'bg-tint'}`}
+        className={`h-[36px] w-[36px] items-center justify-center rounded-full ${destructive ? 'bg-dangerTint' : 'bg-tint'}`}
       >
         <Icon name={icon} color={destructive ? colors.danger : colors.accent} />
       </View>

@@ -17,7 +17,7 @@ export function Portrait({ name }: { name: string }): ReactNode {
   const gradient = portraitGradients[sum % portraitGradients.length] ?? portraitGradients[0];
   return (
     <LinearGradient aria-hidden colors={gradient} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={DISC}>
-      <Text variant="strong" tone="surface" allowFontScaling={false}>
+      <Text variant="strong" tone="surface" size={16}>
         {`${first}${rest.at(-1) ?? ''}`.toUpperCase()}
       </Text>
     </LinearGradient>

@@ -38,14 +38,8 @@ export function Screen({
   // On the web, a tab behind another could still be reached with the keyboard.
   const isCovered = !useIsFocused() && isTab;
   const demoLabel = useSession(({ isDemo }) => isDemo) && (
-    // Of a fixed size, which leaves large text the room for the title.
     <View className="rounded-full bg-warningTint px-[10px] py-[4px]">
-      <Text
-        variant="caption"
-        tone="warning"
-        allowFontScaling={false}
-        style={{ fontSize: 12, lineHeight: 16 }}
-      >
+      <Text variant="caption" tone="warning" size={12}>
         {t('common.demo')}
       </Text>
     </View>
@@ -53,20 +47,23 @@ export function Screen({
   return (
     <KeyboardAvoidingView behavior="padding" className={`flex-1 bg-page ${isCovered ? 'invisible' : ''}`}>
       <LinearGradient colors={[colors.headerTop, colors.headerBottom]} style={{ paddingTop: top }}>
-        <View className="min-h-14 flex-row flex-wrap content-center items-center justify-end gap-1 px-2">
+        <View className="min-h-[56px] flex-row items-center gap-[4px] px-[8px]">
           {isTab ? (
             <View className="min-w-[64px] items-start">{demoLabel}</View>
           ) : (
             <IconButton icon="arrow-back" label={t('common.back')} onPress={onBack ?? navigation.goBack} />
           )}
-          <View
-            className={`shrink grow basis-20 web:basis-[min-content] py-1 ${isTab ? 'items-center' : ''}`}
-          >
-            <Text role="heading" variant={isTab ? 'title' : 'heading'} numberOfLines={2}>
+          <View className={`flex-1 py-1 ${isTab ? 'items-center' : ''}`}>
+            <Text
+              role="heading"
+              variant={isTab ? 'title' : 'heading'}
+              size={isTab ? 20 : 17}
+              numberOfLines={2}
+            >
               {title}
             </Text>
             {subtitle ? (
-              <Text variant="caption" tone="secondary" numberOfLines={2}>
+              <Text variant="caption" tone="secondary" size={12} numberOfLines={2}>
                 {subtitle}
               </Text>
             ) : null}

@@ -28,11 +28,20 @@ export type Tone = keyof typeof TONES;
 interface Props extends TextProps {
   variant?: keyof typeof VARIANTS;
   tone?: Tone;
+  /** For type that must grow little with large text, as in a header, where it would push the rest out of sight. */
+  size?: number;
 }
 
-export function Text({ variant = 'body', tone = 'ink', className = '', ...props }: Props): ReactNode {
+export function Text({ variant = 'body', tone = 'ink', size, className = '', ...props }: Props): ReactNode {
   return (
-    <PlainText className={`min-w-0 max-w-full ${VARIANTS[variant]} ${TONES[tone]} ${className}`} {...props} />
+    <PlainText
+      className={`min-w-0 max-w-full ${VARIANTS[variant]} ${TONES[tone]} ${className}`}
+      {...(size && {
+        style: { fontSize: size, lineHeight: Math.round(size * 1.3) },
+        maxFontSizeMultiplier: 1.2,
+      })}
+      {...props}
+    />
   );
 }
 

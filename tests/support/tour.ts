@@ -12,6 +12,8 @@ export async function tourOfDemo(server, words) {
   const first = async (list) => `${camp}/${list}/${(await parent.items(`/${camp}/${list}`))[0].id}`;
   const [ride, song, album] = await Promise.all(['rides', 'songs', 'albums'].map(first));
   const tab = (name) => (page) => press(page, name, 'tab');
+  const tick = (name) => (page) => press(page, name, 'checkbox');
+  const search = (name) => (page) => type(page, words.roster.search, name);
 
   async function scanFamily(page) {
     await holdUp(page, await drawQr(ticket.code));
@@ -47,9 +49,20 @@ export async function tourOfDemo(server, words) {
     ],
     organizer: [
       [`${camp}/console`, words.campForm.edit],
+      [`${camp}/console`, new RegExp(words.joinLink.title)],
       [`${camp}/organizers`],
       [`${camp}/scanner`, scanFamily],
-      [`${camp}/roster`, /^Davi/],
+      [`${camp}/roster`, /^Davi/, words.care.title],
+      [`${camp}/roster`, words.desk.add.title],
+      [`${camp}/roster`, words.roster.moreFilters],
+      [`${camp}/roster`, words.roster.tools],
+      [
+        `${camp}/roster`,
+        words.desk.several.start,
+        tick(/^Davi/),
+        words.desk.several.next.replace('{{total}}', '1'),
+      ],
+      [`${camp}/roster`, search('Kofi'), /^Kofi/, words.ticketLink.title],
       [`${camp}/scans`],
       [`${camp}/scanner`, new RegExp(words.scanner.changeMode)],
       [`${camp}/scanner`, words.scanner.lookUp.title],
