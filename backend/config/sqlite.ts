@@ -42,29 +42,29 @@ export function openSqlite(file: string): Database {
   });
 
   async function runInSavepoint(job: Waiting, held: Db): Promise<() => void> {
-    prepare('SAVEPOINT job').run();
+    prepare('SAVEPOINT job').run([]);
     const settle = await job.run(held).catch((error: unknown) => {
       // A full disk ends the whole transaction, which takes the jobs before this one with it.
       if (!connection.inTransaction) throw error;
-      prepare('ROLLBACK TO job').run();
+      prepare('ROLLBACK TO job').run([]);
       return () => job.reject(error);
     });
-    prepare('RELEASE job').run();
+    prepare('RELEASE job').run([]);
     return settle;
   }
 
   /** Writes that arrive together share one sync to disk, and none is answered before it. */
   async function commitTogether(jobs: Waiting[], held: Db): Promise<void> {
     try {
-      prepare('BEGIN IMMEDIATE').run();
+      prepare('BEGIN IMMEDIATE').run([]);
       const outcomes: (() => void)[] = [];
       // A savepoint copies each page that changes, and a job that is alone needs none.
       for (const job of jobs)
         outcomes.push(await (jobs.length > 1 ? runInSavepoint(job, held) : job.run(held)));
-      prepare('COMMIT').run();
+      prepare('COMMIT').run([]);
       outcomes.forEach((settle) => settle());
     } finally {
-      if (connection.inTransaction) prepare('ROLLBACK').run();
+      if (connection.inTransaction) prepare('ROLLBACK').run([]);
     }
   }
 

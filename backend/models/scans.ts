@@ -6,36 +6,20 @@ import type { MoveRow, ScanRow } from './tables/gate';
 
 // The log is append-only. It stores ids and joins names on reading, so deleting a person never edits it.
 
-export const scanEntryOf = (scan: ScanRow): ScanRow => {
-  const {
-    id,
-    campId,
-    kind,
-    rideId,
-    rollCallId,
-    registrationId,
-    byId,
-    at,
-    method,
-    result,
-    reason,
-    attemptKey,
-  } = scan;
-  return {
-    id,
-    campId,
-    kind,
-    rideId,
-    rollCallId,
-    registrationId,
-    byId,
-    at,
-    method,
-    result,
-    reason,
-    attemptKey,
-  };
-};
+export const scanEntryOf = (scan: ScanRow): ScanRow => ({
+  id: scan.id,
+  campId: scan.campId,
+  kind: scan.kind,
+  rideId: scan.rideId,
+  rollCallId: scan.rollCallId,
+  registrationId: scan.registrationId,
+  byId: scan.byId,
+  at: scan.at,
+  method: scan.method,
+  result: scan.result,
+  reason: scan.reason,
+  attemptKey: scan.attemptKey,
+});
 
 /** Of entries with the same `attemptKey`, only the first is kept. */
 export const appendScan = prepared((db, scan: ScanRow) =>

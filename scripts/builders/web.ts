@@ -22,7 +22,7 @@ async function precompress(file: string): Promise<void> {
 }
 
 /** What `web/` holds runs outside the Expo app, and so is bundled without it. */
-export async function bundleWebParts(folder: string): Promise<void> {
+async function bundleWebParts(folder: string): Promise<void> {
   await build({
     entryPoints: {
       'qr-worker': 'web/qrWorker.ts',

@@ -6,7 +6,7 @@ import { afterAll, beforeAll } from 'vitest';
 import { startTestServer } from './server';
 
 const CLIENT = { clientId: 'camp-app', clientSecret: 'kept+on/the~server' };
-export const CHURCH_TENANT = 'aaaabbbb-0000-cccc-1111-dddd2222eeee';
+const CHURCH_TENANT = 'aaaabbbb-0000-cccc-1111-dddd2222eeee';
 export const PERSONAL_TENANT = '9188040d-6c67-4c5b-b112-36a304b66dad';
 
 /** Says `email_verified`, and may leave the scheme out of `iss`. */

@@ -51,7 +51,7 @@ function plan(reader: Reader, before: MovingSeat, status: SeatStatus, cause: Sea
 }
 
 /** Moves all of them or refuses. A move to `declined` names its `endedBy` in `changes`. */
-export async function moveSeats(
+async function moveSeats(
   work: Work,
   seats: { id: string }[],
   to: SeatStatus,

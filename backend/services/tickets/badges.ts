@@ -10,7 +10,7 @@ import { brokenRule, found } from '../../refusal';
 import { groupSpeller } from '../registrations/groups';
 import { logHandout } from './handouts';
 
-export const MOST_BADGES_AT_ONCE = 10_000;
+const MOST_BADGES_AT_ONCE = 10_000;
 
 const lookOf = ({ qrToken, personName, group }: BadgeRow): string =>
   fingerprint(JSON.stringify([qrToken, personName, group]));
