@@ -3,8 +3,8 @@ import { promisify } from 'node:util';
 import pLimit from 'p-limit';
 import { Refusal } from '../../refusal';
 
-// One of OWASP's equally strong settings for scrypt. It takes 16 MB, where their first takes 128.
-const COST = { N: 2 ** 14, r: 8, p: 5 };
+// One of OWASP's settings for scrypt. Its 32 MB go back to the system, where each thread would keep a smaller block.
+const COST = { N: 2 ** 15, r: 8, p: 3 };
 const MAX_MEMORY = 64 * 2 ** 20;
 // About as many as get their turn before the app stops waiting.
 const MAX_WAITING = 50;
