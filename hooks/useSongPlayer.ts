@@ -8,6 +8,7 @@ import { useIsOffline } from '@/stores/reachability';
 const REOPEN_MS = 2000;
 
 export interface SongPlayback {
+  isOpening: boolean;
   /** False until there is something to play. */
   isOpen: boolean;
   isPlaying: boolean;
@@ -69,6 +70,7 @@ export function useSongPlayer(audio: AudioRef): SongPlayback {
   }
 
   return {
+    isOpening: !source.isFetched,
     isOpen: uri !== undefined,
     isPlaying: playing && !fault,
     isDownloaded,

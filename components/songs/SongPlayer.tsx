@@ -2,6 +2,7 @@ import Slider from '@react-native-community/slider';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
 import { IconButton } from '@/components/ui/Button';
 import { FailureNote, Note } from '@/components/ui/Note';
 import { Pill } from '@/components/ui/Pill';
@@ -54,7 +55,7 @@ function Transport({ playback }: { playback: SongPlayback }): ReactNode {
 export function SongPlayer({ audio }: { audio: AudioRef }): ReactNode {
   const { t } = useTranslation();
   const playback = useSongPlayer(audio);
-  const { isOpen, isDownloaded, isOutOfReach, isInterrupted, error } = playback;
+  const { isOpening, isOpen, isDownloaded, isOutOfReach, isInterrupted, error } = playback;
   const download = useAction(() => downloadAudio(audio));
 
   return (
@@ -64,6 +65,7 @@ export function SongPlayer({ audio }: { audio: AudioRef }): ReactNode {
       ) : (
         <FailureNote error={download.error ?? error} />
       )}
+      {isOpening && <ActivityIndicator aria-label={t('common.loading')} style={{ height: TOUCH_SIZE }} />}
       {isOpen && (
         <View className="flex-row items-center gap-3">
           <Transport playback={playback} />

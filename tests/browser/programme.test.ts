@@ -175,6 +175,24 @@ inBrowser('the programme', (server, open) => {
     expect(await control(page, 'QR code of Ana Lima', 'img').boundingBox()).not.toBeNull();
   });
 
+  test('the player shows that it is loading while a slow signal holds up its link', async () => {
+    const scene = await createCamp(server);
+    const song = await scene.organizer.post(`/songs/${(await add(scene, 'songs')).id}/audio`, formWith(TUNE));
+    let hold;
+    const held = new Promise((resolve) => (hold = resolve));
+    const page = await open({
+      as: scene.organizer,
+      at: `camps/${scene.camp.id}/songs/${song.id}`,
+      before: (opening) => opening.route('**/audio-link', hold),
+    });
+    const request = await held;
+    await control(page, 'Edit song').waitFor();
+    expect(await page.getByRole('progressbar').count()).toBe(1);
+    await request.continue();
+    await see(page, '0:00 / 0:13');
+    expect(await page.getByRole('progressbar').count()).toBe(0);
+  });
+
   test('audio that broke off says so and goes on from its place, and a download does not stop it', async () => {
     const scene = await createCamp(server);
     const song = await scene.organizer.post(`/songs/${(await add(scene, 'songs')).id}/audio`, formWith(TUNE));
