@@ -20,10 +20,15 @@ const tokenSentFor = ({ config }: AxiosResponse): string | undefined =>
 const isUsable = (response: AxiosResponse): boolean =>
   !String(response.headers['content-type']).includes('html') && isStillHeld(tokenSentFor(response));
 
-http.interceptors.request.use((request) => {
-  request.headers.set(sessionHeaders(), false);
-  return request;
-});
+http.interceptors.request.use(
+  (request) => {
+    request.headers.set(sessionHeaders(), false);
+    return request;
+  },
+  undefined,
+  // So a scan is already on its way while a slow phone draws that it is waiting.
+  { synchronous: true },
+);
 
 http.interceptors.response.use(
   (response) => {
