@@ -24,17 +24,17 @@ function isPlainGreen({ outcome, station, isUndone }: Attempt): boolean {
 }
 
 /** Turns a camera's stream of readings into one scan per showing, and clears a plain green once its code is gone. */
-export function useCameraReadings({ show, shown, isReopened, present }: Desk): (text: string) => void {
+export function useCameraReadings({ dismiss, shown, isReopened, present }: Desk): (text: string) => void {
   const [sightings] = useState(createSightings);
 
   useEffect(() => {
     if (!shown || isReopened || !isPlainGreen(shown)) return undefined;
     const text = 'text' in shown.presented ? shown.presented.text : '';
     const timer = setInterval(() => {
-      if (!sightings.isInView(text, performance.now())) show(undefined);
+      if (!sightings.isInView(text, performance.now())) dismiss(shown.id);
     }, GREEN_SHOWN_MS);
     return () => clearInterval(timer);
-  }, [shown, isReopened, show, sightings]);
+  }, [shown, isReopened, dismiss, sightings]);
 
   return useCallback(
     (text) => {

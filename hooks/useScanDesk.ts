@@ -1,6 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { type Cue, giveSignal } from '@/device/signals';
 import { refetchLists } from '@/stores/cache';
 import { usePreferences } from '@/stores/preferences';
@@ -10,6 +9,7 @@ import type { CodeMethod, GateKind, ScanChoices } from '@/types/gate';
 import type { Claim, Person, Station } from '@/types/scanner';
 import { looksLikeNumber, readCode } from '@/utils/ticketCode';
 import { type AttemptWords, describeAttempt, personOf } from './describeAttempt';
+import { useDeskState } from './useDeskState';
 import { useSteadyCallback } from './useSteadyCallback';
 
 export interface Desk extends ScanDesk {
@@ -43,7 +43,7 @@ export function useScanDesk(station: Station, { choices, resumes }: Options = {}
   const { t } = useTranslation();
   const { language, scannerMuted } = usePreferences();
   const [store] = useState(() => createScanDesk(resumes ? unansweredAt(station) : []));
-  const desk = useStore(store);
+  const desk = useDeskState(store);
   const describe = (attempt: Attempt): AttemptWords => describeAttempt(t, language, attempt);
 
   const announce = useEffectEvent((attempt: Attempt) => {

@@ -51,6 +51,8 @@ export interface ScanDesk {
   retry(attempt: Attempt): void;
   amend(id: string, changes: Partial<Attempt>): void;
   show(id: string | undefined): void;
+  /** Leaves a later attempt on show, which may not be drawn yet. */
+  dismiss(id: string): void;
 }
 
 const ATTEMPTS_KEPT = 120;
@@ -156,5 +158,6 @@ export const createScanDesk = (resumed: Scan[]): StoreApi<ScanDesk> =>
           attempts: attempts.map((other) => (other.id === id ? { ...other, ...changes } : other)),
         })),
       show: (shownId) => set({ shownId, isReopened: true }),
+      dismiss: (id) => void (get().shownId === id && set({ shownId: undefined })),
     };
   });

@@ -75,7 +75,7 @@ export function ScannerView({ desk, count, onChangeMode, children }: Props): Rea
             key={shown.id}
             desk={desk}
             attempt={shown}
-            onClose={() => show(undefined)}
+            onClose={() => desk.dismiss(shown.id)}
             onCorrect={(typed) => entry.current?.correct(typed)}
           />
         ) : (

@@ -23,6 +23,15 @@ const SIDEWAYS_FRAMES = `window.VideoFrame = new Proxy(VideoFrame, { construct(F
   return new Frame(sensor.canvas, { timestamp: 0 });
 } });`;
 
+// The verdict before is still drawn at the moment when the next scan leaves.
+const CLOSING_AS_A_SCAN_LEAVES = `{
+  const { send } = XMLHttpRequest.prototype;
+  XMLHttpRequest.prototype.send = function (body) {
+    if (String(body).includes('attemptId')) document.querySelector('[data-testid=verdict-green] [role=button]')?.click();
+    send.call(this, body);
+  };
+}`;
+
 inBrowser('the camera', (server, open) => {
   async function atTheGate({ script = '', ...options } = {}) {
     const { camp, organizer, path } = await createCamp(server, { startDate: inDays(-1) });
@@ -74,6 +83,21 @@ inBrowser('the camera', (server, open) => {
     await seeNo(page, 'One ticket at a time');
     await pause(LONG_ENOUGH_TO_READ_MS);
     expect(await scanned()).toEqual(['Paul Roy']);
+  });
+
+  test('on a slow signal the last green gives way to Checking, and closing it late hides no verdict', async () => {
+    const { page, ana, paul } = await atTheGate({ script: CLOSING_AS_A_SCAN_LEAVES });
+    await holdUp(page, ana, { width: 180 });
+    await seeVerdict(page, 'green', 'Ana Lima');
+
+    const held = [];
+    await page.route('**/checkin', (route) => held.push(route));
+    await holdUp(page, paul, { width: 180 });
+    await seeVerdict(page, 'none', 'Checking');
+    expect(await page.getByTestId('verdict-green').count()).toBe(0);
+    await expect.poll(() => held.length).toBe(1);
+    await held[0].continue();
+    await seeVerdict(page, 'green', 'Paul Roy');
   });
 
   test('a phone’s lens keeps focusing and its torch works, and a broken BarcodeDetector does no harm', async () => {
