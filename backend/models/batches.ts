@@ -3,7 +3,7 @@ import type { Db, Tables } from './tables';
 
 /** Keeps a statement far under SQLite's 32,766 parameters. */
 const BATCH_SIZE = 500;
-const ROWS_PER_INSERT = 40;
+const ROWS_PER_INSERT = 125;
 
 /** Runs a query for a few hundred items at a time, and joins what it gives. With no items it runs nothing. */
 export async function inBatches<Item, Result>(
