@@ -158,6 +158,8 @@ export const createScanDesk = (resumed: Scan[]): StoreApi<ScanDesk> =>
           attempts: attempts.map((other) => (other.id === id ? { ...other, ...changes } : other)),
         })),
       show: (shownId) => set({ shownId, isReopened: true }),
-      dismiss: (id) => void (get().shownId === id && set({ shownId: undefined })),
+      dismiss(id) {
+        if (get().shownId === id) set({ shownId: undefined });
+      },
     };
   });
