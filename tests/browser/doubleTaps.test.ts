@@ -12,6 +12,7 @@ const HEIGHTS = [
   [390, 844],
   [412, 915],
 ];
+const QUIET_MS = 500;
 const STEPPERS = [en.songs.raise, en.songs.lower, en.common.next, en.common.previous];
 
 /** Runs in the page, so that a busy machine cannot stretch the gap between two taps. */
@@ -38,12 +39,29 @@ function reachableControls(across) {
   });
 }
 
+/** Gives a wait for every call's answer. A page's own `networkidle` comes once, on a busy machine before its first call. */
+function watchCalls(page) {
+  const underWay = new Set();
+  let lastAt = Date.now();
+  page.on('request', (request) => request.resourceType() === 'xhr' && underWay.add(request));
+  for (const ending of ['requestfinished', 'requestfailed'])
+    page.on(ending, (request) => underWay.delete(request) && (lastAt = Date.now()));
+  return () => expect.poll(() => underWay.size === 0 && Date.now() - lastAt > QUIET_MS).toBe(true);
+}
+
 inBrowser(
   'a double tap',
   (server, open) => {
     /** What a row of taps asks the server to change, and where it leads. The changes are refused, so that it can be replayed. */
     async function outcomeOf({ as, at, viewport }, choices, count) {
-      const page = await open({ as, at, viewport, camera: true });
+      let untilAnswered;
+      const before = (opening) => (untilAnswered = watchCalls(opening));
+      const page = await open({ as, at, viewport, camera: true, before });
+      async function untilLoaded() {
+        await untilAtRest(page);
+        await untilAnswered();
+        await untilAtRest(page);
+      }
       const trail = [];
       await page.route('**', (route) => {
         const [method, { pathname }] = [route.request().method(), new URL(route.request().url())];
@@ -51,17 +69,16 @@ inBrowser(
         trail.push(`${method} ${pathname}`);
         return route.fulfill({ status: 409, json: { reason: 'bad_request' } });
       });
-      await page.waitForLoadState('networkidle');
+      await untilLoaded();
       trail.length = 0;
       for (const [which, across] of choices) {
-        await untilAtRest(page);
         const controls = (await page.evaluate(reachableControls, across)).filter(
           ({ name }) => !STEPPERS.includes(name),
         );
         const { name, ...point } = controls[Math.floor(which * controls.length)] ?? {};
         if (name === undefined) break;
         await page.evaluate(tapAt, { ...point, count });
-        await untilAtRest(page);
+        await untilLoaded();
         trail.push(
           name.replace(/\d/g, ''),
           page.url(),

@@ -5,7 +5,8 @@ import { control, press, see, seeNo, text, type } from '../support/pages';
 import { loseNextReply } from '../support/poorSignal';
 import { createCamp, inDays, registeredFamily } from '../support/scenes';
 
-const untilClosed = (page) => page.getByRole('dialog').waitFor({ state: 'detached' });
+// A sheet gets the role of dialog only once it has faded in.
+const untilClosed = (page) => page.locator('[aria-modal]').waitFor({ state: 'detached' });
 
 async function save(page, button = 'Save') {
   await press(page, button);

@@ -116,8 +116,7 @@ inBrowser('tickets', (server, open) => {
       viewport: { width: 360, height: 568 },
     });
     await see(page, 'Confirmé');
-    await page.context().setOffline(true);
-    await see(page, 'Hors ligne');
+    await goOffline(page, 'Hors ligne');
     for (const [index, camp] of [/Nord$/, /Sud$/].entries()) {
       await press(page, camp, 'radio');
       await expect

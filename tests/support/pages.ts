@@ -78,10 +78,10 @@ export async function seeVerdict(page, signal, words) {
 export const storedText = (page) => page.evaluate(() => JSON.stringify({ ...localStorage }));
 
 /** Cuts the network, once the app itself is stored for offline use. */
-export async function goOffline(page) {
+export async function goOffline(page, notice = 'Offline') {
   await page.evaluate(async () => void (await navigator.serviceWorker.ready));
   await page.context().setOffline(true);
-  await see(page, 'Offline');
+  await see(page, notice);
 }
 
 export async function chooseFiles(page, button, contentByName, mimeType) {
